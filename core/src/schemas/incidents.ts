@@ -1,0 +1,67 @@
+export type IncidentKind = 'intrusion' | 'smoke' | 'water' | 'panic' | 'emergency';
+
+/** One sensor's trigger, or one hold of the emergency button. */
+export interface IncidentTrigger {
+  zone: string | null;
+  deviceId: string | null;
+  deviceName: string | null;
+  room: string | null;
+  triggeredAt: string;
+}
+
+export interface IncidentSummary {
+  /** The id of the `alarm` or `emergency` event that opened the incident. */
+  id: string;
+  systemId: string;
+  kind: IncidentKind;
+  startedAt: string;
+  /** In order of triggering. */
+  triggers: IncidentTrigger[];
+  /** Set for an emergency. */
+  senderId: string | null;
+  senderName: string | null;
+  isAcknowledged: boolean;
+  resolvedAt: string | null;
+  resolvedByName: string | null;
+}
+
+export interface Acknowledgement {
+  userId: string;
+  userName: string;
+  isResponding: boolean;
+  acknowledgedAt: string;
+}
+
+/** `pending` is an attempt in progress; `sent` means only that the gateway accepted it. */
+export type DeliveryStatus =
+  | 'queued'
+  | 'pending'
+  | 'sent'
+  | 'delivered'
+  | 'answered'
+  | 'busy'
+  | 'no_answer'
+  | 'failed'
+  | 'cancelled';
+
+/** One attempt to reach one recipient. */
+export interface Delivery {
+  id: string;
+  channel: 'push' | 'sms' | 'voice';
+  purpose: 'alarm' | 'repeat' | 'resolved';
+  /** The member's user id for push; the contact's id for SMS and voice. */
+  recipientId: string;
+  recipientName: string;
+  status: DeliveryStatus;
+  updatedAt: string;
+}
+
+export interface Incident extends IncidentSummary {
+  acknowledgements: Acknowledgement[];
+  /** Oldest first. */
+  deliveries: Delivery[];
+  /** Every active member, including those with no phone registered for push. */
+  members: { userId: string; name: string; hasPushToken: boolean }[];
+  /** The emergency sender's position, deleted on resolution. */
+  position: { lat: number; lng: number; accuracyM: number | null; recordedAt: string } | null;
+}

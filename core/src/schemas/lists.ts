@@ -1,0 +1,4 @@
+export interface ListResponse<Item> {
+  items: Item[];
+  nextCursor?: string;
+}

@@ -1,0 +1,4 @@
+export * from './addresses';
+export * from './fieldIssues';
+export * from './fields';
+export * from './serial';
