@@ -1,0 +1,21 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { ServerConfig } from './config';
+import type { Subscriptions } from './db/subscriptions';
+import type { Gateways } from './gateways/interfaces';
+import type { Metrics } from './metrics';
+
+/** What an entry point constructs and passes to `createServer`. */
+export interface ServerDependencies {
+  pool: Pool;
+  clock: Clock;
+  gateways: Gateways;
+  config: ServerConfig;
+  logger: Logger;
+}
+
+export interface ServerContext extends ServerDependencies {
+  metrics: Metrics;
+  subscriptions: Subscriptions;
+}

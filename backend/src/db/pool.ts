@@ -1,0 +1,32 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** A pool or a transaction. */
+export type Queryable = Pick<pg.Pool, 'query'>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(
+  databaseUrl: string,
+  maxConnectionCount: number,
+  logger: Logger,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnectionCount,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Idle connections stay open, so an alarm never waits for a handshake.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+  });
+  pool.on('error', (error) =>
+    logger.warn({ reason: error.message }, 'idle database connection failed'),
+  );
+  // A checked-out client emits its own error event, which would otherwise end the process.
+  pool.on('connect', (client) =>
+    client.on('error', (error) =>
+      logger.debug({ reason: error.message }, 'database connection failed'),
+    ),
+  );
+  return pool;
+}

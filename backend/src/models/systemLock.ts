@@ -1,0 +1,30 @@
+import type { ArmMode, Language } from '@vakta/core';
+import { NOTIFY_CHANNEL } from '../db/subscriptions';
+import type { Transaction } from '../db/transaction';
+
+export interface LockedSystem {
+  id: string;
+  name: string;
+  timeZone: string;
+  language: Language;
+  armMode: ArmMode;
+  panelSerial: string | null;
+}
+
+/**
+ * Locks the system row so that concurrent panel messages and commands serialize.
+ * On commit, `version` has increased and pending status polls wake.
+ */
+export async function lockSystem(
+  transaction: Transaction,
+  systemId: string,
+): Promise<LockedSystem | null> {
+  const { rows } = await transaction.query<LockedSystem>({
+    name: 'lockSystem',
+    text: `UPDATE systems SET version = version + 1 WHERE id = $1
+           RETURNING id, name, time_zone AS "timeZone", language, arm_mode AS "armMode",
+                     panel_serial AS "panelSerial", pg_notify($2, 'system:' || id)`,
+    values: [systemId, NOTIFY_CHANNEL],
+  });
+  return rows[0] ?? null;
+}

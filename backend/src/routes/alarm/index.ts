@@ -1,0 +1,3 @@
+import type { RouterFactory } from '../routerFactory';
+
+export const alarmRouters: RouterFactory[] = [];
