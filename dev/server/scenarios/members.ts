@@ -1,0 +1,66 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import type { ServerContext } from '@vakta/backend/context';
+import { generateSecret, hashSecret } from '@vakta/backend/services/secrets';
+import type { Language, Role } from '@vakta/core';
+import type { TestLogin } from '../../controlApi';
+import { insertRow } from './insertRow';
+
+const TEST_PASSWORD = 'vakta-test';
+const NAME_BY_ROLE: Record<Role, string> = {
+  owner: 'Anna',
+  admin: 'Erik',
+  arm: 'Maja',
+  viewer: 'Nils',
+};
+
+let passwordHash: Promise<string> | undefined;
+
+export interface ScenarioUser extends TestLogin {
+  userId: string;
+  token: string;
+  pushToken: string;
+}
+
+/** A valid Swedish mobile number. The fake gateways never dial it. */
+export function generatePhone(): string {
+  return `+4670${randomInt(1_000_000, 10_000_000)}`;
+}
+
+export function generateLogin(role: Role): TestLogin {
+  return {
+    role,
+    name: NAME_BY_ROLE[role],
+    email: `${role}-${randomUUID().slice(0, 8)}@example.com`,
+    phone: generatePhone(),
+    password: TEST_PASSWORD,
+  };
+}
+
+/** Creates a verified account with one session that has a push token. */
+export async function createScenarioUser(
+  { pool, clock }: ServerContext,
+  login: TestLogin,
+  language: Language,
+): Promise<ScenarioUser> {
+  const createdAt = new Date(clock.now());
+  const userId = await insertRow(pool, 'users', {
+    name: login.name,
+    email: login.email,
+    is_email_verified: true,
+    phone: login.phone,
+    password_hash: await (passwordHash ??= hash(TEST_PASSWORD)),
+    language,
+    created_at: createdAt,
+  });
+  const token = generateSecret();
+  const pushToken = `push-${randomUUID()}`;
+  await insertRow(pool, 'sessions', {
+    user_id: userId,
+    token_hash: hashSecret(token),
+    push_token: pushToken,
+    push_platform: 'android',
+    created_at: createdAt,
+  });
+  return { ...login, userId, token, pushToken };
+}

@@ -1,0 +1,16 @@
+import { afterAll, afterEach, beforeAll } from 'vitest';
+import { startTestServer } from './testServer';
+
+/** One server for the calling test file. Its fields are set before the first test runs. */
+export function setUpTestServer(options = {}) {
+  const server = {} as Awaited<ReturnType<typeof startTestServer>>;
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer(options));
+  });
+  afterEach(async () => {
+    await Promise.all([...server.simulators.values()].map((simulator) => simulator.stop()));
+    server.simulators.clear();
+  });
+  afterAll(() => server.stop());
+  return server;
+}

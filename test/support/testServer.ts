@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { dropDatabase, getDatabaseUrl } from '../../dev/server/database';
+import { createScenario } from '../../dev/server/scenarios/createScenario';
+import { startDevServer } from '../../dev/server/startDevServer';
+import { createApiClient } from './apiClient';
+
+/** Starts the backend in this process, on a new database. `options` go to `startDevServer`. */
+export async function startTestServer(options = {}) {
+  const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
+  const server = await startDevServer({ databaseUrl, ...options });
+  const createClient = (token = undefined) => createApiClient(`${server.url}/api/v1`, token);
+
+  return {
+    ...server,
+    databaseUrl,
+    createClient,
+    /** Adds `simulator`, and `clients[role]`, whose paths are relative to the system. */
+    async createScenario(scenarioOptions = {}) {
+      const scenario = await createScenario(server, scenarioOptions);
+      const systemUrl = `${server.url}/api/v1/systems/${scenario.systemId}`;
+      const clients = Object.entries(scenario.members).map(([role, member]) => [
+        role,
+        createApiClient(systemUrl, member.token),
+      ]);
+      return {
+        ...scenario,
+        simulator: server.simulators.get(scenario.panel.serial),
+        clients: Object.fromEntries(clients),
+      };
+    },
+    getMessages: (...recipients) =>
+      server.fakeGateways.messages.filter((message) => recipients.includes(message.recipient)),
+    async stop() {
+      await server.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
