@@ -14,6 +14,7 @@ export default defineConfig({
       defineProject('core', 60_000),
       defineProject('backend', 60_000),
       defineProject('gateways', 120_000),
+      defineProject('release', 600_000),
       defineProject('fault-injection', 240_000),
     ],
   },

@@ -22,6 +22,8 @@ interface DevServerOptions {
   port?: number;
   /** This machine's LAN address. Without it the server listens on loopback only. */
   lanAddress?: string;
+  /** A static web export of the dev app, served on the backend's origin. */
+  webDirectory?: string;
   config?: Partial<ServerConfig>;
   gateways?: Partial<Gateways>;
   logger?: Logger;
@@ -75,6 +77,7 @@ export async function startDevServer(options: DevServerOptions) {
   };
   await server.start(httpServer);
   app.use('/dev', createControlRouter(devContext));
+  if (options.webDirectory) app.use(express.static(options.webDirectory));
   app.use(server.app);
 
   return {
