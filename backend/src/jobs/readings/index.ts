@@ -1,3 +1,14 @@
-import type { JobHandler } from '../jobHandler';
+import { deleteExpiredReadings } from '../../services/readings/readingHistory';
+import { defineJobHandler, type JobHandler } from '../jobHandler';
 
-export const readingJobHandlers: JobHandler[] = [];
+export const readingJobHandlers: JobHandler[] = [
+  defineJobHandler({
+    type: 'reading_retention',
+    concurrency: 1,
+    intervalMs: 3600_000,
+    async runJob(context) {
+      const hasMore = await deleteExpiredReadings(context);
+      if (hasMore) return { runAtMs: context.clock.now() };
+    },
+  }),
+];
