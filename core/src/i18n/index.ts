@@ -1,1 +1,1 @@
-export {};
+export type { Translation } from './translation';
