@@ -3,12 +3,14 @@
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
-  email text UNIQUE,
+  email text,
   is_email_verified boolean NOT NULL DEFAULT false,
-  phone text UNIQUE,
+  phone text CONSTRAINT users_phone_key UNIQUE,
   password_hash text,
   language text NOT NULL,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- An account that only typed an address must not block the account that verifies it.
+  CONSTRAINT users_email_key UNIQUE (email, is_email_verified)
 );
 
 CREATE TABLE sessions (
@@ -20,3 +22,19 @@ CREATE TABLE sessions (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+
+CREATE TABLE one_time_codes (
+  -- A keyed hash of the code's purpose, address and user.
+  key_hash bytea PRIMARY KEY,
+  code_hash bytea NOT NULL,
+  failure_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE rate_limit_counters (
+  name text NOT NULL,
+  key_hash bytea NOT NULL,
+  hit_count integer NOT NULL,
+  resets_at timestamptz NOT NULL,
+  PRIMARY KEY (name, key_hash)
+);

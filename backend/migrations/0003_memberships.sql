@@ -15,3 +15,5 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (user_id);
 CREATE UNIQUE INDEX memberships_single_owner ON memberships (system_id) WHERE role = 'owner';
+CREATE UNIQUE INDEX ON memberships (invite_target, system_id) WHERE status = 'invited';
+CREATE INDEX ON memberships (invited_by);

@@ -4,6 +4,18 @@ export interface RateLimit {
 }
 
 export const DEFAULT_RATE_LIMITS = {
+  signUpsPerIp: { maxCount: 10, windowSec: 3600 },
+  passwordAttemptsPerIp: { maxCount: 50, windowSec: 900 },
+  /** Counts failures only. */
+  passwordAttemptsPerAccount: { maxCount: 10, windowSec: 900 },
+  codeRequestsPerIp: { maxCount: 20, windowSec: 3600 },
+  codeRequestsPerAddress: { maxCount: 5, windowSec: 3600 },
+  codeRequestsPerUser: { maxCount: 10, windowSec: 3600 },
+  codeAttemptsPerIp: { maxCount: 50, windowSec: 900 },
+  /** Counts failures only, across all codes sent to the address. */
+  codeAttemptsPerAddress: { maxCount: 10, windowSec: 3600 },
+  invitationsPerUser: { maxCount: 40, windowSec: 86_400 },
+  claimsPerUser: { maxCount: 20, windowSec: 3600 },
   contactTestsPerSystem: { maxCount: 5, windowSec: 3600 },
   testAlarmsPerUser: { maxCount: 10, windowSec: 3600 },
   cameraBindsPerIp: { maxCount: 30, windowSec: 600 },

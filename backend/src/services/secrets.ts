@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
 import { normalizeSerial, SERIAL_ALPHABET, SERIAL_SYMBOL_COUNT } from '@vakta/core';
 
 export function generateSecret(): string {
@@ -15,5 +15,10 @@ export function generateSerial(): string {
     { length: SERIAL_SYMBOL_COUNT },
     () => SERIAL_ALPHABET[randomInt(SERIAL_ALPHABET.length)],
   );
-  return normalizeSerial(symbols.join('')) as string;
+  return normalizeSerial(symbols.join('')) ?? generateSerial();
+}
+
+/** Hashes guessable `values`, such as codes and addresses, so that a database copy reveals none. */
+export function hashWithKey(key: string, ...values: (string | undefined)[]): Buffer {
+  return createHmac('sha256', key).update(JSON.stringify(values)).digest();
 }

@@ -1,4 +1,24 @@
+import { object, type InferType } from 'yup';
 import type { Role } from '../permissions';
+import {
+  createEmailOrPhoneField,
+  createEnumField,
+  createRegionField,
+  createTimestampField,
+  createUuidField,
+} from '../validation';
+import type { SiteType } from './systems';
+
+export const INVITATION_LIFETIME_SEC = 14 * 24 * 3600;
+
+/** Ownership changes only by transfer. */
+export const ASSIGNABLE_ROLES = ['admin', 'arm', 'viewer'] as const;
+export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
+
+/** True if a membership with `role` can have an end date. */
+export function canRoleExpire(role: Role): boolean {
+  return role === 'arm' || role === 'viewer';
+}
 
 export interface Membership {
   id: string;
@@ -13,3 +33,30 @@ export interface Membership {
   expiresAt: string | null;
   createdAt: string;
 }
+
+/** An item of `GET /invitations`. `id` is the membership's id. */
+export interface Invitation extends Membership {
+  systemName: string;
+  siteType: SiteType;
+  timeZone: string;
+  inviterName: string | null;
+}
+
+const expiresAtField = createTimestampField().nullable();
+
+export const inviteMemberSchema = object({
+  inviteTarget: createEmailOrPhoneField().required(),
+  region: createRegionField(),
+  role: createEnumField(ASSIGNABLE_ROLES).required(),
+  expiresAt: expiresAtField,
+});
+export type InviteMemberRequest = InferType<typeof inviteMemberSchema>;
+
+export const updateMemberSchema = object({
+  role: createEnumField(ASSIGNABLE_ROLES),
+  /** Null removes the end date. */
+  expiresAt: expiresAtField,
+});
+export type UpdateMemberRequest = InferType<typeof updateMemberSchema>;
+
+export const transferOwnershipSchema = object({ membershipId: createUuidField().required() });

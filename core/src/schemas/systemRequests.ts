@@ -19,6 +19,9 @@ export const claimPanelSchema = object({
 });
 export type ClaimPanelRequest = InferType<typeof claimPanelSchema>;
 
+export const replacePanelSchema = claimPanelSchema.pick(['panelSerial']);
+export type ReplacePanelRequest = InferType<typeof replacePanelSchema>;
+
 export const updateSystemSchema = object({
   name: createTextField().required().optional(),
   siteType: createEnumField(SITE_TYPES),
@@ -27,5 +30,10 @@ export const updateSystemSchema = object({
   homeLat: createNumberField({ min: -90, max: 90 }),
   homeLng: createNumberField({ min: -180, max: 180 }),
   homeRadiusM: createIntegerField(HOME_RADIUS_M),
-});
+}).test(
+  'required',
+  ({ homeLat, homeLng }, { createError }) =>
+    (homeLat === undefined) === (homeLng === undefined) ||
+    createError({ path: homeLat === undefined ? 'homeLat' : 'homeLng' }),
+);
 export type UpdateSystemRequest = InferType<typeof updateSystemSchema>;

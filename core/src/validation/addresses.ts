@@ -1,7 +1,7 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { string } from 'yup';
-import { createRule } from './fieldIssues';
-import { createStringField } from './fields';
+import { createRule, type FieldRule } from './fieldIssues';
+import { createStringField, normalizePastedText } from './fields';
 
 const emailSyntax = string()
   .required()
@@ -11,7 +11,9 @@ const emailSyntax = string()
 
 /** Returns the lower-case address, or null if `input` is not an email address. */
 export function normalizeEmail(input: string): string | null {
-  const address = input.trim().toLowerCase();
+  const address = normalizePastedText(input)
+    .toLowerCase()
+    .replace(/^mailto:/, '');
   return emailSyntax.isValidSync(address) ? address : null;
 }
 
@@ -19,46 +21,69 @@ export function normalizeEmail(input: string): string | null {
 export function normalizePhone(input: string, region?: unknown): string | null {
   const defaultCountry =
     typeof region === 'string' && isSupportedCountry(region) ? region : undefined;
-  // Numbers copied from an address book carry invisible direction marks.
-  const text = input
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .replace(/^00/, '+');
-  const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
-  return phoneNumber?.isValid() && !phoneNumber.ext ? phoneNumber.number : null;
+  const text = normalizePastedText(input).replace(/^tel:/i, '').replace(/^\(\+/, '+(');
+  // The region's own international prefix, such as 0011 in Australia, takes precedence over 00.
+  const phoneNumber = [text, text.replace(/^00/, '+')]
+    .map((candidate) => parsePhoneNumberFromString(candidate, { defaultCountry, extract: false }))
+    .find((candidate) => candidate?.isValid() && !candidate.ext);
+  return phoneNumber?.number ?? null;
 }
 
-export function createEmailField() {
-  return createStringField((value) => value.trim().toLowerCase()).test(
-    createRule<string>(
-      'email',
-      'be an email address',
-      (value) => value === '' || normalizeEmail(value) !== null,
-    ),
-  );
+/** True for a normalized email address, false for an E.164 number. */
+export function isEmailAddress(address: string): boolean {
+  return address.includes('@');
 }
 
+/** A phone reports no region, or a numeric one such as 419, when its locale names no country. */
 export function createRegionField() {
-  return createStringField((value) => value.trim().toUpperCase()).test(
-    createRule<string>('invalid', 'be a two-letter region code', (value) =>
-      /^[A-Z]{2}$/.test(value),
-    ),
-  );
+  return createStringField((value) => value.trim().toUpperCase())
+    .transform((value: unknown) =>
+      value === null || (typeof value === 'string' && /^(\d{3})?$/.test(value)) ? undefined : value,
+    )
+    .test(
+      createRule<string>('invalid', 'be a two-letter region code', (value) =>
+        /^[A-Z]{2}$/.test(value),
+      ),
+    );
 }
 
-/** A phone number, normalized to E.164 with the sibling field `region`. */
-export function createPhoneField() {
+function createAddressField(
+  rule: FieldRule,
+  requirement: string,
+  normalizeAddress: (input: string, region?: unknown) => string | null,
+) {
   return createStringField((value) => value.trim())
     .when('region', ([region]: unknown[], schema) =>
       schema.transform((value: unknown) =>
-        typeof value === 'string' ? (normalizePhone(value, region) ?? value) : value,
+        typeof value === 'string' ? (normalizeAddress(value, region) ?? value) : value,
       ),
     )
     .test(
       createRule<string>(
-        'phone',
-        'be a valid phone number, in international form unless region is given',
-        (value) => value === '' || normalizePhone(value) !== null,
+        rule,
+        requirement,
+        (value) => value === '' || normalizeAddress(value) !== null,
       ),
     );
+}
+
+export function createEmailField() {
+  return createAddressField('email', 'be an email address', normalizeEmail);
+}
+
+/** A phone number, normalized to E.164 with the sibling field `region`. */
+export function createPhoneField() {
+  return createAddressField(
+    'phone',
+    'be a valid phone number, in international form unless region is given',
+    normalizePhone,
+  );
+}
+
+export function createEmailOrPhoneField() {
+  return createAddressField(
+    'emailOrPhone',
+    'be an email address or a phone number, in international form unless region is given',
+    (input, region) => normalizeEmail(input) ?? normalizePhone(input, region),
+  );
 }

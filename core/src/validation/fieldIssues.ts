@@ -1,4 +1,4 @@
-import { ValidationError, type AnySchema, type InferType } from 'yup';
+import type { ValidationError } from 'yup';
 import { VaktaError } from '../errors';
 
 export type FieldRule =
@@ -54,7 +54,7 @@ export function createRule<Value>(
 
 const REQUIRED_ERROR_TYPES = ['required', 'optionality', 'nullable'];
 
-function toFieldIssue(error: ValidationError): FieldIssue {
+export function toFieldIssue(error: ValidationError): FieldIssue {
   const field = error.path || 'body';
   const declaredIssue = error.params?.issue as Pick<FieldIssue, 'rule' | 'min' | 'max'> | undefined;
   if (declaredIssue) return { field, ...declaredIssue, message: error.message };
@@ -72,21 +72,4 @@ function toFieldIssue(error: ValidationError): FieldIssue {
 export function createValidationError(fields: FieldIssue[]): VaktaError {
   const message = fields.map((issue) => issue.message).join('; ');
   return new VaktaError('validation_failed', message, { fields });
-}
-
-/** Normalizes and validates `input`, dropping unknown keys. Throws `validation_failed`. */
-export function parseInput<Schema extends AnySchema>(
-  schema: Schema,
-  input: unknown,
-): InferType<Schema> {
-  try {
-    return schema.validateSync(input ?? {}, {
-      abortEarly: false,
-      stripUnknown: true,
-      disableStackTrace: true,
-    });
-  } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    throw createValidationError((error.inner.length > 0 ? error.inner : [error]).map(toFieldIssue));
-  }
 }

@@ -1,15 +1,21 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
-import { number, string } from 'yup';
+import { string } from 'yup';
 import { MAX_NAME_LENGTH } from '../limits';
 import { createRule } from './fieldIssues';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 // PostgreSQL rejects NUL in text and unpaired surrogates in jsonb.
 const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
+// Joiners are absent from this list because emoji and several scripts need them.
+const INVISIBLE_CHARACTER_PATTERN = /[\p{Bidi_Control}\u00ad\u200b\u2060]/gu;
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
-interface NumericRange {
-  min: number;
-  max: number;
+/** Folds full-width forms and removes the invisible marks that copied addresses and codes carry. */
+export function normalizePastedText(input: string): string {
+  return input
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
 }
 
 export function isUuid(value: unknown): value is string {
@@ -34,7 +40,9 @@ export function createMaxLengthRule(max: number) {
 
 /** Single-line text, trimmed, with each run of whitespace collapsed to one space. */
 export function createTextField(maxLength = MAX_NAME_LENGTH) {
-  return createStringField((value) => value.normalize('NFC').replace(/\s+/g, ' ').trim())
+  return createStringField((value) =>
+    value.normalize('NFC').replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim(),
+  )
     .test(createMaxLengthRule(maxLength))
     .test(
       createRule<string>(
@@ -51,43 +59,9 @@ export function createEnumField<Value extends string>(values: readonly Value[]) 
 }
 
 export function createUuidField() {
-  return createStringField((value) => value.toLowerCase()).test(
+  return createStringField((value) => value.trim().toLowerCase()).test(
     createRule<string>('invalid', 'be a UUID', isUuid),
   );
-}
-
-/** Reads digits typed into a form; any other text becomes NaN, which fails the type check. */
-function parseNumber(_cast: unknown, original: unknown): unknown {
-  if (typeof original !== 'string') return original;
-  const digits = original.replace(/\s/g, '');
-  if (digits === '') return undefined;
-  return /^[+-]?\d+(\.\d+)?$/.test(digits) ? Number(digits) : NaN;
-}
-
-export function createIntegerField({ min, max }: NumericRange) {
-  const isValid = (value: number) => Number.isInteger(value) && value >= min && value <= max;
-  return number()
-    .transform(parseNumber)
-    .test(
-      createRule(
-        'integerRange',
-        `be an integer from ${min} to ${max}; received \${value}`,
-        isValid,
-        { min, max },
-      ),
-    );
-}
-
-export function createNumberField({ min, max }: NumericRange) {
-  const isValid = (value: number) => value >= min && value <= max;
-  return number()
-    .transform(parseNumber)
-    .test(
-      createRule('numberRange', `be a number from ${min} to ${max}; received \${value}`, isValid, {
-        min,
-        max,
-      }),
-    );
 }
 
 /** An IANA zone name, returned in its canonical case. */
@@ -100,4 +74,16 @@ export function createTimeZoneField() {
       zoneNames.has(value.toLowerCase()),
     ),
   );
+}
+
+function isTimestamp(value: string): boolean {
+  return TIMESTAMP_PATTERN.test(value) && moment(value, moment.ISO_8601, true).isValid();
+}
+
+/** An ISO 8601 time with an offset, returned in UTC. */
+export function createTimestampField() {
+  return createStringField((value) => {
+    const text = value.trim().toUpperCase();
+    return isTimestamp(text) ? moment(text).toISOString() : value;
+  }).test(createRule<string>('invalid', 'be an ISO 8601 time with an offset', isTimestamp));
 }

@@ -1,4 +1,6 @@
 export * from './addresses';
 export * from './fieldIssues';
 export * from './fields';
+export * from './numbers';
+export * from './parseInput';
 export * from './serial';

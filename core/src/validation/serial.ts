@@ -1,15 +1,16 @@
 import { createRule } from './fieldIssues';
-import { createStringField } from './fields';
+import { createStringField, normalizePastedText } from './fields';
 
 /** Crockford base32. */
 export const SERIAL_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const SERIAL_SYMBOL_COUNT = 16;
 
-const SERIAL_PATTERN = new RegExp(`^(?:VK)?([${SERIAL_ALPHABET}]{${SERIAL_SYMBOL_COUNT}})$`);
+// The symbols never start with VK, so a prefixed serial that lacks two symbols is invalid.
+const SERIAL_PATTERN = new RegExp(`^(?:VK)?(?!VK)([${SERIAL_ALPHABET}]{${SERIAL_SYMBOL_COUNT}})$`);
 
 /** Returns `VK-XXXX-XXXX-XXXX-XXXX` for a typed or scanned serial, or null if `input` is none. */
 export function normalizeSerial(input: string): string | null {
-  const compact = input
+  const compact = normalizePastedText(input)
     .toUpperCase()
     .replace(/[\s\p{Pd}._]/gu, '')
     .replace(/O/g, '0')

@@ -1,3 +1,10 @@
 import type { RouterFactory } from '../routerFactory';
+import { createAuthRouter } from './auth';
+import { createInvitationRouter } from './invitations';
+import { createProfileRouter } from './profile';
 
-export const accountRouters: RouterFactory[] = [];
+export const accountRouters: RouterFactory[] = [
+  createAuthRouter,
+  createProfileRouter,
+  createInvitationRouter,
+];

@@ -1,0 +1,11 @@
+import type { ServerContext } from '../../context';
+import { insertPanel } from '../../models/accounts/panelRegistry';
+import { generateSecret, generateSerial, hashSecret } from '../secrets';
+
+/** Registers a new panel. Only a hash of `secret` is stored, so it cannot be read again. */
+export async function provisionPanel({ pool, clock }: Pick<ServerContext, 'pool' | 'clock'>) {
+  const serial = generateSerial();
+  const secret = generateSecret();
+  await insertPanel(pool, serial, hashSecret(secret), new Date(clock.now()));
+  return { serial, secret };
+}
