@@ -1,1 +1,3 @@
-export {};
+export * from './alarmEffect';
+export * from './alarmInput';
+export * from './alarmState';

@@ -1,0 +1,26 @@
+import type { Actor } from '../schemas/events';
+import type { PanelMessage } from '../schemas/panelProtocol';
+import type { IssuedCommand } from './alarmState';
+
+export interface CommandInput extends IssuedCommand {
+  type: 'command';
+  /** For `disarm`: the pending commands that have not been written to the panel's socket. */
+  undeliveredCommandIds?: string[];
+}
+
+export type AlarmInput =
+  | CommandInput
+  /** `isStaleConnection` marks a message from a connection that a newer one has replaced. */
+  | { type: 'panel_message'; message: PanelMessage; isStaleConnection?: boolean }
+  /** Fires every deadline that is due. */
+  | { type: 'deadline' }
+  /** Silence before `monitoredSince`, the end of the last backend outage, does not count. */
+  | { type: 'availability_check'; monitoredSince?: string }
+  | { type: 'end_incident'; incidentId: string; actor: Actor | null }
+  | { type: 'sensor_test_start'; actor: Actor }
+  | { type: 'sensor_test_finish'; actor: Actor }
+  | { type: 'detector_test_start'; deviceId: string; actor: Actor }
+  /** The panel was released or is being replaced. */
+  | { type: 'panel_detached' }
+  /** The user's account was deleted. */
+  | { type: 'user_erased'; userId: string };
