@@ -1,4 +1,6 @@
+import { array, boolean, object, type InferType } from 'yup';
 import type { Role } from '../permissions';
+import { createEnumField, createIntegerField, createUuidField } from '../validation';
 import type { CommandAction } from './commands';
 import type { AlarmContact } from './contacts';
 import type { DeviceKind, DeviceParams, FaultKind, SensorKind } from './devices';
@@ -33,7 +35,7 @@ export interface SettingChange {
 }
 
 type NoParams = Record<string, never>;
-type ContactSnapshot = Pick<AlarmContact, 'label' | 'phone' | 'channels'>;
+export type ContactSnapshot = Pick<AlarmContact, 'label' | 'phone' | 'channels'>;
 
 /** `memberName` is the invitation's address before acceptance, and null after account deletion. */
 interface MemberParams {
@@ -163,7 +165,8 @@ export type EventDraft = EventContent & {
   memberUserId?: string | null;
 };
 
-export type SystemEvent = EventContent & {
+/** A stored event. */
+export type EventRecord = EventContent & {
   id: string;
   systemId: string;
   type: EventType;
@@ -172,9 +175,49 @@ export type SystemEvent = EventContent & {
   actorUserId: string | null;
   /** Null when nobody acted, or after the actor's account is deleted. */
   actorName: string | null;
-  /** The description in the requester's language. */
-  detail: string;
   createdAt: string;
   acknowledgedBy: string | null;
   acknowledgedAt: string | null;
 };
+
+/** `detail` is the description in the requester's language. */
+export type SystemEvent = EventRecord & { detail: string };
+
+export type DescribableEvent = EventContent &
+  Pick<EventRecord, 'actorUserId' | 'actorName' | 'deviceName'>;
+
+export function createEventRecord(
+  { actor, device, memberUserId, ...content }: EventDraft,
+  identity: Pick<EventRecord, 'id' | 'systemId' | 'createdAt'>,
+): EventRecord {
+  return {
+    ...content,
+    ...identity,
+    type: EVENT_TYPE_BY_CODE[content.code],
+    deviceId: device?.id ?? null,
+    deviceName: device?.name ?? null,
+    actorUserId: actor?.userId ?? null,
+    actorName: actor?.name || null,
+    acknowledgedBy: null,
+    acknowledgedAt: null,
+  };
+}
+
+export const eventQuerySchema = object({
+  // A repeated query parameter arrives as an array, which String() joins with commas.
+  type: array(createEnumField(EVENT_TYPES).required())
+    .transform((_cast: unknown, original: unknown) => [
+      ...new Set(
+        String(original)
+          .toLowerCase()
+          .match(/[^\s,]+/g),
+      ),
+    ])
+    .default([]),
+  /** The id of the last event of the previous page. */
+  cursor: createUuidField().transform((value: unknown) => value || undefined),
+  limit: createIntegerField({ min: 1, max: 100 }).default(50),
+});
+export type EventQuery = InferType<typeof eventQuerySchema>;
+
+export const acknowledgeSchema = object({ isResponding: boolean() });

@@ -1,3 +1,6 @@
+import { object, type InferType } from 'yup';
+import { createNumberField } from '../validation';
+
 export type IncidentKind = 'intrusion' | 'smoke' | 'water' | 'panic' | 'emergency';
 
 /** One sensor's trigger, or one hold of the emergency button. */
@@ -15,6 +18,8 @@ export interface IncidentSummary {
   systemId: string;
   kind: IncidentKind;
   startedAt: string;
+  /** When everyone was last notified of a trigger. Repeats do not count. */
+  notifiedAt: string;
   /** In order of triggering. */
   triggers: IncidentTrigger[];
   /** Set for an emergency. */
@@ -65,3 +70,12 @@ export interface Incident extends IncidentSummary {
   /** The emergency sender's position, deleted on resolution. */
   position: { lat: number; lng: number; accuracyM: number | null; recordedAt: string } | null;
 }
+
+const EARTH_CIRCUMFERENCE_M = 40_075_000;
+
+export const positionSchema = object({
+  lat: createNumberField({ min: -90, max: 90 }).required(),
+  lng: createNumberField({ min: -180, max: 180 }).required(),
+  accuracyM: createNumberField({ min: 0, max: EARTH_CIRCUMFERENCE_M }).nullable().default(null),
+});
+export type PositionRequest = InferType<typeof positionSchema>;
