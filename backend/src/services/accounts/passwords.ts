@@ -1,25 +1,25 @@
 import { hash, verify } from '@node-rs/argon2';
 import { VaktaError } from '@vakta/core';
-import pLimit from 'p-limit';
+import PQueue from 'p-queue';
 
 // Argon2 runs on libuv's four threads, which alarm delivery also needs for DNS lookups.
 const MAX_CONCURRENT_HASH_COUNT = 2;
 const MAX_QUEUED_HASH_COUNT = 200;
 
-const limitConcurrency = pLimit(MAX_CONCURRENT_HASH_COUNT);
+const hashQueue = new PQueue({ concurrency: MAX_CONCURRENT_HASH_COUNT });
 
 /** Keyboards differ in how they encode letters such as å, so `operation` gets the NFKC form. */
 async function enqueueHashing<Result>(
   password: string,
   operation: (normalizedPassword: string) => Promise<Result>,
 ): Promise<Result> {
-  if (limitConcurrency.pendingCount >= MAX_QUEUED_HASH_COUNT) {
+  if (hashQueue.size >= MAX_QUEUED_HASH_COUNT) {
     throw new VaktaError(
       'service_unavailable',
       'password hashing queue is full; retry the request',
     );
   }
-  return limitConcurrency(operation, password.normalize('NFKC'));
+  return hashQueue.add(() => operation(password.normalize('NFKC')));
 }
 
 /** May wait in a queue, so the caller must hold no pool connection. */
