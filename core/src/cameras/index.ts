@@ -1,1 +1,3 @@
-export {};
+export * from './cameraProtocol';
+export * from './selectCamera';
+export * from './setupCode';

@@ -1,0 +1,39 @@
+import { object, type InferType } from 'yup';
+import { MAX_SIGNAL_LEVEL } from '../limits';
+import { createIntegerField, createRule, createStringField, createTextField } from '../validation';
+
+export const CAMERA_PATH = '/camera/v1';
+export const STREAM_URL_LIFETIME_SEC = 600;
+
+// The serial is the user name in HTTP Basic authentication, so it cannot contain a colon.
+const CAMERA_SERIAL_PATTERN = /^[A-Z0-9._-]{0,64}$/;
+
+export const cameraBindRequestSchema = object({
+  bindToken: createTextField(128).required(),
+  serial: createStringField((value) => value.trim().toUpperCase())
+    .test(
+      createRule<string>(
+        'invalid',
+        'have at most 64 letters, digits, dots, dashes or underscores',
+        (value) => CAMERA_SERIAL_PATTERN.test(value),
+      ),
+    )
+    .required(),
+});
+export type CameraBindRequest = InferType<typeof cameraBindRequestSchema>;
+
+export interface CameraBinding {
+  deviceId: string;
+  secret: string;
+  publishUrl: string;
+}
+
+export const cameraHeartbeatSchema = object({
+  signal: createIntegerField({ min: 0, max: MAX_SIGNAL_LEVEL }).nullable().default(null),
+});
+
+export interface CameraStream {
+  /** An HLS playlist. The URL carries its own authorization. */
+  url: string;
+  expiresAt: string;
+}
