@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../../theme';
+import { Touchable } from '../controls/Touchable';
+import { Inline, Stack } from '../layout/Stack';
+import { useIsLargeText } from '../layout/useIsLargeText';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+
+export interface RowProps {
+  title: string;
+  /** A string, or nested `Text` elements. */
+  subtitle?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the badge of `icon`. */
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  /** Must not be interactive when `onPress` is set. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  onPress?: () => void;
+  isDisabled?: boolean;
+  /** Replaces the visible text as the name of a pressable row. */
+  accessibilityLabel?: string;
+  testID?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  isDestructive,
+  onPress,
+  hasChevron = !!onPress && !trailing && !isDestructive,
+  isDisabled,
+  accessibilityLabel,
+  testID,
+}: RowProps) {
+  const isLargeText = useIsLargeText();
+  const accessories = (
+    <>
+      {!!value && (
+        <Text
+          variant="secondary"
+          style={isLargeText ? undefined : { maxWidth: '45%', textAlign: 'right' }}
+        >
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+  const content = (
+    <Inline style={{ minHeight: 60, paddingVertical: 11 }}>
+      {leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'error' : tone} />)}
+      <Stack gap={isLargeText ? 4 : 0} align="flex-start" isFlexible>
+        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        {isLargeText && accessories}
+      </Stack>
+      {!isLargeText && accessories}
+      {hasChevron && <Icon name="chevron-right" size={18} color="textSecondary" />}
+    </Inline>
+  );
+  if (!onPress) return <View testID={testID}>{content}</View>;
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled}
+      aria-label={accessibilityLabel}
+      testID={testID}
+    >
+      {content}
+    </Touchable>
+  );
+}

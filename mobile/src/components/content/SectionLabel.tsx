@@ -1,0 +1,42 @@
+import { LAYOUT } from '../../theme';
+import { Touchable } from '../controls/Touchable';
+import { Inline } from '../layout/Stack';
+import { Text } from './Text';
+
+interface SectionLabelProps {
+  title: string;
+  /** A count such as "2 of 5". */
+  detail?: string;
+  actionLabel?: string;
+  onAction?: () => void;
+}
+
+export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLabelProps) {
+  return (
+    <Inline
+      justify="space-between"
+      // The action's touch target overlaps the surrounding gaps, which keeps the spacing equal.
+      style={[{ paddingHorizontal: 4 }, onAction ? { marginVertical: -12 } : { marginTop: 4 }]}
+    >
+      <Text variant="label" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {!!detail && <Text variant="caption">{detail}</Text>}
+      {onAction && (
+        <Touchable
+          onPress={onAction}
+          style={{
+            minHeight: LAYOUT.minTargetSize,
+            minWidth: LAYOUT.minTargetSize,
+            alignItems: 'flex-end',
+            justifyContent: 'center',
+          }}
+        >
+          <Text variant="secondaryStrong" color="primary">
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </Inline>
+  );
+}

@@ -1,0 +1,4 @@
+export { useTheme } from 'styled-components/native';
+export { AppThemeProvider } from './AppThemeProvider';
+export { FONT_ASSETS } from './fontAssets';
+export { LAYOUT, TONES, type ColorName, type Spacing, type Theme, type Tone } from './tokens';
