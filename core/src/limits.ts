@@ -22,6 +22,7 @@ export const RECENT_EVENT_COUNT = 5;
 export const COMMAND_TIMEOUT_SEC = 15;
 export const HEARTBEAT_INTERVAL_SEC = 30;
 export const OFFLINE_TIMEOUT_SEC = 90;
+export const OUTAGE_SMS_DELAY_SEC = 5 * 60;
 export const SUPERVISION_CYCLE_SEC = 15 * 60;
 export const LEARN_TIMEOUT_SEC = 60;
 export const CAMERA_BIND_TIMEOUT_SEC = 120;

@@ -30,7 +30,7 @@ export interface IssuedCommand {
 export interface TrackedCommand extends IssuedCommand {
   status: 'pending' | 'timeout';
   deadline: string;
-  /** The mode was set after this command was issued, so a late ack must not change it. */
+  /** A remote or a status has set the mode since, so a late ack must not change it. */
   isSuperseded: boolean;
   hasCancelledEntryDelay: boolean;
 }
@@ -49,7 +49,7 @@ export interface MachineState {
   learnMode: (LearnMode & { actor: Actor | null }) | null;
   sensorTest: (SensorTest & { actor: Actor | null }) | null;
   /** Detectors that had not restored when their incident ended. */
-  silencedZones: { zone: string; expiresAt: string }[];
+  silencedZones: { zone: string; kind: IncidentKind; expiresAt: string }[];
   /** Zones that raised an intrusion here, whose `alarm` event from the panel is still due. */
   expectedAlarmReports: { zone: string; expiresAt: string }[];
   /** Newly paired zones whose first reported state is a baseline and not a trigger. */
@@ -58,8 +58,8 @@ export interface MachineState {
   sirenStop: { commandId: string; deadline: string } | null;
   /** True once the panel has shown that it reports zones returning to normal. */
   hasRestoreReports: boolean;
-  /** Without such reports, the time at which triggered zones count as restored. */
-  assumedRestoreDeadline: string | null;
+  /** Without such reports, the time at which each triggered zone counts as restored. */
+  assumedRestores: { zone: string; deadline: string }[];
   /** Recent panel events, for duplicate detection. `expiresAt` is set for one without an id. */
   seenEvents: { key: string; expiresAt?: string }[];
 }
@@ -105,7 +105,7 @@ export function createAlarmState(fields: Partial<AlarmState> = {}): AlarmState {
     baselineZones: [],
     sirenStop: null,
     hasRestoreReports: false,
-    assumedRestoreDeadline: null,
+    assumedRestores: [],
     seenEvents: [],
     ...fields,
   };

@@ -1,1 +1,1 @@
-export {};
+export { getTargetMode } from './trackedCommands';

@@ -1,1 +1,1 @@
-export {};
+export { isOnline } from './availability';
