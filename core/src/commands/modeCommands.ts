@@ -2,6 +2,7 @@ import type { CommandInput } from '../alarm/alarmInput';
 import type { IssuedCommand } from '../alarm/alarmState';
 import { findArmFaults, isMonitoredInMode } from '../alarm/armFaults';
 import { isIntrusionInProgress } from '../alarm/incidents';
+import { raiseIntrusion } from '../alarm/intrusion';
 import { applyArm, applyDisarm, type ModeChangeOrigin } from '../alarm/modeChanges';
 import type { Transition } from '../alarm/transition';
 import { VaktaError } from '../errors';
@@ -81,10 +82,10 @@ export function admitDisarm(transition: Transition, input: CommandInput): void {
       failCommand(transition, command, 'superseded');
     }
   }
-  // An overdue deadline is an alarm that has yet to be raised, and is left to fire.
-  const { entryDelay } = transition.state;
-  const hasCancelledEntryDelay = entryDelay !== null && !transition.isDue(entryDelay.deadline);
-  if (hasCancelledEntryDelay) transition.updateState({ entryDelay: null });
+  // The request came too late for a deadline whose timer has yet to run.
+  if (transition.isDue(transition.state.entryDelay?.deadline)) raiseIntrusion(transition, []);
+  const hasCancelledEntryDelay = transition.state.entryDelay !== null;
+  transition.updateState({ entryDelay: null });
   sendCommand(transition, input, { action: 'disarm', payload: {} }, { hasCancelledEntryDelay });
 }
 
