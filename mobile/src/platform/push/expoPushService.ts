@@ -1,0 +1,134 @@
+import { ALARM_SOUND_FILE_NAME, type PushChannel, type PushTokenRequest } from '@vakta/core';
+import Constants from 'expo-constants';
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+import type { NotificationData, NotificationPermission, PushService } from './pushService';
+
+const CRITICAL_ALERTS_ENTITLEMENT = 'com.apple.developer.usernotifications.critical-alerts';
+
+const CHANNELS: Record<PushChannel, Omit<Notifications.NotificationChannelInput, 'name'>> = {
+  alarm: {
+    importance: Notifications.AndroidImportance.MAX,
+    sound: ALARM_SOUND_FILE_NAME,
+    // Alarm usage plays at the alarm volume, also while the ringer is muted.
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+    bypassDnd: true,
+    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
+    enableVibrate: true,
+    vibrationPattern: [0, 800, 200, 800, 200, 800],
+  },
+  warning: { importance: Notifications.AndroidImportance.HIGH, enableVibrate: true },
+  activity: { importance: Notifications.AndroidImportance.LOW, sound: null },
+};
+
+async function resolvePermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  // Android lets the user block one channel while the app's permission stays granted.
+  const alarmChannel = await Notifications.getNotificationChannelAsync('alarm');
+  return alarmChannel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
+}
+
+function toTokenRequest({ type, data }: Notifications.DevicePushToken): PushTokenRequest {
+  return { token: String(data), platform: type === 'ios' ? 'ios' : 'android' };
+}
+
+function readData({ request }: Notifications.Notification): NotificationData | null {
+  const { data } = request.content;
+  const isValid = typeof data?.type === 'string' && typeof data.systemId === 'string';
+  return isValid ? (data as unknown as NotificationData) : null;
+}
+
+export function createExpoPushService(): PushService {
+  Notifications.setNotificationHandler({
+    handleNotification: async (notification) => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: readData(notification)?.type !== 'activity',
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      const allowCriticalAlerts =
+        Constants.expoConfig?.ios?.entitlements?.[CRITICAL_ALERTS_ENTITLEMENT] === true;
+      return resolvePermission(
+        await Notifications.requestPermissionsAsync({
+          ios: { allowAlert: true, allowSound: true, allowCriticalAlerts },
+        }),
+      );
+    },
+
+    openSettings: () => Linking.openSettings(),
+
+    async configureChannels(names) {
+      for (const id of Object.keys(CHANNELS) as PushChannel[]) {
+        await Notifications.setNotificationChannelAsync(id, { ...CHANNELS[id], name: names[id] });
+      }
+    },
+
+    getToken: async () => toTokenRequest(await Notifications.getDevicePushTokenAsync()),
+
+    addTokenListener(listener) {
+      const subscription = Notifications.addPushTokenListener((token) =>
+        listener(toTokenRequest(token)),
+      );
+      return () => subscription.remove();
+    },
+
+    addMessageListener(listener) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) => {
+        const data = readData(notification);
+        if (data) listener(data);
+      });
+      return () => subscription.remove();
+    },
+
+    addTapListener(listener) {
+      const handleResponse = (response: Notifications.NotificationResponse) => {
+        // Otherwise the next JavaScript start would read the same tap again.
+        Notifications.clearLastNotificationResponse();
+        const data = readData(response.notification);
+        if (data) listener(data);
+        // Android keeps a notification after a tap on its button.
+        void Notifications.dismissNotificationAsync(response.notification.request.identifier);
+      };
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+
+    async presentNotification({ id, title, body, actionLabel, data }) {
+      const categoryIdentifier = actionLabel && `${data.type}_${data.action}`;
+      if (categoryIdentifier) {
+        await Notifications.setNotificationCategoryAsync(categoryIdentifier, [
+          {
+            identifier: 'open',
+            buttonTitle: actionLabel,
+            options: { opensAppToForeground: true, isAuthenticationRequired: true },
+          },
+        ]);
+      }
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: {
+          title,
+          body,
+          data: { ...data },
+          sound: true,
+          interruptionLevel: 'timeSensitive',
+          ...(categoryIdentifier && { categoryIdentifier }),
+        },
+        trigger: { channelId: 'warning' satisfies PushChannel },
+      });
+    },
+
+    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+  };
+}
