@@ -9,9 +9,14 @@ export interface JobHandler<Payload = unknown> {
   intervalMs?: number;
   /**
    * Runs at least once, so it must be idempotent. Returning `runAtMs` runs the job again
-   * at that time. Throwing retries it with backoff, without limit.
+   * at that time, with `payload` if given. Throwing retries it with backoff, without limit.
+   * `signal` aborts when the runner is stopping and the job has not ended in time.
    */
-  runJob(context: ServerContext, job: ClaimedJob<Payload>): Promise<{ runAtMs: number } | void>;
+  runJob(
+    context: ServerContext,
+    job: ClaimedJob<Payload>,
+    signal: AbortSignal,
+  ): Promise<{ runAtMs: number; payload?: Payload } | void>;
 }
 
 export function defineJobHandler<Payload>(handler: JobHandler<Payload>): JobHandler {

@@ -1,5 +1,7 @@
+import { setMaxListeners } from 'node:events';
 import type { CancelTimer } from '../clock';
 import type { ServerContext } from '../context';
+import { createPool } from '../db/pool';
 import {
   claimDueJobs,
   findNextRunTime,
@@ -12,11 +14,17 @@ import type { JobHandler } from './jobHandler';
 
 /** Renews leases, and finds expired leases and jobs whose notification was lost. */
 const POLL_INTERVAL_MS = 500;
+/** How long `stop` lets running jobs finish before it aborts their signal. */
+const STOP_TIMEOUT_MS = 2000;
 // setTimeout fires at once for a longer delay.
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
 export function createJobRunner(context: ServerContext, handlers: JobHandler[]) {
-  const { pool, clock, logger, subscriptions } = context;
+  const { clock, logger, subscriptions } = context;
+  // A dedicated connection: behind a saturated shared pool, claims would wait and leases expire.
+  const pool = createPool(context.pool.options.connectionString!, 1, logger);
+  const stopController = new AbortController();
+  setMaxListeners(0, stopController.signal);
   const slotCountByType = new Map(
     handlers.map((handler) => [handler.type as string, handler.concurrency]),
   );
@@ -40,7 +48,7 @@ export function createJobRunner(context: ServerContext, handlers: JobHandler[]) 
   function startJob(handler: JobHandler, job: ClaimedJob): void {
     startedJobCount += 1;
     adjustSlotCount(job.type, -1);
-    const execution = executeJob(context, handler, job)
+    const execution = executeJob(context, handler, job, stopController.signal)
       .catch(logDatabaseFailure)
       .finally(() => {
         executions.delete(job);
@@ -54,6 +62,7 @@ export function createJobRunner(context: ServerContext, handlers: JobHandler[]) 
     const now = new Date(clock.now());
     const runningIds = [...executions.keys()].map((job) => job.id);
     const jobs = await claimDueJobs(pool, slotCountByType, now, runningIds);
+    jobs.sort((left, right) => left.runAt.getTime() - right.runAt.getTime());
     for (const handler of handlers) {
       for (const job of jobs) if (job.type === handler.type) startJob(handler, job);
     }
@@ -101,13 +110,16 @@ export function createJobRunner(context: ServerContext, handlers: JobHandler[]) 
       pollTimer = setInterval(pollJobs, POLL_INTERVAL_MS);
       requestClaim();
     },
-    /** Claims no further job and waits for the running ones. */
+    /** Claims no further job, and finishes or releases the running ones. */
     async stop(): Promise<void> {
       isRunning = false;
       unsubscribe?.();
+      const abortTimer = setTimeout(() => stopController.abort(), STOP_TIMEOUT_MS);
       await waitForExecutions();
+      clearTimeout(abortTimer);
       clearInterval(pollTimer);
       cancelDueTimer?.();
+      if (!pool.ending) await pool.end();
     },
     /** Runs every due job to its end. Resolves with true if any job ran meanwhile. */
     async drainJobs(): Promise<boolean> {

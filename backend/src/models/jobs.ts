@@ -31,20 +31,27 @@ export function createJob<Payload>(
   return { type, payload, runAt: new Date(runAtMs), key };
 }
 
+/** A statement that inserts the JSON `NewJob[]` in `$1`, after the `precedingQueries` of its WITH clause. */
+export function buildEnqueueJobsSql(...precedingQueries: string[]): string {
+  const insertion = `inserted_jobs AS (
+    INSERT INTO jobs (type, key, payload, run_at)
+    SELECT type, key, payload, "runAt"
+    FROM jsonb_to_recordset($1) AS job (type text, key text, payload jsonb, "runAt" timestamptz)
+    ON CONFLICT (type, key) DO UPDATE
+    SET payload = excluded.payload, run_at = excluded.run_at, attempt_count = 0,
+        lease_token = NULL, lease_expires_at = NULL
+    RETURNING id)`;
+  return `WITH ${[...precedingQueries, insertion].join(', ')}
+          SELECT pg_notify('${NOTIFY_CHANNEL}', 'jobs') FROM inserted_jobs LIMIT 1`;
+}
+
 /** Inserts `jobs` and wakes the runners on commit, in one statement. */
 export async function enqueueJobs(database: Queryable, jobs: NewJob[]): Promise<void> {
   if (jobs.length === 0) return;
   await database.query({
     name: 'enqueueJobs',
-    text: `WITH inserted AS (
-             INSERT INTO jobs (type, key, payload, run_at)
-             SELECT type, key, payload, "runAt"
-             FROM jsonb_to_recordset($1) AS job (type text, key text, payload jsonb, "runAt" timestamptz)
-             ON CONFLICT (type, key) DO UPDATE
-             SET payload = excluded.payload, run_at = excluded.run_at, attempt_count = 0,
-                 lease_token = NULL, lease_expires_at = NULL)
-           SELECT pg_notify($2, 'jobs')`,
-    values: [JSON.stringify(jobs), NOTIFY_CHANNEL],
+    text: buildEnqueueJobsSql(),
+    values: [JSON.stringify(jobs)],
   });
 }
 
@@ -64,6 +71,8 @@ export async function insertPeriodicJobs(
 
 // Leases use the database's clock, which every process shares.
 const LEASE_EXPIRY_SQL = `clock_timestamp() + interval '2 seconds'`;
+// A lease lost in a database crash equals an expired one, so its commit need not wait for the disk.
+const ASYNC_COMMIT_SQL = `set_config('synchronous_commit', 'off', true)`;
 
 export async function claimDueJobs(
   database: Queryable,
@@ -86,7 +95,7 @@ export async function claimDueJobs(
                ORDER BY run_at LIMIT capacity.slot_count
                FOR UPDATE SKIP LOCKED) AS due))
            RETURNING id, type, payload, run_at AS "runAt", attempt_count AS "attemptCount",
-                     lease_token AS "leaseToken"`,
+                     lease_token AS "leaseToken", ${ASYNC_COMMIT_SQL}`,
     values: [[...slotCountByType.keys()], [...slotCountByType.values()], now, excludedIds],
   });
   return rows;
@@ -110,17 +119,20 @@ export async function renewLeases(database: Queryable, jobs: ClaimedJob[]): Prom
   await database.query(
     `UPDATE jobs SET lease_expires_at = ${LEASE_EXPIRY_SQL}
      WHERE id = ANY (ARRAY(
-       SELECT id FROM jobs WHERE id = ANY ($1) AND lease_token = ANY ($2) FOR UPDATE SKIP LOCKED))`,
+       SELECT id FROM jobs WHERE id = ANY ($1) AND lease_token = ANY ($2) FOR UPDATE SKIP LOCKED))
+     RETURNING ${ASYNC_COMMIT_SQL}`,
     [jobs.map((job) => job.id), jobs.map((job) => job.leaseToken)],
   );
 }
 
-export async function deleteClaimedJob(database: Queryable, job: ClaimedJob): Promise<void> {
-  await database.query({
+/** Resolves with false if the job was replaced or claimed by another runner meanwhile. */
+export async function deleteClaimedJob(database: Queryable, job: ClaimedJob): Promise<boolean> {
+  const { rowCount } = await database.query({
     name: 'deleteClaimedJob',
     text: 'DELETE FROM jobs WHERE id = $1 AND lease_token = $2',
     values: [job.id, job.leaseToken],
   });
+  return rowCount === 1;
 }
 
 export async function rescheduleClaimedJob(
@@ -130,8 +142,9 @@ export async function rescheduleClaimedJob(
   attemptCount: number,
 ): Promise<void> {
   await database.query(
-    `UPDATE jobs SET run_at = $3, attempt_count = $4, lease_token = NULL, lease_expires_at = NULL
+    `UPDATE jobs
+     SET run_at = $3, attempt_count = $4, payload = $5, lease_token = NULL, lease_expires_at = NULL
      WHERE id = $1 AND lease_token = $2`,
-    [job.id, job.leaseToken, runAt, attemptCount],
+    [job.id, job.leaseToken, runAt, attemptCount, JSON.stringify(job.payload)],
   );
 }
