@@ -19,6 +19,13 @@ CREATE TABLE events (
 );
 CREATE INDEX ON events (system_id, sequence_number DESC);
 CREATE INDEX ON events (system_id, type, sequence_number DESC);
+CREATE INDEX events_open_alarms ON events (system_id, sequence_number DESC)
+  WHERE type IN ('alarm', 'emergency') AND acknowledged_at IS NULL;
+-- These three serve account deletion.
+CREATE INDEX ON events (actor_user_id) WHERE actor_user_id IS NOT NULL;
+CREATE INDEX ON events (member_user_id) WHERE member_user_id IS NOT NULL;
+CREATE INDEX events_invited_address ON events ((params ->> 'memberName'))
+  WHERE type = 'member' AND member_user_id IS NULL;
 
 CREATE TABLE alarm_contacts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -3,7 +3,7 @@ import type { DescribableEvent } from '../schemas/events';
 import type { IncidentKind, IncidentTrigger } from '../schemas/incidents';
 import { describeEvent } from './describeEvent';
 import { formatSensor } from './deviceNames';
-import { formatSiteTime } from './siteTime';
+import { formatSiteTime, toSiteTime } from './siteTime';
 import { getTranslator } from './translator';
 
 /** What a push, SMS or call says, independent of language. Serializable as JSON. */
@@ -22,7 +22,7 @@ export type NotificationContent =
       resolvedAt: string;
     }
   | { type: 'event'; event: DescribableEvent & { createdAt: string } }
-  | { type: 'entry_delay'; deviceName: string | null; remainingSec: number }
+  | { type: 'entry_delay'; deviceName: string | null; deadline: string }
   | { type: 'responding'; kind: IncidentKind; actorName: string }
   | { type: 'outage'; lastSeen: string }
   | { type: 'invitation' | 'contact_test'; actorName: string }
@@ -77,7 +77,7 @@ export function renderPush(content: NotificationContent, site: Site, language: L
         t('messages.entryTitle'),
         t('messages.entry', {
           sensor: formatSensor(t, content.deviceName, null),
-          seconds: content.remainingSec,
+          time: toSiteTime(content.deadline, site.timeZone).format('HH:mm:ss'),
         }),
       );
     case 'responding':

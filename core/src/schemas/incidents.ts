@@ -18,8 +18,6 @@ export interface IncidentSummary {
   systemId: string;
   kind: IncidentKind;
   startedAt: string;
-  /** When everyone was last notified of a trigger. Repeats do not count. */
-  notifiedAt: string;
   /** In order of triggering. */
   triggers: IncidentTrigger[];
   /** Set for an emergency. */

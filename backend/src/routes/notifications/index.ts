@@ -1,3 +1,10 @@
 import type { RouterFactory } from '../routerFactory';
+import { createContactRouter } from './contacts';
+import { createEventRouter } from './events';
+import { createIncidentRouter } from './incidents';
 
-export const notificationRouters: RouterFactory[] = [];
+export const notificationRouters: RouterFactory[] = [
+  createIncidentRouter,
+  createEventRouter,
+  createContactRouter,
+];

@@ -220,7 +220,7 @@ export const de: Translation<typeof en> = {
     activityTitle: '{{site}} um {{time}}',
     entryTitle: 'Jetzt unscharf schalten',
     entry:
-      '{{sensor}} wurde geöffnet. Der Alarm startet in {{seconds}} s, wenn niemand unscharf schaltet.',
+      '{{sensor}} wurde geöffnet. Der Alarm startet um {{time}} Uhr, wenn niemand unscharf schaltet.',
     responding: '{{actor}} ist unterwegs.',
     testTitle: 'Testalarm',
     test: 'Das ist nur ein Test. Ein echter Alarm erreicht dieses Telefon auf demselben Weg.',

@@ -213,7 +213,7 @@ export const en = {
     contact: 'Vakta. {{title}}. {{body}}',
     activityTitle: '{{site}} at {{time}}',
     entryTitle: 'Disarm now',
-    entry: '{{sensor}} opened. The alarm sounds in {{seconds}} s unless someone disarms.',
+    entry: '{{sensor}} opened. The alarm sounds at {{time}} unless someone disarms.',
     responding: '{{actor}} is on the way.',
     testTitle: 'Test alarm',
     test: 'This is only a test. A real alarm reaches this phone the same way.',

@@ -221,7 +221,7 @@ export const sv: Translation<typeof en> = {
     contact: 'Vakta. {{title}}. {{body}}',
     activityTitle: '{{site}} kl. {{time}}',
     entryTitle: 'Larma av nu',
-    entry: '{{sensor}} öppnades. Larmet går om {{seconds}} s om ingen larmar av.',
+    entry: '{{sensor}} öppnades. Larmet går klockan {{time}} om ingen larmar av.',
     responding: '{{actor}} är på väg.',
     testTitle: 'Testlarm',
     test: 'Det här är bara ett test. Ett riktigt larm når den här telefonen på samma sätt.',

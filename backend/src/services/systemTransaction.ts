@@ -1,0 +1,24 @@
+import { VaktaError } from '@vakta/core';
+import type { ServerContext } from '../context';
+import { runInTransaction, type Transaction } from '../db/transaction';
+import { lockSystem, type LockedSystem } from '../models/systemLock';
+
+export interface SystemScope {
+  transaction: Transaction;
+  system: LockedSystem;
+  /** Read after the lock was acquired. */
+  now: Date;
+}
+
+/** Runs `operation` in a transaction that holds the system lock. Throws 404 for a deleted system. */
+export function runWithSystemLock<Result>(
+  { pool, clock }: Pick<ServerContext, 'pool' | 'clock'>,
+  systemId: string,
+  operation: (scope: SystemScope) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(pool, async (transaction) => {
+    const system = await lockSystem(transaction, systemId);
+    if (!system) throw new VaktaError('not_found', 'systemId matches no system');
+    return operation({ transaction, system, now: new Date(clock.now()) });
+  });
+}
