@@ -27,8 +27,8 @@ CREATE TABLE systems (
   language text NOT NULL,
   panel_serial text UNIQUE REFERENCES panels,
   arm_mode text NOT NULL DEFAULT 'disarmed' CHECK (arm_mode IN ('disarmed', 'home', 'away')),
-  exit_deadline timestamptz,
-  entry_deadline timestamptz,
+  -- MachineState from core: deadlines, active incidents, pending commands and fault episodes.
+  machine_state jsonb NOT NULL DEFAULT '{}',
   entry_delay_sec integer NOT NULL,
   exit_delay_sec integer NOT NULL,
   siren_sec integer NOT NULL,
@@ -37,7 +37,7 @@ CREATE TABLE systems (
   home_lng double precision,
   home_radius_m integer NOT NULL,
   created_at timestamptz NOT NULL
-);
+) WITH (fillfactor = 70);
 CREATE INDEX ON systems (owner_id);
 
 CREATE TABLE devices (
@@ -57,4 +57,31 @@ CREATE TABLE devices (
   params jsonb NOT NULL,
   added_at timestamptz NOT NULL,
   UNIQUE (system_id, zone)
+) WITH (fillfactor = 70);
+
+CREATE TABLE commands (
+  id uuid PRIMARY KEY,
+  system_id uuid NOT NULL REFERENCES systems ON DELETE CASCADE,
+  issued_by uuid REFERENCES users ON DELETE SET NULL,
+  idempotency_key text,
+  action text NOT NULL,
+  payload jsonb NOT NULL,
+  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'done', 'failed', 'timeout')),
+  failure_reason text,
+  incident_id uuid,
+  device_id uuid,
+  created_at timestamptz NOT NULL,
+  completed_at timestamptz,
+  UNIQUE (system_id, issued_by, idempotency_key)
+);
+CREATE INDEX ON commands (issued_by);
+
+-- Frames that wait for the process holding the panel's socket. Delivery deletes the row.
+CREATE TABLE panel_outbox (
+  serial text NOT NULL REFERENCES panels ON DELETE CASCADE,
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  message jsonb NOT NULL,
+  -- Null for a configuration, which is valid until the next one.
+  deadline timestamptz,
+  PRIMARY KEY (serial, sequence_number)
 );

@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { ServerConfig } from './config';
+import type { OutageMonitor } from './db/outageMonitor';
 import type { Subscriptions } from './db/subscriptions';
 import type { Gateways } from './gateways/interfaces';
 import type { Metrics } from './metrics';
@@ -18,4 +19,5 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   metrics: Metrics;
   subscriptions: Subscriptions;
+  outageMonitor: OutageMonitor;
 }

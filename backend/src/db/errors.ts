@@ -1,14 +1,16 @@
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator
+// intervention. Codes: read-only transaction (during a failover), idle transaction timeout.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
 const SOCKET_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',
   'EPIPE',
   'ETIMEDOUT',
   'EHOSTUNREACH',
+  'ENETUNREACH',
   'ENOTFOUND',
   'EAI_AGAIN',
 ];

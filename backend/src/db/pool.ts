@@ -5,6 +5,9 @@ import type { Logger } from 'pino';
 export type Queryable = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 30_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
+const KEEP_ALIVE_DELAY_MS = 5_000;
 
 export function createPool(
   databaseUrl: string,
@@ -17,7 +20,13 @@ export function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Idle connections stay open, so an alarm never waits for a handshake.
     idleTimeoutMillis: 0,
+    // A network partition closes no socket. These timeouts free its connections and row locks.
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Statements issued together on one connection run in order and share a round trip.
+    pipeline: true,
   });
   pool.on('error', (error) =>
     logger.warn({ reason: error.message }, 'idle database connection failed'),

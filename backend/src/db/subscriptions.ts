@@ -1,18 +1,14 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Queryable } from './pool';
 
 /** The one LISTEN channel. A notification's payload is its topic. */
 export const NOTIFY_CHANNEL = 'vakta';
 
 const RECONNECT_DELAY_MS = 500;
 
-export type Topic = 'jobs' | `system:${string}` | `panel:${string}`;
-
-export async function publishTopic(database: Queryable, topic: Topic): Promise<void> {
-  await database.query('SELECT pg_notify($1, $2)', [NOTIFY_CHANNEL, topic]);
-}
+/** Nothing publishes `connection`, so it fires only when LISTEN connects. */
+export type Topic = 'connection' | 'jobs' | `system:${string}` | `panel:${string}`;
 
 export function createSubscriptions(pool: pg.Pool, logger: Logger) {
   const emitter = new EventEmitter().setMaxListeners(0);
@@ -24,7 +20,7 @@ export function createSubscriptions(pool: pg.Pool, logger: Logger) {
   async function connectClient(): Promise<void> {
     const nextClient = new pg.Client(pool.options);
     client = nextClient;
-    nextClient.on('notification', ({ payload }) => emitter.emit(payload ?? ''));
+    nextClient.on('notification', ({ payload }) => emitter.emit(payload ?? '', false));
     nextClient.on('error', (error) =>
       logger.warn({ reason: error.message }, 'LISTEN connection failed'),
     );
@@ -38,7 +34,7 @@ export function createSubscriptions(pool: pg.Pool, logger: Logger) {
     }
     isListening = true;
     // Notifications sent during the gap are lost, so every subscriber rereads its state.
-    for (const topic of emitter.eventNames()) emitter.emit(topic);
+    for (const topic of emitter.eventNames()) emitter.emit(topic, true);
   }
 
   function scheduleReconnect(): void {
@@ -60,7 +56,7 @@ export function createSubscriptions(pool: pg.Pool, logger: Logger) {
     },
     isListening: () => isListening,
     /** Calls `listener` on each notification of `topic`, and after LISTEN reconnects. */
-    subscribe(topic: Topic, listener: () => void): () => void {
+    subscribe(topic: Topic, listener: (isReconnect: boolean) => void): () => void {
       emitter.on(topic, listener);
       return () => emitter.off(topic, listener);
     },

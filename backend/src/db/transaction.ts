@@ -9,8 +9,7 @@ export async function runInTransaction<Result>(
   const client = await pool.connect();
   let isBroken = false;
   try {
-    await client.query('BEGIN');
-    const result = await operation(client);
+    const [, result] = await Promise.all([client.query('BEGIN'), operation(client)]);
     await client.query('COMMIT');
     return result;
   } catch (error) {

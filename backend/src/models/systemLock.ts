@@ -11,20 +11,30 @@ export interface LockedSystem {
   panelSerial: string | null;
 }
 
+export type SystemKeyColumn = 'id' | 'panel_serial';
+
+export async function lockSystemByKey(
+  transaction: Transaction,
+  keyColumn: SystemKeyColumn,
+  key: string,
+): Promise<LockedSystem | null> {
+  const { rows } = await transaction.query<LockedSystem>({
+    name: `lockSystem:${keyColumn}`,
+    text: `UPDATE systems SET version = version + 1 WHERE ${keyColumn} = $1
+           RETURNING id, name, time_zone AS "timeZone", language, arm_mode AS "armMode",
+                     panel_serial AS "panelSerial", pg_notify($2, 'system:' || id)`,
+    values: [key, NOTIFY_CHANNEL],
+  });
+  return rows[0] ?? null;
+}
+
 /**
  * Locks the system row so that concurrent panel messages and commands serialize.
  * On commit, `version` has increased and pending status polls wake.
  */
-export async function lockSystem(
+export function lockSystem(
   transaction: Transaction,
   systemId: string,
 ): Promise<LockedSystem | null> {
-  const { rows } = await transaction.query<LockedSystem>({
-    name: 'lockSystem',
-    text: `UPDATE systems SET version = version + 1 WHERE id = $1
-           RETURNING id, name, time_zone AS "timeZone", language, arm_mode AS "armMode",
-                     panel_serial AS "panelSerial", pg_notify($2, 'system:' || id)`,
-    values: [systemId, NOTIFY_CHANNEL],
-  });
-  return rows[0] ?? null;
+  return lockSystemByKey(transaction, 'id', systemId);
 }

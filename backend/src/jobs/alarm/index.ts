@@ -1,3 +1,11 @@
 import type { JobHandler } from '../jobHandler';
+import { availabilityCheckHandler, availabilitySweepHandler } from './availability';
+import { commandRetentionHandler } from './commandRetention';
+import { deadlineHandler } from './deadline';
 
-export const alarmJobHandlers: JobHandler[] = [];
+export const alarmJobHandlers: JobHandler[] = [
+  deadlineHandler,
+  availabilitySweepHandler,
+  availabilityCheckHandler,
+  commandRetentionHandler,
+];

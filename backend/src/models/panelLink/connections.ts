@@ -1,0 +1,52 @@
+import type { Queryable } from '../../db/pool';
+import { NOTIFY_CHANNEL } from '../../db/subscriptions';
+import type { Transaction } from '../../db/transaction';
+
+/** Identifies one socket of a panel. The highest `epoch` is the current connection. */
+export interface ConnectionKey {
+  serial: string;
+  epoch: number;
+}
+
+/**
+ * Returns the new connection's epoch and the panel's system, or null for wrong credentials.
+ * The notification makes the process that holds the previous connection close it.
+ */
+export async function startConnectionEpoch(
+  database: Queryable,
+  serial: string,
+  secretHash: Buffer,
+) {
+  const { rows } = await database.query<{ epoch: number; systemId: string | null }>({
+    name: 'startConnectionEpoch',
+    text: `UPDATE panels SET connection_epoch = connection_epoch + 1
+           WHERE serial = $1 AND secret_hash = $2
+           RETURNING connection_epoch AS epoch, pg_notify($3, 'panel:' || serial),
+                     (SELECT id FROM systems WHERE panel_serial = $1) AS "systemId"`,
+    values: [serial, secretHash, NOTIFY_CHANNEL],
+  });
+  return rows[0] ?? null;
+}
+
+export async function isCurrentConnection(
+  database: Queryable,
+  { serial, epoch }: ConnectionKey,
+): Promise<boolean> {
+  const { rowCount } = await database.query({
+    name: 'isCurrentConnection',
+    text: 'SELECT FROM panels WHERE serial = $1 AND connection_epoch = $2',
+    values: [serial, epoch],
+  });
+  return rowCount === 1;
+}
+
+/** Serializes claims of one panel. Returns null for an unknown serial. */
+export async function lockPanelClaim(transaction: Transaction, serial: string) {
+  await transaction.query('SELECT FROM panels WHERE serial = $1 FOR NO KEY UPDATE', [serial]);
+  const { rows } = await transaction.query<{ systemId: string | null; lastSeen: Date | null }>(
+    `SELECT (SELECT id FROM systems WHERE panel_serial = $1) AS "systemId", received_at AS "lastSeen"
+     FROM panels LEFT JOIN panel_status USING (serial) WHERE serial = $1`,
+    [serial],
+  );
+  return rows[0] ?? null;
+}

@@ -1,0 +1,119 @@
+import { once } from 'node:events';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Socket } from 'node:net';
+import { MAX_MESSAGE_BYTES, normalizeSerial, OFFLINE_TIMEOUT_SEC } from '@vakta/core';
+import parseBasicAuth from 'basic-auth';
+import PQueue from 'p-queue';
+import { WebSocketServer } from 'ws';
+import type { ServerContext } from '../context';
+import { startConnectionEpoch } from '../models/panelLink/connections';
+import { hashSecret } from '../services/secrets';
+import { createHeartbeatBatch } from './heartbeatBatch';
+import { PanelConnection } from './panelConnection';
+import { BACKGROUND_PRIORITY, type PanelContext } from './panelContext';
+import { createTaskGroup } from './taskGroup';
+
+const BACKGROUND_POOL_FRACTION = 0.4;
+const MAX_BACKGROUND_QUEUE_SIZE = 50_000;
+const IDLE_TIMEOUT_MS = 2 * OFFLINE_TIMEOUT_SEC * 1000;
+const CLOSE_TIMEOUT_MS = 2000;
+const CLOSE_CODE_GOING_AWAY = 1001;
+const SERVER_OPTIONS = {
+  noServer: true,
+  path: '/panel/v1',
+  maxPayload: MAX_MESSAGE_BYTES,
+  closeTimeout: CLOSE_TIMEOUT_MS,
+};
+
+function destroySocket(this: Socket): void {
+  this.destroy();
+}
+
+function refuseUpgrade(socket: Socket, status: 401 | 404 | 503): void {
+  const headerLines = [`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, 'Connection: close'];
+  if (status === 401) headerLines.push('WWW-Authenticate: Basic realm="panel"');
+  socket.end(`${headerLines.join('\r\n')}\r\nContent-Length: 0\r\n\r\n`, () => socket.destroy());
+}
+
+/** The WebSocket endpoint that panels connect to. */
+export function createPanelEndpoint(serverContext: ServerContext) {
+  const { pool, logger, metrics } = serverContext;
+  const taskGroup = createTaskGroup(serverContext);
+  const heartbeatBatch = createHeartbeatBatch(pool, taskGroup);
+  const backgroundQueue = new PQueue({
+    concurrency: Math.ceil(pool.options.max * BACKGROUND_POOL_FRACTION),
+  });
+  const context: PanelContext = { ...serverContext, taskGroup, heartbeatBatch, backgroundQueue };
+  const webSocketServer = new WebSocketServer(SERVER_OPTIONS);
+  let isStopping = false;
+
+  const decrementPanelCount = () => metrics.panelsConnected.dec();
+
+  async function acceptPanel(
+    request: IncomingMessage,
+    head: Buffer,
+    serial: string,
+    secret: string,
+  ) {
+    const { socket } = request;
+    if (isStopping || !socket.readable) return refuseUpgrade(socket, 503);
+    const panel = await startConnectionEpoch(pool, serial, hashSecret(secret));
+    if (!panel) return refuseUpgrade(socket, 401);
+    let startup = Promise.resolve();
+    webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
+      socket.setTimeout(IDLE_TIMEOUT_MS, destroySocket);
+      metrics.panelsConnected.inc();
+      webSocket.on('close', decrementPanelCount);
+      const connection = new PanelConnection(context, webSocket, { serial, epoch: panel.epoch });
+      startup = connection.start(panel.systemId ?? undefined).catch((error: unknown) => {
+        logger.error({ err: error }, 'sending the panel configuration failed');
+        webSocket.terminate();
+      });
+    });
+    // Holding the queue slot keeps accepted panels from accumulating unfinished work.
+    await startup;
+  }
+
+  function handleUpgrade(request: IncomingMessage, socket: Socket, head: Buffer): void {
+    socket.on('error', destroySocket);
+    if (!webSocketServer.shouldHandle(request)) return refuseUpgrade(socket, 404);
+    const credentials = parseBasicAuth(request);
+    const serial = credentials && normalizeSerial(credentials.name);
+    if (!serial) return refuseUpgrade(socket, 401);
+    if (backgroundQueue.size >= MAX_BACKGROUND_QUEUE_SIZE) return refuseUpgrade(socket, 503);
+    const handshake = backgroundQueue.add(
+      () => acceptPanel(request, head, serial, credentials.pass),
+      { priority: BACKGROUND_PRIORITY.handshake },
+    );
+    taskGroup.trackTask(
+      handshake.catch((error: Error) => {
+        logger.warn({ reason: error.message }, 'panel handshake failed');
+        refuseUpgrade(socket, 503);
+      }),
+    );
+  }
+
+  /** Stores every received frame and heartbeat. Resolves with true if there were any. */
+  async function drainMessages(): Promise<boolean> {
+    for (let hadMessages = false; ; hadMessages = true) {
+      heartbeatBatch.flushHeartbeats();
+      if (!(await taskGroup.waitForTasks())) return hadMessages;
+    }
+  }
+
+  return {
+    drainMessages,
+    start(httpServer: Server): void {
+      httpServer.on('upgrade', handleUpgrade);
+    },
+    /** Closes every socket, and stores the frames that arrived before the panel's close frame. */
+    async stop(): Promise<void> {
+      isStopping = true;
+      taskGroup.stopRetries();
+      webSocketServer.close();
+      for (const socket of webSocketServer.clients) socket.close(CLOSE_CODE_GOING_AWAY);
+      await once(webSocketServer, 'close');
+      await drainMessages();
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { parseInput, statusQuerySchema, VaktaError } from '@vakta/core';
+import { Router } from 'express';
+import { requirePermission } from '../../middleware/authorization';
+import { findSystemStatus } from '../../models/systemViews';
+import { waitForNewVersion } from '../../services/status/waitForNewVersion';
+import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
+
+export const createStatusRouter: RouterFactory = (context) =>
+  Router().get(`${SYSTEM_PATH}/status`, async (request, response) => {
+    let member = await requirePermission(context, request, 'view');
+    const { afterVersion } = parseInput(statusQuerySchema, { ...request.query });
+    if (afterVersion !== undefined) {
+      await waitForNewVersion(context, member.systemId, afterVersion);
+      if (request.socket.destroyed) return;
+      // The session or the membership may have ended during the wait.
+      member = await requirePermission(context, request, 'view');
+    }
+    const status = await findSystemStatus(context.pool, member, new Date(context.clock.now()));
+    if (!status) throw new VaktaError('not_found', 'systemId matches no system');
+    response.json(status);
+  });

@@ -1,0 +1,16 @@
+import type { AlarmInput } from '@vakta/core';
+import { runInTransaction } from '../../db/transaction';
+import { lockAlarmState } from '../../models/alarmStates';
+import { applyInput, type AlarmContext } from './applySystemChange';
+
+/** Applies a job's `input`. Does nothing if the system has been deleted since the job was queued. */
+export function commitTimerInput(
+  context: AlarmContext,
+  systemId: string,
+  input: AlarmInput,
+): Promise<void> {
+  return runInTransaction(context.pool, async (transaction) => {
+    const locked = await lockAlarmState(transaction, 'id', systemId, new Date(context.clock.now()));
+    if (locked) await applyInput(context, transaction, locked, input);
+  });
+}

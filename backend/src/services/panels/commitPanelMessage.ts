@@ -1,0 +1,33 @@
+import type { PanelMessage } from '@vakta/core';
+import { runInTransaction } from '../../db/transaction';
+import { lockAlarmState } from '../../models/alarmStates';
+import { isCurrentConnection, type ConnectionKey } from '../../models/panelLink/connections';
+import { storeHeartbeats } from '../../models/panelLink/heartbeats';
+import { recordReadings } from '../../models/readings';
+import { applyInput, type AlarmContext } from '../alarm/applySystemChange';
+
+/** Applies `message` to the panel's system. A message from an unclaimed panel is discarded. */
+export function commitPanelMessage(
+  context: AlarmContext,
+  key: ConnectionKey,
+  message: PanelMessage,
+  receivedAt: Date,
+): Promise<{ isStaleConnection: boolean }> {
+  return runInTransaction(context.pool, async (transaction) => {
+    const [locked, isCurrent] = await Promise.all([
+      lockAlarmState(transaction, 'panel_serial', key.serial, new Date(context.clock.now())),
+      isCurrentConnection(transaction, key),
+    ]);
+    const isStaleConnection = !isCurrent;
+    if (locked) {
+      const input = { type: 'panel_message' as const, message, isStaleConnection };
+      await applyInput(context, transaction, locked, input);
+    }
+    // A fault and the reading that started or cleared it become visible together.
+    if (message.type === 'status') {
+      const heartbeat = { ...key, receivedAt, body: message.body };
+      await recordReadings(transaction, await storeHeartbeats(transaction, [heartbeat]));
+    }
+    return { isStaleConnection };
+  });
+}
