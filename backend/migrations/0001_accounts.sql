@@ -27,7 +27,7 @@ CREATE TABLE one_time_codes (
   -- A keyed hash of the code's purpose, address and user.
   key_hash bytea PRIMARY KEY,
   code_hash bytea NOT NULL,
-  failure_count integer NOT NULL DEFAULT 0,
+  attempt_count integer NOT NULL DEFAULT 0,
   expires_at timestamptz NOT NULL
 );
 

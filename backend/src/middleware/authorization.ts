@@ -1,7 +1,7 @@
 import { assertPermission, isUuid, VaktaError, type Permission } from '@vakta/core';
 import type { Request } from 'express';
 import type { ServerContext } from '../context';
-import { findSessionAccess, type Session, type SystemAccess } from '../models/access';
+import { findSessionAccess, type Requester, type Session } from '../models/access';
 import { hashSecret } from '../services/secrets';
 
 async function authenticateRequest(
@@ -26,7 +26,7 @@ export async function requirePermission(
   context: ServerContext,
   request: Request,
   permission: Permission,
-): Promise<Session & SystemAccess> {
+): Promise<Requester> {
   const { systemId } = request.params;
   const { access, ...session } = await authenticateRequest(
     context,

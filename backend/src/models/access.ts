@@ -14,6 +14,9 @@ export interface SystemAccess {
   role: Role;
 }
 
+/** The signed-in member who made a request. */
+export type Requester = Session & SystemAccess;
+
 /** The SQL condition under which a `memberships` row grants access at `nowPlaceholder`. */
 export function buildActiveMembershipSql(nowPlaceholder: `$${number}`): string {
   return `memberships.status = 'active'

@@ -7,12 +7,7 @@ import {
   MEMBERSHIP_DEADLINE_SQL,
   type MembershipRow,
 } from './memberships';
-
-const PENDING_INVITATIONS_SQL = `
-  SELECT ${MEMBERSHIP_COLUMNS_SQL}, systems.name AS "systemName", site_type AS "siteType",
-         time_zone AS "timeZone", (SELECT name FROM users WHERE id = invited_by) AS "inviterName"
-  FROM memberships JOIN systems ON systems.id = system_id
-  WHERE status = 'invited' AND ${MEMBERSHIP_DEADLINE_SQL} > $2`;
+import { buildVerifiedAddressesSql } from './users';
 
 /** Returns the invitations to the user's verified addresses, from systems that the user is not in. */
 export async function listInvitations(
@@ -21,25 +16,15 @@ export async function listInvitations(
   now: Date,
 ): Promise<Invitation[]> {
   const { rows } = await database.query<MembershipRow<Invitation>>(
-    `${PENDING_INVITATIONS_SQL}
-       AND invite_target IN (SELECT unnest(ARRAY[phone, CASE WHEN is_email_verified THEN email END])
-                             FROM users WHERE id = $1)
+    `SELECT ${MEMBERSHIP_COLUMNS_SQL}, systems.name AS "systemName", site_type AS "siteType",
+            time_zone AS "timeZone", (SELECT name FROM users WHERE id = invited_by) AS "inviterName"
+     FROM memberships JOIN systems ON systems.id = system_id
+     WHERE status = 'invited' AND ${MEMBERSHIP_DEADLINE_SQL} > $2
+       AND invite_target IN ${buildVerifiedAddressesSql('$1')}
        AND system_id NOT IN (SELECT system_id FROM memberships
                              WHERE user_id = $1 AND ${buildActiveMembershipSql('$2')})
      ORDER BY memberships.created_at DESC`,
     [userId, now],
   );
   return rows.map(mapMembershipRow);
-}
-
-export async function findPendingInvitation(
-  database: Queryable,
-  membershipId: string,
-  now: Date,
-): Promise<Invitation | null> {
-  const { rows } = await database.query<MembershipRow<Invitation>>(
-    `${PENDING_INVITATIONS_SQL} AND memberships.id = $1`,
-    [membershipId, now],
-  );
-  return rows.map(mapMembershipRow)[0] ?? null;
 }

@@ -1,5 +1,6 @@
 import { INVITATION_LIFETIME_SEC, ROLES, type Membership } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
+import { buildVerifiedAddressesSql } from './users';
 
 /** `Entity` as pg returns it. */
 export type MembershipRow<Entity = Membership> = Omit<Entity, 'expiresAt' | 'createdAt'> & {
@@ -111,10 +112,13 @@ export function deleteExpiredMemberships(database: Queryable, systemId: string, 
   );
 }
 
-export function deleteSentInvitations(database: Queryable, { systemId, userId }: Membership) {
+/** Deletes the system's invitations from the member and to the member's verified addresses. */
+export function deleteMemberInvitations(database: Queryable, { systemId, userId }: Membership) {
   return queryMemberships(
     database,
-    `DELETE FROM memberships WHERE system_id = $1 AND invited_by = $2 AND status = 'invited'
+    `DELETE FROM memberships
+     WHERE system_id = $1 AND status = 'invited'
+       AND (invited_by = $2 OR invite_target IN ${buildVerifiedAddressesSql('$2')})
      RETURNING ${MEMBERSHIP_COLUMNS_SQL}`,
     [systemId, userId],
   );

@@ -17,6 +17,11 @@ export interface Account {
 export const ACCOUNT_COLUMNS_SQL = `users.id, name, email, is_email_verified AS "isEmailVerified", phone,
   password_hash AS "passwordHash", language, users.created_at AS "createdAt"`;
 
+export function buildVerifiedAddressesSql(userIdPlaceholder: `$${number}`): string {
+  return `(SELECT unnest(ARRAY[phone, CASE WHEN is_email_verified THEN email END])
+           FROM users WHERE id = ${userIdPlaceholder})`;
+}
+
 type NewAccount = Pick<Account, 'name' | 'language' | 'createdAt'> &
   Partial<Pick<Account, 'email' | 'phone' | 'passwordHash'>>;
 

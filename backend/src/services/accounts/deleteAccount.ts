@@ -1,0 +1,49 @@
+import { VaktaError } from '@vakta/core';
+import type { ServerContext } from '../../context';
+import { runInTransaction } from '../../db/transaction';
+import type { Session } from '../../models/access';
+import { listUserMemberships } from '../../models/accounts/memberships';
+import { deleteUser } from '../../models/accounts/users';
+import { eraseUserFromEvents } from '../../models/events';
+import { lockSystem } from '../../models/systemLock';
+import { eraseUserFromAlarmState } from '../alarm/eraseUserFromAlarmState';
+import { endMembership } from '../members/removeMember';
+import { lockSessionAccount } from './sessions';
+
+/** Leaves every system and erases the user's name and addresses from history. */
+export function deleteAccount({ pool, clock }: ServerContext, session: Session): Promise<void> {
+  const { userId } = session;
+  return runInTransaction(pool, async (transaction) => {
+    const account = await lockSessionAccount(transaction, session);
+    for (const { systemId } of await listUserMemberships(transaction, userId)) {
+      await lockSystem(transaction, systemId);
+    }
+    // Read again under the locks, since a transfer may have made the user an owner meanwhile.
+    const memberships = await listUserMemberships(transaction, userId);
+    if (memberships.some(({ role }) => role === 'owner')) {
+      throw new VaktaError(
+        'owns_systems',
+        'each owned system must be transferred or deleted first',
+      );
+    }
+
+    const change = {
+      transaction,
+      actor: { userId, name: account.name },
+      now: new Date(clock.now()),
+    };
+    for (const membership of memberships) await endMembership(change, membership, 'member_left');
+    const addresses = [
+      account.phone,
+      account.isEmailVerified ? account.email : null,
+      ...memberships.map(({ inviteTarget }) => inviteTarget),
+    ];
+    await eraseUserFromEvents(
+      transaction,
+      userId,
+      addresses.filter((address) => address !== null),
+    );
+    await eraseUserFromAlarmState({ pool, clock }, transaction, userId);
+    await deleteUser(transaction, userId);
+  });
+}

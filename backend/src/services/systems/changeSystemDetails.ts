@@ -1,0 +1,36 @@
+import type { EventDraft, System, UpdateSystemRequest } from '@vakta/core';
+import type { ServerContext } from '../../context';
+import type { Requester } from '../../models/access';
+import { updateSystem } from '../../models/systems';
+import { recordEvents } from '../events/recordEvents';
+import { runAsMember } from '../members/runAsMember';
+import { getSystem } from './getSystem';
+
+// Coordinates are absent because history outlives the system.
+const LOGGED_FIELDS = ['name', 'siteType', 'timeZone', 'language', 'homeRadiusM'] as const;
+
+/** Changes the settings that do not live on the panel. */
+export function changeSystemDetails(
+  context: ServerContext,
+  requester: Requester,
+  input: UpdateSystemRequest,
+): Promise<System> {
+  return runAsMember(context, requester, 'manageSettings', async ({ transaction, actor, now }) => {
+    const previous = await getSystem(transaction, requester, now);
+    await updateSystem(transaction, previous.id, input);
+    const system = await getSystem(transaction, requester, now);
+
+    const changes = LOGGED_FIELDS.map((field) => ({
+      field,
+      oldValue: previous[field],
+      newValue: system[field],
+    })).filter(({ oldValue, newValue }) => oldValue !== newValue);
+    const events: EventDraft[] = [];
+    if (changes.length > 0) events.push({ code: 'settings_changed', params: { changes }, actor });
+    if (system.homeLat !== previous.homeLat || system.homeLng !== previous.homeLng) {
+      events.push({ code: 'home_location_changed', params: {}, actor });
+    }
+    await recordEvents(transaction, system.id, events, now);
+    return system;
+  });
+}

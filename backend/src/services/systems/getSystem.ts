@@ -1,0 +1,15 @@
+import { VaktaError, type System } from '@vakta/core';
+import type { Queryable } from '../../db/pool';
+import type { SystemAccess } from '../../models/access';
+import { findSystem } from '../../models/systemViews';
+
+/** Returns the system as `role` may see it. */
+export async function getSystem(
+  database: Queryable,
+  { systemId, role }: Pick<SystemAccess, 'systemId' | 'role'>,
+  now: Date,
+): Promise<System> {
+  const system = await findSystem(database, systemId, role, now);
+  if (!system) throw new VaktaError('not_found', 'systemId matches no system');
+  return system;
+}
