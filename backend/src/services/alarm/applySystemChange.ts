@@ -9,6 +9,8 @@ export type AlarmContext = Pick<ServerDependencies, 'pool' | 'clock'>;
 
 interface AppliedChange extends LockedAlarmState {
   effects: AlarmEffect[];
+  /** The time from which the transition computed its deadlines. */
+  now: Date;
 }
 
 /** Locks the system and loads its state. Throws `not_found` for a deleted system. */
@@ -40,7 +42,7 @@ export async function applyInput(
     state !== previousState && updateAlarmState(transaction, system.id, state),
     applyEffects(),
   ]);
-  return { system, state, effects };
+  return { system, state, effects, now };
 }
 
 /** The write path of alarm state: locks the system, applies `input` and stores the effects. */

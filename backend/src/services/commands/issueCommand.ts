@@ -48,7 +48,7 @@ export async function issueCommand(
   }
 
   const commandId = randomUUID();
-  const { effects } = await applyInput(context, transaction, locked, {
+  const { effects, now } = await applyInput(context, transaction, locked, {
     type: 'command',
     commandId,
     request,
@@ -59,7 +59,6 @@ export async function issueCommand(
   const outcome = effects
     .filter((effect) => effect.type === 'complete_command')
     .find((effect) => effect.commandId === commandId);
-  const now = new Date(context.clock.now());
   const command = await insertCommand(
     transaction,
     { id: commandId, systemId, issuedBy, idempotencyKey, request, outcome },

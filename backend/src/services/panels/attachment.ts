@@ -15,12 +15,12 @@ export async function detachPanel(
   transaction: Transaction,
   systemId: string,
 ): Promise<void> {
-  const { system } = await applySystemChange(context, transaction, systemId, {
+  const { system, now } = await applySystemChange(context, transaction, systemId, {
     type: 'panel_detached',
   });
   if (!system.panelSerial) return;
   await updateSystem(transaction, systemId, { panelSerial: null });
-  await queuePanelConfig(transaction, system.panelSerial, null, new Date(context.clock.now()));
+  await queuePanelConfig(transaction, system.panelSerial, null, now);
 }
 
 /** Gives the system an online, unclaimed panel, in place of any that it has. */
