@@ -1,6 +1,7 @@
 import { acknowledgeSchema, parseInput, positionSchema, type Permission } from '@vakta/core';
 import { Router, type Request } from 'express';
 import { requirePermission } from '../../middleware/authorization';
+import { endAlarm } from '../../services/alarm/endAlarm';
 import { getIncident } from '../../services/incidents/incidentAccess';
 import { acknowledgeIncident, sharePosition } from '../../services/incidents/respondToIncident';
 import { queueTestAlarm } from '../../services/notifications/memberPushes';
@@ -25,6 +26,14 @@ export const createIncidentRouter: RouterFactory = (context) => {
       const { member, key } = await authorizeRequest(request, 'acknowledge');
       const { isResponding } = parseInput(acknowledgeSchema, request.body);
       response.json(await acknowledgeIncident(context, key, member, isResponding));
+    })
+    .post(`${INCIDENT_PATH}/resolve`, async (request, response) => {
+      const { member, key } = await authorizeRequest(request, 'disarm');
+      await endAlarm(context, key.systemId, key.incidentId, {
+        userId: member.userId,
+        name: member.name,
+      });
+      response.json(await getIncident(context, key));
     })
     .put(`${INCIDENT_PATH}/position`, async (request, response) => {
       const { member, key } = await authorizeRequest(request, 'emergency');
