@@ -1,1 +1,2 @@
-export {};
+export * from './runTimes';
+export * from './schedule';

@@ -1,3 +1,17 @@
-import type { JobHandler } from '../jobHandler';
+import { runSchedule } from '../../services/schedules/runSchedule';
+import { SCHEDULE_RUN_JOB } from '../../services/schedules/scheduleRecords';
+import { defineJobHandler, type JobHandler } from '../jobHandler';
 
-export const scheduleJobHandlers: JobHandler[] = [];
+const RETRY_DELAY_MS = 5000;
+
+export const scheduleJobHandlers: JobHandler[] = [
+  defineJobHandler({
+    type: SCHEDULE_RUN_JOB,
+    // Many sites arm in the same minute, and must leave the pool free for alarms.
+    concurrency: 2,
+    async runJob(context, { payload }) {
+      const outcome = await runSchedule(context, payload.systemId, payload.scheduleId);
+      if (outcome === 'postponed') return { runAtMs: context.clock.now() + RETRY_DELAY_MS };
+    },
+  }),
+];
