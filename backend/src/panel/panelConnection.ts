@@ -63,8 +63,6 @@ export class PanelConnection {
   private handleNotification(isReconnect: boolean): void {
     const { backgroundQueue, taskGroup } = this.context;
     const deliverOutbox = () => this.sender.deliverOutbox();
-    // The panel may have been claimed or released.
-    this.snapshotCache.invalidateSnapshot();
     taskGroup.trackTask(
       isReconnect
         ? backgroundQueue.add(deliverOutbox, { priority: BACKGROUND_PRIORITY.outboxReread })
@@ -90,10 +88,14 @@ export class PanelConnection {
   }
 
   private async handleStatus(message: MessageOfType<'status'>, receivedAt: Date): Promise<void> {
-    const { clock, heartbeatBatch } = this.context;
+    const { clock, backgroundQueue, heartbeatBatch } = this.context;
     const snapshot = await this.snapshotCache.getSnapshot();
-    if (snapshot && requiresWritePath(snapshot.state, message.body, clock.now()))
-      await this.commitMessage(message, receivedAt);
+    if (snapshot && requiresWritePath(snapshot.state, message.body, clock.now())) {
+      // A regional power cut changes the status of every panel at once.
+      await backgroundQueue.add(() => this.commitMessage(message, receivedAt), {
+        priority: BACKGROUND_PRIORITY.status,
+      });
+    }
     heartbeatBatch.addHeartbeat({ ...this.key, receivedAt, body: message.body });
   }
 

@@ -3,8 +3,8 @@ import type { ServerContext } from '../context';
 import type { HeartbeatBatch } from './heartbeatBatch';
 import type { TaskGroup } from './taskGroup';
 
-/** Priorities in `backgroundQueue`. A connected panel's events wait behind its snapshot load. */
-export const BACKGROUND_PRIORITY = { snapshot: 2, handshake: 1, outboxReread: 0 };
+/** Priorities in `backgroundQueue`. A connected panel's events wait behind its status. */
+export const BACKGROUND_PRIORITY = { status: 2, handshake: 1, outboxReread: 0 };
 
 /** What the panel connections of one process share. */
 export interface PanelContext extends ServerContext {

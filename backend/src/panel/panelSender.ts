@@ -57,6 +57,8 @@ export class PanelSender {
       entries = entries.filter(({ message }) => message.type !== 'config');
     }
     for (const { message, deadline } of entries) {
+      // The panel may have been claimed by a system to which the cache is not yet subscribed.
+      if (message.type === 'config') this.snapshotCache.invalidateSnapshot();
       if (!deadline || this.context.clock.now() < Date.parse(deadline)) this.sendMessage(message);
     }
   }
