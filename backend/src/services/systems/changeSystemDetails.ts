@@ -4,6 +4,7 @@ import type { Requester } from '../../models/access';
 import { updateSystem } from '../../models/systems';
 import { recordEvents } from '../events/recordEvents';
 import { runAsMember } from '../members/runAsMember';
+import { applyTimeZoneToSchedules } from '../schedules/scheduleRecords';
 import { getSystem } from './getSystem';
 
 // Coordinates are absent because history outlives the system.
@@ -19,6 +20,9 @@ export function changeSystemDetails(
     const previous = await getSystem(transaction, requester, now);
     await updateSystem(transaction, previous.id, input);
     const system = await getSystem(transaction, requester, now);
+    if (system.timeZone !== previous.timeZone) {
+      await applyTimeZoneToSchedules(transaction, system.id, now);
+    }
 
     const changes = LOGGED_FIELDS.map((field) => ({
       field,
