@@ -6,16 +6,22 @@ export const CAMERA_PATH = '/camera/v1';
 export const STREAM_URL_LIFETIME_SEC = 600;
 
 // The serial is the user name in HTTP Basic authentication, so it cannot contain a colon.
-const CAMERA_SERIAL_PATTERN = /^[A-Z0-9._-]{0,64}$/;
+const CAMERA_SERIAL_PATTERN = /^[A-Z0-9._-]{1,64}$/;
+
+/** Returns the upper-case serial, or null if `input` is not a camera serial. */
+export function normalizeCameraSerial(input: string): string | null {
+  const serial = input.trim().toUpperCase();
+  return CAMERA_SERIAL_PATTERN.test(serial) ? serial : null;
+}
 
 export const cameraBindRequestSchema = object({
   bindToken: createTextField(128).required(),
-  serial: createStringField((value) => value.trim().toUpperCase())
+  serial: createStringField((value) => normalizeCameraSerial(value) ?? value)
     .test(
       createRule<string>(
         'invalid',
         'have at most 64 letters, digits, dots, dashes or underscores',
-        (value) => CAMERA_SERIAL_PATTERN.test(value),
+        (value) => value === '' || normalizeCameraSerial(value) !== null,
       ),
     )
     .required(),
