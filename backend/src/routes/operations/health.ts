@@ -1,7 +1,17 @@
+import { VaktaError } from '@vakta/core';
 import { Router } from 'express';
+import type { ServerContext } from '../../context';
 
-export function createHealthRouter(): Router {
-  return Router().get('/healthz', (_request, response) => {
-    response.json({ status: 'ok' });
-  });
+export function createHealthRouter({ pool, subscriptions }: ServerContext): Router {
+  return Router()
+    .get('/healthz', (_request, response) => {
+      response.json({ status: 'ok' });
+    })
+    .get('/readyz', async (_request, response) => {
+      if (!subscriptions.isListening()) {
+        throw new VaktaError('service_unavailable', 'LISTEN connection is not established');
+      }
+      await pool.query('SELECT 1');
+      response.json({ status: 'ready' });
+    });
 }
