@@ -4,6 +4,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { ServerContext } from './context';
 import { createErrorHandler } from './middleware/handleError';
+import { createRequestLogger } from './middleware/logRequests';
 import { routerFactories } from './routes';
 
 const PREFLIGHT_CACHE_SEC = 7200;
@@ -12,6 +13,7 @@ export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
+  app.use(createRequestLogger(context.logger));
   app.use(helmet());
   app.use(cors({ origin: context.config.corsOrigins, maxAge: PREFLIGHT_CACHE_SEC }));
   app.use((_request, response, next) => {
