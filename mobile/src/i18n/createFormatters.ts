@@ -4,6 +4,7 @@ import moment from 'moment';
 import 'moment/locale/de';
 import 'moment/locale/sv';
 import 'moment/locale/en-gb';
+import { toApiError } from '../api/apiError';
 
 /** A Date, an ISO 8601 string or Unix milliseconds. */
 type Instant = Date | string | number;
@@ -65,6 +66,14 @@ export function createFormatters(language: Language, t: TFunction) {
     formatAge(time: Instant, nowMs: number): string {
       const ageMs = nowMs - new Date(time).getTime();
       return ageMs < JUST_NOW_THRESHOLD_MS ? t('common.justNow') : formatOffset(-ageMs);
+    },
+
+    /** The user's text for any rejection value. */
+    formatError(error: unknown): string {
+      const { code, details } = toApiError(error);
+      if (code !== 'rate_limited') return t(`errors.${code}`);
+      const retryAfterMinutes = Math.ceil((details?.retryAfterSec || 1) / 60);
+      return t('errors.rate_limited', { delay: formatOffset(retryAfterMinutes * 60_000) });
     },
   };
 }

@@ -1,0 +1,37 @@
+import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { App } from '@vakta/mobile/src/App';
+import { createAppRuntime } from '@vakta/mobile/src/createAppRuntime';
+import { createExpoDeviceService } from '@vakta/mobile/src/platform/expoDeviceService';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+import type { AppMessage } from '../appMessages';
+import { createAppChannel } from './appChannel';
+import { createFakeServices } from './fakeServices';
+import { NotificationOverlay } from './push/NotificationOverlay';
+
+const channel = createAppChannel();
+if (Platform.OS === 'web') {
+  // `parent` is the console, or this window when it is not framed.
+  window.addEventListener('message', ({ source, data }: MessageEvent<AppMessage | null>) => {
+    if (source === window.parent && data?.type) channel.sendMessage(data);
+  });
+}
+
+const environment = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,
+  fetch: fetch.bind(globalThis),
+  storage: AsyncStorage,
+};
+const fakeServices = createFakeServices({ ...environment, channel });
+const runtime = createAppRuntime({
+  ...environment,
+  ...fakeServices,
+  device: createExpoDeviceService(),
+  crashReporter: { reportError: (error) => console.error(error) },
+});
+
+registerRootComponent(() =>
+  createElement(App, { runtime }, createElement(NotificationOverlay, { push: fakeServices.push })),
+);

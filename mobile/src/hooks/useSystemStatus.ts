@@ -1,0 +1,33 @@
+import { hasPermission, type Permission } from '@vakta/core';
+import { createContext, use } from 'react';
+import { selectPollState } from '../store/connectionSlice';
+import type { StatusSnapshot } from '../store/systemsSlice';
+import { useAppSelector } from './useAppStore';
+
+/** Navigation provides it to every screen whose route has a `systemId`. */
+export const SystemStatusContext = createContext<StatusSnapshot | null>(null);
+
+/** The status of the screen's system. Each part keeps its identity until its content changes. */
+export function useSystemStatus(): StatusSnapshot {
+  const status = use(SystemStatusContext);
+  if (!status) throw new Error('useSystemStatus requires a route with the parameter systemId');
+  return status;
+}
+
+export function usePermission(permission: Permission): boolean {
+  return hasPermission(useSystemStatus().role, permission);
+}
+
+export function useConnection() {
+  const { system } = useSystemStatus();
+  const pollState = useAppSelector((state) => selectPollState(state, system.id));
+  const isOffline = pollState === 'failed';
+  return {
+    /** The status is unconfirmed, so no part of it may be shown as current. */
+    isLastKnown: pollState !== 'current',
+    /** The backend is unreachable. */
+    isOffline,
+    /** Applies to the commands that need the panel. */
+    canSendCommands: !isOffline && system.online,
+  };
+}

@@ -1,0 +1,77 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useAppSelector, useRuntime } from '../hooks';
+import { AUTH_SCREENS } from '../screens/auth/routes';
+import type { StackRoutes } from '../screens/routeTypes';
+import type { RootState } from '../store/rootReducer';
+import { selectIsSignedIn } from '../store/sessionSlice';
+import { useTheme } from '../theme';
+import { SIGNED_IN_SCREENS } from './screenRegistry';
+import { getRouteSystemId, SystemScope } from './SystemScope';
+import { usePendingTarget } from './usePendingTarget';
+
+const Stack = createNativeStackNavigator();
+
+/** A cold start opens the last system's Dashboard, so that disarming takes one tap. */
+function getColdStartState({ systems: { lastSystemId } }: RootState): InitialState | undefined {
+  if (!lastSystemId) return undefined;
+  return {
+    routes: [{ name: 'SystemList' }, { name: 'System', params: { systemId: lastSystemId } }],
+  };
+}
+
+function renderScreenLayout(props: { route: { params?: object }; children: ReactElement }) {
+  const systemId = getRouteSystemId(props.route);
+  if (!systemId) return props.children;
+  return (
+    <SystemScope key={systemId} systemId={systemId}>
+      {props.children}
+    </SystemScope>
+  );
+}
+
+function useNavigationTheme() {
+  const { isDark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...colors, card: colors.surface, notification: colors.error },
+    }),
+    [isDark, colors],
+  );
+}
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  const { store } = useRuntime();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setIsReady] = useState(false);
+  usePendingTarget(navigation, isReady && isSignedIn);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      initialState={initialState ?? getColdStartState(store.getState())}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        initialRouteName={isSignedIn ? 'SystemList' : 'SignIn'}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
+        {Object.entries(isSignedIn ? SIGNED_IN_SCREENS : AUTH_SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

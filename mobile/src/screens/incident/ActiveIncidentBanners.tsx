@@ -1,0 +1,3 @@
+export function ActiveIncidentBanners() {
+  return null;
+}

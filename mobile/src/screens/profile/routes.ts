@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../routeTypes';
+
+export type ProfileRoutes = {
+  Profile: undefined;
+};
+
+export const PROFILE_SCREENS: ScreenRegistry<ProfileRoutes> = {};

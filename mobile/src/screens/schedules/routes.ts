@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../routeTypes';
+
+export type ScheduleRoutes = {
+  Schedules: { systemId: string };
+};
+
+export const SCHEDULE_SCREENS: ScreenRegistry<ScheduleRoutes> = {};

@@ -1,0 +1,32 @@
+import type { SessionResponse, User } from '@vakta/core';
+import { baseApi } from '../api/baseApi';
+import { sendRequest } from '../api/sendRequest';
+import type { AppThunk } from './createAppStore';
+import { selectUser, signedIn, signedOut, userUpdated } from './sessionSlice';
+
+/** Stores the token and switches navigation to the signed-in screens. */
+export function startSession({ token, user }: SessionResponse): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokenStore }) => {
+    await tokenStore.setToken(token);
+    dispatch(signedIn(user));
+  };
+}
+
+/** Deletes the token and all of the user's state from this phone. Sends no request. */
+export function endSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokenStore, services }) => {
+    const tokenRemoval = tokenStore.clearToken();
+    dispatch(signedOut());
+    dispatch(baseApi.util.resetApiState());
+    await tokenRemoval.catch(services.crashReporter.reportError);
+  };
+}
+
+export function fetchUser(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, extra) => {
+    const userAtRequest = selectUser(getState());
+    const { data } = await sendRequest<User>('/me', { dispatch, extra });
+    // A profile change that was saved during the request is newer than this response.
+    if (data && selectUser(getState()) === userAtRequest) dispatch(userUpdated(data));
+  };
+}

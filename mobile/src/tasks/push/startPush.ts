@@ -1,0 +1,3 @@
+import type { AppRuntime } from '../../appRuntime';
+
+export function startPush(_runtime: AppRuntime): void {}

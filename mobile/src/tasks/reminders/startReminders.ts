@@ -1,0 +1,3 @@
+import type { AppRuntime } from '../../appRuntime';
+
+export function startReminders(_runtime: AppRuntime): void {}
