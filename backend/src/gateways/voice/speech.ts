@@ -19,7 +19,8 @@ export async function synthesizeSpeech(
 ): Promise<void> {
   // A file keeps `text` from being read as options. espeak-ng reads "[[" as phoneme input.
   await writeFile(join(directory, 'message.txt'), text.replace(/[[\]]/g, ' '));
-  const options = { cwd: directory, signal };
+  // espeak-ng creates a PulseAudio runtime directory even when it writes to a file.
+  const options = { cwd: directory, env: { ...process.env, XDG_RUNTIME_DIR: directory }, signal };
   await runProgram(
     'espeak-ng',
     ['-v', language, '-s', String(WORDS_PER_MINUTE), '-f', 'message.txt', '-w', 'speech.wav'],
