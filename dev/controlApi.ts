@@ -1,4 +1,4 @@
-import type { ArmMode, PushChannel, PushData, Role, SensorKind } from '@vakta/core';
+import type { ArmMode, PushChannel, PushData, SensorKind } from '@vakta/core';
 
 // Response types of the dev control API, shared by the dev server, the dev app and the console.
 
@@ -38,10 +38,13 @@ export interface PanelSimulatorState {
   zones: ({ zone: string; kind: SensorKind; open: boolean; isMissing: boolean } & ZoneReadings)[];
 }
 
-export interface TestLogin {
-  role: Role;
-  name: string;
-  email: string;
-  phone: string;
-  password: string;
+export interface SimulatedSite extends PanelSimulatorState {
+  /** Null for an unclaimed panel. */
+  system: {
+    id: string;
+    name: string;
+    homeLat: number | null;
+    homeLng: number | null;
+    nameByZone: Record<string, string>;
+  } | null;
 }

@@ -19,7 +19,9 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export class DatabaseConnectionError extends Error {}
+export class DatabaseConnectionError extends Error {
+  override readonly name = 'DatabaseConnectionError';
+}
 
 async function runMaintenanceQuery(text: string, values?: unknown[]) {
   const client = new pg.Client(getDatabaseUrl('postgres'));

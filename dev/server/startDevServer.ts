@@ -5,14 +5,16 @@ import { createServer } from '@vakta/backend/createServer';
 import { runMigrations } from '@vakta/backend/db/migrations';
 import { createPool } from '@vakta/backend/db/pool';
 import type { Gateways } from '@vakta/backend/gateways/interfaces';
-import express from 'express';
+import express, { type RequestHandler } from 'express';
 import { pino, type Logger } from 'pino';
+import { resumeCameraSimulators } from './cameras/cameraSetup';
 import { createControlRouter } from './control';
 import { createDatabaseIfAbsent } from './database';
 import { createDevClock } from './devClock';
 import { createDevConfig } from './devConfig';
 import type { DevContext } from './devContext';
 import { createFakeGateways } from './fakeGateways';
+import { resumeSimulatedPanels } from './panels/simulatedPanels';
 
 const POOL_SIZE = 8;
 
@@ -22,8 +24,8 @@ interface DevServerOptions {
   port?: number;
   /** This machine's LAN address. Without it the server listens on loopback only. */
   lanAddress?: string;
-  /** A static web export of the dev app, served on the backend's origin. */
-  webDirectory?: string;
+  /** Serves web pages on the backend's origin. */
+  pageHandler?: RequestHandler;
   config?: Partial<ServerConfig>;
   gateways?: Partial<Gateways>;
   logger?: Logger;
@@ -42,6 +44,11 @@ export async function startDevServer(options: DevServerOptions) {
 
   const pool = createPool(databaseUrl, POOL_SIZE, logger);
   const clock = createDevClock();
+  // An earlier run may have advanced the clock, and stored times must never lie in the future.
+  const { rows } = await pool.query<{ lastSeen: Date | null }>(
+    'SELECT max(received_at) AS "lastSeen" FROM panel_status',
+  );
+  clock.jumpToTime(rows[0]?.lastSeen?.getTime() ?? 0);
   const fakeGateways = createFakeGateways(clock);
   const server = createServer({
     pool,
@@ -77,8 +84,10 @@ export async function startDevServer(options: DevServerOptions) {
   };
   await server.start(httpServer);
   app.use('/dev', createControlRouter(devContext));
-  if (options.webDirectory) app.use(express.static(options.webDirectory));
+  if (options.pageHandler) app.use(options.pageHandler);
   app.use(server.app);
+  await resumeSimulatedPanels(devContext);
+  await resumeCameraSimulators(devContext);
 
   return {
     ...devContext,

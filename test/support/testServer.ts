@@ -1,19 +1,28 @@
 import { randomUUID } from 'node:crypto';
+import express from 'express';
+import { pino } from 'pino';
 import { dropDatabase, getDatabaseUrl } from '../../dev/server/database';
+import { addUnclaimedPanel } from '../../dev/server/panels/simulatedPanels';
 import { createScenario } from '../../dev/server/scenarios/createScenario';
 import { startDevServer } from '../../dev/server/startDevServer';
 import { createApiClient } from './apiClient';
 
 /** Starts the backend in this process, on a new database. `options` go to `startDevServer`. */
-export async function startTestServer(options = {}) {
+export async function startTestServer({ webDirectory = undefined, ...options } = {}) {
   const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
-  const server = await startDevServer({ databaseUrl, ...options });
+  const server = await startDevServer({
+    logger: pino({ level: 'error' }),
+    databaseUrl,
+    pageHandler: webDirectory && express.static(webDirectory),
+    ...options,
+  });
   const createClient = (token = undefined) => createApiClient(`${server.url}/api/v1`, token);
 
   return {
     ...server,
     databaseUrl,
     createClient,
+    addUnclaimedPanel: (startSimulator = true) => addUnclaimedPanel(server, startSimulator),
     /** Adds `simulator`, and `clients[role]`, whose paths are relative to the system. */
     async createScenario(scenarioOptions = {}) {
       const scenario = await createScenario(server, scenarioOptions);

@@ -1,9 +1,14 @@
 import { createErrorHandler } from '@vakta/backend/middleware/handleError';
 import cors from 'cors';
 import express, { Router } from 'express';
+import { createCameraControlRouter } from '../cameras/controlRouter';
+import { createMediaRouter } from '../cameras/mediaRouter';
 import type { DevContext } from '../devContext';
 import { createClockRouter } from './clock';
 import { createMessageRouter } from './messages';
+import { createPanelRouter } from './panels';
+import { createScenarioRouter } from './scenarios';
+import { createSimulatorRouter } from './simulators';
 
 /** The dev control API, which the console and the browser tests drive. */
 export function createControlRouter(devContext: DevContext): Router {
@@ -13,6 +18,11 @@ export function createControlRouter(devContext: DevContext): Router {
     express.json(),
     createClockRouter(devContext),
     createMessageRouter(devContext),
+    createPanelRouter(devContext),
+    createScenarioRouter(devContext),
+    createSimulatorRouter(devContext),
+    createCameraControlRouter(devContext),
+    createMediaRouter(devContext),
     createErrorHandler(logger),
   );
 }

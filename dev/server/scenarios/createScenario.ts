@@ -1,4 +1,4 @@
-import { generateSecret, generateSerial, hashSecret } from '@vakta/backend/services/secrets';
+import { provisionPanel } from '@vakta/backend/services/panels/provisionPanel';
 import {
   CONTACT_CHANNELS,
   createEnumField,
@@ -16,7 +16,9 @@ import {
   type Role,
 } from '@vakta/core';
 import { boolean, object, type InferType } from 'yup';
+import { addScenarioCamera } from '../cameras/cameraSetup';
 import type { DevContext } from '../devContext';
+import { addSimulatedPanel } from '../panels/simulatedPanels';
 import { insertRow } from './insertRow';
 import { createScenarioUser, generateLogin, generatePhone, type ScenarioUser } from './members';
 import { SITE_FIXTURES, type SensorFixture } from './sites';
@@ -52,12 +54,7 @@ export async function createScenario(
         createScenarioUser(devContext.context, generateLogin(role), options.language),
     ),
   );
-  const panel = { serial: generateSerial(), secret: generateSecret() };
-  await insertRow(pool, 'panels', {
-    serial: panel.serial,
-    secret_hash: hashSecret(panel.secret),
-    created_at: createdAt,
-  });
+  const panel = await provisionPanel(devContext.context);
   const systemId = await insertRow(pool, 'systems', {
     owner_id: users.find((user) => user.role === 'owner')?.userId,
     name,
@@ -116,7 +113,15 @@ export async function createScenario(
     }),
   );
 
-  return { systemId, name, panel, members, devices, contacts };
-}
+  const camera = options.hasCamera
+    ? await addScenarioCamera(devContext, systemId, site.camera)
+    : null;
+  if (options.startSimulator) {
+    const zoneReadings = Object.fromEntries(
+      Object.values(site.sensors).map((sensor) => [sensor.zone, sensor]),
+    );
+    await addSimulatedPanel(devContext, { ...panel, zoneReadings });
+  }
 
-export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+  return { systemId, name, panel, members, devices, contacts, camera };
+}

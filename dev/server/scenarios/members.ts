@@ -3,16 +3,8 @@ import { hash } from '@node-rs/argon2';
 import type { ServerContext } from '@vakta/backend/context';
 import { generateSecret, hashSecret } from '@vakta/backend/services/secrets';
 import type { Language, Role } from '@vakta/core';
-import type { TestLogin } from '../../controlApi';
+import { TEST_LOGINS, TEST_PASSWORD, type TestLogin } from '../../testLogins';
 import { insertRow } from './insertRow';
-
-const TEST_PASSWORD = 'vakta-test';
-const NAME_BY_ROLE: Record<Role, string> = {
-  owner: 'Anna',
-  admin: 'Erik',
-  arm: 'Maja',
-  viewer: 'Nils',
-};
 
 let passwordHash: Promise<string> | undefined;
 
@@ -29,11 +21,9 @@ export function generatePhone(): string {
 
 export function generateLogin(role: Role): TestLogin {
   return {
-    role,
-    name: NAME_BY_ROLE[role],
+    ...TEST_LOGINS[role],
     email: `${role}-${randomUUID().slice(0, 8)}@example.com`,
     phone: generatePhone(),
-    password: TEST_PASSWORD,
   };
 }
 

@@ -1,0 +1,66 @@
+import { runInTransaction } from '@vakta/backend/db/transaction';
+import { issueCommand } from '@vakta/backend/services/commands/issueCommand';
+import { SITE_TYPES, type CommandRequest } from '@vakta/core';
+import { TEST_LOGINS } from '../testLogins';
+import type { DevContext } from './devContext';
+import { createScenario } from './scenarios/createScenario';
+import { createScenarioUser, type ScenarioUser } from './scenarios/members';
+import { seedReadings } from './seedReadings';
+import type { PanelSimulator } from './simulators/panelSimulator';
+
+/** Runs a real command, then moves all of the system's events `ageMin` minutes into the past. */
+async function seedCommand(
+  devContext: DevContext,
+  systemId: string,
+  user: ScenarioUser,
+  request: CommandRequest,
+  ageMin: number,
+): Promise<void> {
+  const { context } = devContext;
+  const actor = { userId: user.userId, name: user.name };
+  await runInTransaction(context.pool, (transaction) =>
+    issueCommand(context, transaction, { systemId, request, actor }),
+  );
+  await devContext.waitUntilIdle();
+  await context.pool.query(
+    'UPDATE events SET created_at = created_at - make_interval(mins => $2) WHERE system_id = $1',
+    [systemId, ageMin],
+  );
+}
+
+/** Gives an empty database a house and a shop, which share one login per role. */
+export async function seedDatabase(devContext: DevContext): Promise<void> {
+  const { context, simulators, fakeGateways } = devContext;
+  const { rowCount } = await context.pool.query('SELECT FROM users LIMIT 1');
+  if (rowCount) return;
+
+  const users = await Promise.all(
+    Object.values(TEST_LOGINS).map((login) => createScenarioUser(context, login, 'en')),
+  );
+  for (const siteType of SITE_TYPES) {
+    const { systemId, panel, members } = await createScenario(
+      devContext,
+      { siteType, hasCamera: true, exitDelaySec: 10, entryDelaySec: 15 },
+      users,
+    );
+    const simulator = simulators.get(panel.serial) as PanelSimulator;
+    await seedReadings(context, systemId, simulator.getState().readings);
+    await seedCommand(
+      devContext,
+      systemId,
+      members.owner,
+      { action: 'arm', payload: { mode: 'home' } },
+      487,
+    );
+    await seedCommand(devContext, systemId, members.arm, { action: 'disarm', payload: {} }, 78);
+    await seedCommand(
+      devContext,
+      systemId,
+      members.admin,
+      { action: 'arm', payload: { mode: 'away' } },
+      517,
+    );
+    await seedCommand(devContext, systemId, members.owner, { action: 'disarm', payload: {} }, 0);
+  }
+  fakeGateways.messages.length = 0;
+}
