@@ -60,6 +60,11 @@ export function createAlarmRoutes({ requirePermission, sessionsByToken }) {
     'GET /systems/:systemId/commands/:commandId': (request) =>
       getById(requirePermission(request, 'view').system.commands, request.params.commandId),
 
+    'GET /systems/:systemId/schedules': (request) => {
+      requirePermission(request, 'view');
+      return { items: [] };
+    },
+
     'GET /systems/:systemId/events': (request) => {
       const membership = requirePermission(request, 'view');
       const { type: types, cursor, limit } = parseInput(eventQuerySchema, request.query);

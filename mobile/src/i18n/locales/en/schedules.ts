@@ -1,1 +1,34 @@
-export const schedules = {} as const;
+export const schedules = {
+  title: 'Schedules',
+  add: 'Add schedule',
+  emptyTitle: 'No schedules yet',
+  emptyMessage: 'Let the system arm itself at bedtime or at closing time.',
+  explanation:
+    'A schedule never disarms or bypasses a sensor. If it cannot arm, for example because a door is open, everyone who can arm is notified.',
+  everyDay: 'Every day',
+  tomorrow: 'Tomorrow',
+  /** A moment format string. */
+  dayFormat: 'ddd D MMM',
+  paused: 'Paused',
+  nextRun: 'Next arming',
+  skipOnce: 'Skip once',
+  skipped: 'Skipped',
+  undoSkip: 'Undo',
+  newTitle: 'New schedule',
+  editTitle: 'Edit schedule',
+  time: 'Time',
+  timeHint: '24-hour time in {{timeZone}}',
+  weekdays: 'Days',
+  mode: 'Mode',
+  name: 'Name (optional)',
+  namePlaceholders: {
+    home: 'For example Bedtime',
+    business: 'For example Closing time',
+  },
+  active: 'Active',
+  activeHint: 'Turn off to pause the schedule',
+  delete: 'Delete schedule',
+  deleteTitle: 'Delete this schedule?',
+  deleteMessage: 'It will no longer arm the system at {{time}}.',
+  deleted: 'Schedule deleted',
+} as const;

@@ -1,0 +1,106 @@
+import { MAX_SCHEDULE_COUNT, type Schedule } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import {
+  ARM_MODE_APPEARANCE,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  LoadingState,
+  Pill,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components';
+import { useFormatters, usePermission } from '../../hooks';
+import type { ScreenProps } from '../routeTypes';
+import { NextScheduleCard } from './NextScheduleCard';
+import { useScheduleFormatters } from './useScheduleFormatters';
+import { useSchedules } from './useSchedules';
+
+function ScheduleRow({ schedule, onPress }: { schedule: Schedule; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const { formatWeekdays } = useScheduleFormatters();
+  const { name, time, mode, weekdays, isEnabled } = schedule;
+  return (
+    <Row
+      icon={ARM_MODE_APPEARANCE[mode].icon}
+      tone={isEnabled ? 'primary' : 'neutral'}
+      title={name ? `${time} · ${name}` : time}
+      subtitle={`${t(`names.armModes.${mode}`)} · ${formatWeekdays(weekdays)}`}
+      trailing={!isEnabled && <Pill label={t('schedules.paused')} tone="neutral" />}
+      hasChevron={!!onPress}
+      onPress={onPress}
+    />
+  );
+}
+
+export function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>) {
+  const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const { schedules, error, refetch } = useSchedules();
+  const canManage = usePermission('manageSchedules');
+  const canAdd = canManage && !!schedules && schedules.length < MAX_SCHEDULE_COUNT;
+  const openForm = (schedule?: Schedule) =>
+    navigation.navigate('EditSchedule', { systemId: route.params.systemId, schedule });
+
+  function renderContent() {
+    if (!schedules)
+      return error ? (
+        <ErrorState message={formatError(error)} onRetry={refetch} />
+      ) : (
+        <LoadingState />
+      );
+    if (schedules.length === 0) {
+      return (
+        <EmptyState
+          icon="clock"
+          title={t('schedules.emptyTitle')}
+          message={t('schedules.emptyMessage')}
+          actionLabel={canAdd ? t('schedules.add') : undefined}
+          onAction={() => openForm()}
+        />
+      );
+    }
+    return (
+      <>
+        <RowGroup>
+          {schedules.map((schedule) => (
+            <ScheduleRow
+              key={schedule.id}
+              schedule={schedule}
+              onPress={canManage ? () => openForm(schedule) : undefined}
+            />
+          ))}
+        </RowGroup>
+        <NextScheduleCard />
+        <Text variant="secondary">{t('schedules.explanation')}</Text>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('schedules.title')}
+      subtitle={
+        schedules?.length
+          ? t('common.countOfMax', { current: schedules.length, max: MAX_SCHEDULE_COUNT })
+          : undefined
+      }
+      onBack={navigation.goBack}
+      headerRight={
+        canAdd &&
+        schedules.length > 0 && (
+          <IconButton
+            icon="plus"
+            variant="filled"
+            label={t('schedules.add')}
+            onPress={() => openForm()}
+          />
+        )
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
