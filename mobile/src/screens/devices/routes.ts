@@ -1,4 +1,7 @@
 import type { ScreenRegistry } from '../routeTypes';
+import { AddSensorScreen } from './addSensor/AddSensorScreen';
+import { DeviceDetailScreen } from './detail/DeviceDetailScreen';
+import { SensorTestScreen } from './sensorTest/SensorTestScreen';
 
 export type DeviceRoutes = {
   AddSensor: { systemId: string };
@@ -6,4 +9,8 @@ export type DeviceRoutes = {
   SensorTest: { systemId: string };
 };
 
-export const DEVICE_SCREENS: ScreenRegistry<DeviceRoutes> = {};
+export const DEVICE_SCREENS: ScreenRegistry<DeviceRoutes> = {
+  AddSensor: AddSensorScreen,
+  DeviceDetail: DeviceDetailScreen,
+  SensorTest: SensorTestScreen,
+};

@@ -1,4 +1,100 @@
 import type { Translation } from '@vakta/core';
 import type { devices as source } from '../en/devices';
 
-export const devices: Translation<typeof source> = {};
+export const devices: Translation<typeof source> = {
+  attention_one: '{{count}} braucht Aufmerksamkeit',
+  attention_other: '{{count}} brauchen Aufmerksamkeit',
+  noRoom: 'Kein Raum',
+  existingRooms: 'Vorhandene Räume',
+  systemArmed: 'Das System ist scharf',
+  lastKnown: 'Zuletzt bekannt',
+  closed: 'Geschlossen',
+  bypassed: 'Überbrückt',
+  batteryLevel: 'Batterie {{percent}}',
+  signalLevel: 'Signal {{level}} von {{max}}',
+  triggered: {
+    door: 'Offen',
+    motion: 'Bewegung erkannt',
+    smoke: 'Erkennt weiterhin Rauch',
+    water: 'Erkennt weiterhin Wasser',
+    panic: 'Gedrückt',
+  },
+  empty: {
+    title: 'Noch keine Geräte',
+    managerMessage:
+      'Die Zentrale braucht Sensoren, um dich zu schützen. Fang am besten mit der Haustür an.',
+    memberMessage:
+      'Sensoren und Kameras erscheinen hier, sobald der Eigentümer oder ein Admin sie hinzufügt.',
+    action: 'Erstes Gerät hinzufügen',
+  },
+  add: {
+    title: 'Gerät hinzufügen',
+    sensor: 'Sensor hinzufügen',
+    sensorHint: 'Tür, Bewegung, Rauch, Wasser und mehr',
+    camera: 'Kamera hinzufügen',
+    cameraHint: 'Verbindet sich mit deinem WLAN',
+  },
+  remove: {
+    title: '{{name}} entfernen?',
+    sensorMessage:
+      'Das Gerät funktioniert dann nicht mehr mit deiner Anlage. Du kannst es später neu anlernen.',
+    cameraMessage: 'Niemand kann ihr Bild dann mehr sehen. Du kannst sie später wieder hinzufügen.',
+    done: '{{name}} wurde entfernt',
+  },
+  purposes: {
+    door: 'Für Tür oder Fenster',
+    motion: 'Erkennt Bewegung im Raum',
+    smoke: 'Warnt rund um die Uhr vor Feuer',
+    water: 'Warnt vor Lecks und Überschwemmung',
+    remote: 'Schaltet ohne Handy scharf und unscharf',
+    panic: 'Ruft mit einem Druck Hilfe',
+    siren: 'Macht den Alarm auch anderswo hörbar',
+  },
+  triggerHints: {
+    door: 'Bewege den Magneten vom Sensor weg und wieder zurück.',
+    motion: 'Bewege deine Hand vor dem Melder.',
+    smoke: 'Halte die Testtaste des Melders gedrückt, bis er piept.',
+    water: 'Berühre die Kontakte des Melders mit einem feuchten Tuch.',
+    remote: 'Drücke eine beliebige Taste der Fernbedienung.',
+    panic: 'Drücke den Taster einmal.',
+    siren: 'Schalte die Sirene ein.',
+  },
+  learn: {
+    chooseKind: 'Was möchtest du hinzufügen?',
+    disarmRequired: 'Schalte es unscharf, um einen Sensor hinzuzufügen.',
+    starting: 'Zentrale wird vorbereitet…',
+    waiting: 'Löse den Sensor jetzt aus',
+    changeKind: 'Anderen Typ wählen',
+    timeoutTitle: 'Kein Sensor gefunden',
+    timeoutMessage:
+      'Die Zentrale hat in {{seconds}} Sekunden nichts empfangen. Prüfe die Batterie des Sensors und bring ihn näher heran.',
+    interrupted: 'Das Anlernen wurde beendet, weil das System scharf geschaltet wurde.',
+    retry: 'Erneut versuchen',
+    paired: 'Sensor angelernt',
+    nameHint: 'Wähle einen Namen, den bei einem Alarm alle erkennen.',
+    entryRoute: 'Liegt er auf dem Eingangsweg?',
+    added: '{{name}} wurde hinzugefügt',
+  },
+  detail: {
+    rename: 'Name und Raum ändern',
+    lastSeen: 'Letzter Kontakt {{age}}',
+    battery: 'Batterie',
+    signal: 'Signal',
+    temperature: 'Temperatur',
+    openCamera: 'Livebild öffnen',
+    disarmRequired: 'Schalte es unscharf, um diese Einstellungen zu ändern.',
+    defaultDelay: 'Ohne Eingabe gelten die {{seconds}} s der Zentrale.',
+    on: 'Ein',
+    off: 'Aus',
+    remove: 'Gerät entfernen',
+  },
+  parameters: {
+    entryDelaySec: 'Zeit zum Unscharfschalten, nachdem diese Tür aufgeht.',
+    chime: 'Die Zentrale gibt einen Ton aus, wenn diese Tür aufgeht.',
+    sensitivity: 'Wähle Niedrig, wenn Haustiere den Melder auslösen.',
+    is24Hour: 'Löst sofort Alarm aus, auch wenn unscharf.',
+    supervised: 'Meldet, wenn das Gerät 30 Minuten lang schweigt.',
+    activeInHomeMode: 'Überwacht den Raum auch, wenn du zu Hause bist.',
+    followsEntryDelay: 'Lässt dich während der Eingangsverzögerung vorbeigehen.',
+  },
+};

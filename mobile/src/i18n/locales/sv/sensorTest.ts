@@ -1,4 +1,30 @@
 import type { Translation } from '@vakta/core';
 import type { sensorTest as source } from '../en/sensorTest';
 
-export const sensorTest: Translation<typeof source> = {};
+export const sensorTest: Translation<typeof source> = {
+  title: 'Sensortest',
+  subtitle: 'Kontrollera att alla sensorer når centralenheten',
+  empty: 'Inga sensorer att testa än',
+  disarmRequired: 'Larma av för att starta ett test.',
+  walkTitle: 'Gå igenom alla rum',
+  walkMessage: 'Öppna varje dörr och gå förbi varje rörelsesensor. De bockas av när de svarar.',
+  durationTitle: 'Du har {{minutes}} minuter',
+  durationMessage: 'Sedan avslutas testet av sig självt. Resultatet sparas i Historik.',
+  liveTitle: 'Rök-, vatten-, panik- och 24-timmarszoner larmar som vanligt',
+  liveMessage: 'Välj den först i checklistan för att prova utan att någon larmas.',
+  start: 'Starta test',
+  finish: 'Avsluta test',
+  endsAt: 'Testet avslutas av sig självt kl. {{time}}.',
+  walkSection: 'Dörrar och rörelse',
+  detectorSection: 'Alltid aktiva',
+  waiting: 'Väntar',
+  responded: 'Svarade',
+  liveAgain: 'Aktiv igen',
+  testDetector: 'Testa',
+  triggerNow: 'Utlös den en gång nu. Ingen larmas.',
+  result: 'Senaste resultat',
+  respondedCount_one: '{{count}} sensor svarade',
+  respondedCount_other: '{{count}} sensorer svarade',
+  missingCount_one: '{{count}} sensor svarade inte',
+  missingCount_other: '{{count}} sensorer svarade inte',
+};

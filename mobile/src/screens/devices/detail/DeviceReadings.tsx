@@ -1,0 +1,84 @@
+import { MAX_SIGNAL_LEVEL, type Device } from '@vakta/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BatteryGlyph,
+  Card,
+  DeviceIcon,
+  Divider,
+  Icon,
+  Inline,
+  SignalGlyph,
+  Stack,
+  Text,
+} from '../../../components';
+import { useFormatters, useServerNow } from '../../../hooks';
+import { useDeviceCondition, useIsDeviceLive } from '../useDeviceCondition';
+
+const UNKNOWN_READING = '–';
+
+function Reading({ glyph, value, label }: { glyph: ReactNode; value: string; label: string }) {
+  return (
+    <Stack gap={4} align="center" accessible style={{ flexGrow: 1, minWidth: 72 }}>
+      {glyph}
+      <Text variant="button">{value}</Text>
+      <Text variant="caption">{label}</Text>
+    </Stack>
+  );
+}
+
+export function DeviceReadings({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const { formatAge, formatPercent, formatTemperature } = useFormatters();
+  const nowMs = useServerNow();
+  const isLive = useIsDeviceLive()(device);
+  const { states, tone } = useDeviceCondition(device);
+  const { battery, signal, temperatureC, lastSeen } = device;
+  const glyphColor = isLive && device.online ? undefined : 'textSecondary';
+
+  return (
+    <Card gap={16}>
+      <Inline>
+        <DeviceIcon
+          kind={device.kind}
+          isOpen={device.open}
+          tone={isLive ? tone : 'neutral'}
+          size={56}
+        />
+        <Stack gap={0} isFlexible>
+          {!isLive && <Text variant="label">{t('devices.lastKnown')}</Text>}
+          <Text variant="heading" color={tone} aria-live="polite">
+            {states.map(({ label }) => label).join(' · ')}
+          </Text>
+          {lastSeen !== null && (
+            <Text variant="secondary">
+              {t('devices.detail.lastSeen', { age: formatAge(lastSeen, nowMs) })}
+            </Text>
+          )}
+        </Stack>
+      </Inline>
+      <Divider />
+      <Inline gap={8} align="flex-start" isWrapping>
+        {device.kind !== 'camera' && (
+          <Reading
+            glyph={<BatteryGlyph percent={battery} height={16} color={glyphColor} />}
+            value={battery === null ? UNKNOWN_READING : formatPercent(battery)}
+            label={t('devices.detail.battery')}
+          />
+        )}
+        <Reading
+          glyph={<SignalGlyph level={signal} height={16} color={glyphColor} />}
+          value={signal === null ? UNKNOWN_READING : `${signal}/${MAX_SIGNAL_LEVEL}`}
+          label={t('devices.detail.signal')}
+        />
+        {temperatureC !== null && (
+          <Reading
+            glyph={<Icon name="thermometer" size={16} color={glyphColor ?? 'primary'} />}
+            value={formatTemperature(temperatureC)}
+            label={t('devices.detail.temperature')}
+          />
+        )}
+      </Inline>
+    </Card>
+  );
+}
