@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useSystemStatus } from './useSystemStatus';
+
+interface Query {
+  isUninitialized: boolean;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+/**
+ * Refetches `query` after each write to the screen's system, while the screen is focused.
+ * RTK Query ignores a refetch during a request, so that one waits for the response.
+ */
+export function useLiveRefetch({ isUninitialized, isFetching, refetch }: Query): void {
+  const { version } = useSystemStatus();
+  const canRefetch = useIsFocused() && !isUninitialized && !isFetching;
+  const requestedVersion = useRef(version);
+
+  useEffect(() => {
+    if (!canRefetch || requestedVersion.current === version) return;
+    requestedVersion.current = version;
+    refetch();
+  }, [canRefetch, version, refetch]);
+}
