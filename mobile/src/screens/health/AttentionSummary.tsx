@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, FAULT_ICONS, Icon, Row, RowGroup, Sheet } from '../../components';
+import { useSystemStatus } from '../../hooks';
+import { listAttentionItems } from './attentionItems';
+import { useValueFormatter } from './useValueFormatter';
+
+/** One row for all open faults, so that the emergency button below it stays within reach. */
+export function AttentionSummary() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatValue = useValueFormatter();
+  const { system, devices } = useSystemStatus();
+  const [isListVisible, setIsListVisible] = useState(false);
+
+  const rows = listAttentionItems(system, devices).map(({ problem, device, reading }) => {
+    const sourceName = device?.name ?? t('names.panel');
+    const hasValue = reading && reading.value !== null && reading.metric !== 'mains';
+    return {
+      title: t(
+        problem === 'weak_signal' ? 'health.attention.weakSignal' : `names.faults.${problem}`,
+      ),
+      subtitle: hasValue
+        ? `${sourceName} · ${formatValue(reading.metric, reading.value)}`
+        : sourceName,
+      icon: problem === 'weak_signal' ? 'bar-chart' : FAULT_ICONS[problem],
+      onPress() {
+        setIsListVisible(false);
+        if (device)
+          navigation.navigate('DeviceDetail', { systemId: system.id, deviceId: device.id });
+        else if (reading)
+          navigation.navigate('HealthDetail', { systemId: system.id, metric: reading.metric });
+        else navigation.navigate('System', { systemId: system.id, screen: 'History' });
+      },
+    };
+  });
+  const [firstRow] = rows;
+  if (!firstRow) {
+    if (isListVisible) setIsListVisible(false);
+    return null;
+  }
+
+  const title = t('health.attention.title', { count: rows.length });
+  const summaryRow = {
+    title,
+    subtitle: [...new Set(rows.map((row) => row.title))].join(' · '),
+    icon: 'alert-triangle' as const,
+    onPress: () => setIsListVisible(true),
+  };
+  const { icon, ...rowProps } = rows.length === 1 ? firstRow : summaryRow;
+  return (
+    <>
+      <Card tone="warning" style={{ paddingTop: 0, paddingBottom: 0 }} testID="attention-summary">
+        <Row {...rowProps} leading={<Icon name={icon} size={22} color="warning" />} />
+      </Card>
+      <Sheet isVisible={isListVisible} title={title} onClose={() => setIsListVisible(false)}>
+        <RowGroup>
+          {rows.map((row, index) => (
+            <Row key={index} {...row} tone="warning" />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}
