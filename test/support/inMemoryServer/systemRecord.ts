@@ -18,7 +18,7 @@ export function createSystemRecord(fields, stateFields) {
       homeRadiusM: HOME_RADIUS_M.default,
       ...fields,
     },
-    state: createAlarmState(stateFields),
+    state: createAlarmState({ hasRestoreReports: true, ...stateFields }),
     version: 1,
     panel: null,
     contactCount: 0,
@@ -75,7 +75,6 @@ const EFFECT_HANDLERS = {
       systemId: system.fields.id,
       kind,
       startedAt: getCurrentTime(),
-      notifiedAt: getCurrentTime(),
       triggers: [trigger],
       senderId: sender?.userId ?? null,
       senderName: sender?.name ?? null,
@@ -91,8 +90,7 @@ const EFFECT_HANDLERS = {
     const incident = findById(system.incidents, id);
     if (sender || incident.triggers.every(({ zone }) => zone !== trigger.zone))
       incident.triggers.push(trigger);
-    if (shouldNotify)
-      Object.assign(incident, { isAcknowledged: false, notifiedAt: getCurrentTime() });
+    if (shouldNotify) incident.isAcknowledged = false;
     if (sender)
       recordEvent(system, {
         code: 'emergency_repeated',
