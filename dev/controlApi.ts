@@ -48,3 +48,8 @@ export interface SimulatedSite extends PanelSimulatorState {
     nameByZone: Record<string, string>;
   } | null;
 }
+
+export interface PushRecipient {
+  token: string;
+  name: string;
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createEnumField, parseInput, type PushData } from '@vakta/core';
 import { Router } from 'express';
 import { mixed, object, string } from 'yup';
-import { MESSAGE_CHANNELS } from '../../controlApi';
+import { MESSAGE_CHANNELS, type PushRecipient } from '../../controlApi';
 import type { DevContext } from '../devContext';
 import { GATEWAY_BEHAVIORS } from '../fakeGateways';
 
@@ -20,7 +20,7 @@ const scriptedPushSchema = object({
   data: mixed<PushData>().required(),
 });
 
-export function createMessageRouter({ fakeGateways }: DevContext): Router {
+export function createMessageRouter({ fakeGateways, context }: DevContext): Router {
   return Router()
     .get('/messages', (request, response) => {
       const { recipient } = request.query;
@@ -29,6 +29,13 @@ export function createMessageRouter({ fakeGateways }: DevContext): Router {
           (message) => !recipient || message.recipient === recipient,
         ),
       });
+    })
+    .get('/push-recipients', async (_request, response) => {
+      const { rows } = await context.pool.query<PushRecipient>(
+        `SELECT push_token AS token, name FROM sessions JOIN users ON users.id = user_id
+         WHERE push_token IS NOT NULL`,
+      );
+      response.json({ items: rows });
     })
     .post('/pushes', async (request, response) => {
       const push = parseInput(scriptedPushSchema, request.body);
