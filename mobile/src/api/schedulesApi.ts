@@ -11,9 +11,8 @@ export const {
   useSetRunSkippedMutation,
 } = baseApi.enhanceEndpoints({ addTagTypes: ['Schedules'] }).injectEndpoints({
   endpoints: (build) => ({
-    // Every change and run of a schedule writes an event, so `latestEventId` keys the cache.
-    listSchedules: build.query<Schedule[], { systemId: string; latestEventId?: string }>({
-      query: ({ systemId }) => getSchedulesPath(systemId),
+    listSchedules: build.query<Schedule[], string>({
+      query: getSchedulesPath,
       transformResponse: ({ items }: ListResponse<Schedule>) => items,
       providesTags: ['Schedules'],
     }),

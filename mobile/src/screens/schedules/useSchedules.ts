@@ -1,13 +1,10 @@
 import { useListSchedulesQuery } from '../../api/schedulesApi';
 import { useSystemStatus } from '../../hooks';
+import { useLiveRefetch } from '../../hooks/useLiveRefetch';
 
-/** The current system's schedules, which follow other members' changes. */
+/** The current system's schedules, which follow their runs and other members' changes. */
 export function useSchedules() {
-  const { system, recentEvents } = useSystemStatus();
-  const { data, error, refetch } = useListSchedulesQuery({
-    systemId: system.id,
-    latestEventId: recentEvents[0]?.id,
-  });
-  // `data` is the last result for any argument, which may be another system's.
-  return { schedules: data?.filter(({ systemId }) => systemId === system.id), error, refetch };
+  const query = useListSchedulesQuery(useSystemStatus().system.id);
+  useLiveRefetch(query);
+  return { schedules: query.currentData, error: query.error, refetch: query.refetch };
 }
