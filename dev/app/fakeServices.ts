@@ -5,6 +5,7 @@ import type {
 import type { AppChannel } from './appChannel';
 import { createFakeScannerService } from './fakeScannerService';
 import { createFakeSecureStorage } from './fakeSecureStorage';
+import { fetchAsset } from './fetchAsset';
 import { createFakeLocationService } from './location/fakeLocationService';
 import { createFakePushService } from './push/fakePushService';
 
@@ -21,5 +22,6 @@ export function createFakeServices(options: FakeServiceOptions) {
     scanner: createFakeScannerService(options.channel),
     push: createFakePushService(options),
     location: createFakeLocationService(options),
+    readAsset: fetchAsset,
   } satisfies Partial<PlatformServices>;
 }

@@ -2,12 +2,12 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { App } from '@vakta/mobile/src/App';
 import { createAppRuntime } from '@vakta/mobile/src/createAppRuntime';
-import { createExpoDeviceService } from '@vakta/mobile/src/platform/expoDeviceService';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import type { AppMessage } from '../appMessages';
 import { createAppChannel } from './appChannel';
+import { createDevDeviceService } from './devDeviceService';
 import { createFakeServices } from './fakeServices';
 import { NotificationOverlay } from './push/NotificationOverlay';
 
@@ -28,7 +28,7 @@ const fakeServices = createFakeServices({ ...environment, channel });
 const runtime = createAppRuntime({
   ...environment,
   ...fakeServices,
-  device: createExpoDeviceService(),
+  device: createDevDeviceService(channel),
   crashReporter: { reportError: (error) => console.error(error) },
 });
 

@@ -1,12 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, LoadingState, Screen, ScreenBannerContext } from '../components';
+import { Screen, ScreenBannerContext } from '../components';
 import { useAppSelector, useRuntime, useSystemStatus, useToast } from '../hooks';
 import { SystemStatusContext } from '../hooks/useSystemStatus';
 import { ActiveIncidentBanners } from '../screens/incident/ActiveIncidentBanners';
 import { ConnectionBanner } from '../screens/shared/ConnectionBanner';
-import { selectPollState } from '../store/connectionSlice';
+import { FirstLoadState } from '../screens/shared/FirstLoadState';
 import { selectStatus, systemRemoved } from '../store/systemsSlice';
 
 export function getRouteSystemId({ params }: { params?: object }): string | undefined {
@@ -54,22 +54,16 @@ function useExitOnRemoval(systemId: string): void {
 
 /** Polls a system's status, and renders a screen once there is a status to give it. */
 export function SystemScope({ systemId, children }: PropsWithChildren<{ systemId: string }>) {
-  const { t } = useTranslation();
   const { polling } = useRuntime();
   const navigation = useNavigation();
   const status = useAppSelector((state) => selectStatus(state, systemId));
-  const hasFailed = useAppSelector((state) => selectPollState(state, systemId) === 'failed');
   useEffect(() => polling.subscribeToStatus(systemId), [polling, systemId]);
   useExitOnRemoval(systemId);
 
   if (!status) {
     return (
       <Screen onBack={navigation.goBack}>
-        {hasFailed ? (
-          <ErrorState title={t('common.connection.unreachable')} message={t('systems.retrying')} />
-        ) : (
-          <LoadingState />
-        )}
+        <FirstLoadState pollKey={systemId} />
       </Screen>
     );
   }

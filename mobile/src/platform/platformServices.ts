@@ -48,4 +48,6 @@ export interface PlatformServices {
   crashReporter: CrashReporter;
   push: PushService;
   location: LocationService;
+  /** Reads a file that Metro bundled. */
+  readAsset(moduleId: number): Promise<Uint8Array>;
 }

@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from '../routeTypes';
+import { AddPanelScreen } from './AddPanelScreen';
 import { SystemListScreen } from './SystemListScreen';
 
 export type SystemRoutes = {
@@ -6,4 +7,7 @@ export type SystemRoutes = {
   AddPanel: undefined;
 };
 
-export const SYSTEM_SCREENS: ScreenRegistry<SystemRoutes> = { SystemList: SystemListScreen };
+export const SYSTEM_SCREENS: ScreenRegistry<SystemRoutes> = {
+  SystemList: SystemListScreen,
+  AddPanel: AddPanelScreen,
+};
