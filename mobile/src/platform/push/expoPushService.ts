@@ -6,6 +6,9 @@ import type { NotificationData, NotificationPermission, PushService } from './pu
 
 const CRITICAL_ALERTS_ENTITLEMENT = 'com.apple.developer.usernotifications.critical-alerts';
 
+/** iOS leaves a token request pending for as long as the phone is offline. */
+const TOKEN_TIMEOUT_MS = 20_000;
+
 const CHANNELS: Record<PushChannel, Omit<Notifications.NotificationChannelInput, 'name'>> = {
   alarm: {
     importance: Notifications.AndroidImportance.MAX,
@@ -72,12 +75,24 @@ export function createExpoPushService(): PushService {
       }
     },
 
-    getToken: async () => toTokenRequest(await Notifications.getDevicePushTokenAsync()),
+    getToken: () =>
+      new Promise((resolve, reject) => {
+        const timer = setTimeout(
+          () => reject(new Error(`no device push token within ${TOKEN_TIMEOUT_MS} ms`)),
+          TOKEN_TIMEOUT_MS,
+        );
+        Notifications.getDevicePushTokenAsync()
+          .then((token) => resolve(toTokenRequest(token)), reject)
+          .finally(() => clearTimeout(timer));
+      }),
 
     addTokenListener(listener) {
-      const subscription = Notifications.addPushTokenListener((token) =>
-        listener(toTokenRequest(token)),
-      );
+      // Every token request also emits this event, with an unchanged token.
+      let lastToken: unknown;
+      const subscription = Notifications.addPushTokenListener((token) => {
+        if (token.data !== lastToken) listener(toTokenRequest(token));
+        lastToken = token.data;
+      });
       return () => subscription.remove();
     },
 

@@ -1,0 +1,49 @@
+import type { Incident, PositionRequest, SystemEvent } from '@vakta/core';
+import { baseApi } from './baseApi';
+
+export interface IncidentKey {
+  systemId: string;
+  incidentId: string;
+}
+
+function getIncidentPath({ systemId, incidentId }: IncidentKey): string {
+  return `/systems/${systemId}/incidents/${incidentId}`;
+}
+
+export const incidentApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    // The status `version` is part of the cache key, because a refetch is dropped while an earlier
+    // request is pending, which would lose the newest change.
+    getIncident: build.query<Incident, IncidentKey & { version: number }>({
+      query: getIncidentPath,
+      keepUnusedDataFor: 0,
+    }),
+    acknowledgeIncident: build.mutation<SystemEvent, IncidentKey & { isResponding?: boolean }>({
+      query: ({ systemId, incidentId, isResponding }) => ({
+        method: 'POST',
+        url: `/systems/${systemId}/events/${incidentId}/acknowledge`,
+        body: { isResponding },
+      }),
+    }),
+    resolveIncident: build.mutation<Incident, IncidentKey>({
+      query: (key) => ({ method: 'POST', url: `${getIncidentPath(key)}/resolve` }),
+    }),
+    setIncidentPosition: build.mutation<void, IncidentKey & { position: PositionRequest }>({
+      query: ({ position, ...key }) => ({
+        method: 'PUT',
+        url: `${getIncidentPath(key)}/position`,
+        body: position,
+      }),
+    }),
+    sendTestAlarm: build.mutation<void, string>({
+      query: (systemId) => ({ method: 'POST', url: `/systems/${systemId}/test-alarm` }),
+    }),
+  }),
+});
+
+export const {
+  useGetIncidentQuery,
+  useAcknowledgeIncidentMutation,
+  useResolveIncidentMutation,
+  useSendTestAlarmMutation,
+} = incidentApi;
