@@ -8,6 +8,7 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'push',
   'reminders',
   'session',
+  'setup',
   'systems',
 ];
 

@@ -6,6 +6,7 @@ import { preferencesSlice } from './preferencesSlice';
 import { pushSlice } from './pushSlice';
 import { remindersSlice } from './remindersSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
+import { setupSlice } from './setupSlice';
 import { systemsSlice } from './systemsSlice';
 import { toastSlice } from './toastSlice';
 
@@ -17,6 +18,7 @@ const combinedReducer = combineSlices(
   pushSlice,
   remindersSlice,
   sessionSlice,
+  setupSlice,
   systemsSlice,
   toastSlice,
 );

@@ -39,10 +39,13 @@ export const systemsSlice = createSlice({
       reducer(state, { payload: { serverTime, ...status }, meta }: ResponseAction<SystemStatus>) {
         const updatedAtMs = Date.parse(serverTime);
         const previousStatus = original(state)?.statuses[status.system.id]?.status;
-        state.statuses[status.system.id] = {
-          status: copyWithStructuralSharing(previousStatus, status),
-          updatedAtMs,
-        };
+        const nextStatus = copyWithStructuralSharing(previousStatus, status);
+        state.statuses[status.system.id] = { status: nextStatus, updatedAtMs };
+        const summary = state.list?.items.find(({ id }) => id === status.system.id);
+        if (summary && nextStatus !== previousStatus) {
+          const { system, role, activeIncidents } = status;
+          Object.assign(summary, system, { role, activeIncidents });
+        }
         const offsetMs = updatedAtMs - meta.receivedAtMs;
         if (Math.abs(offsetMs - state.serverTimeOffsetMs) > OFFSET_TOLERANCE_MS) {
           state.serverTimeOffsetMs = offsetMs;

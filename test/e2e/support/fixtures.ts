@@ -35,6 +35,7 @@ async function createStorageState(server, member, systemId) {
 export const test = baseTest.extend({
   /** The worker's own backend, database and clock. It also serves the web export. */
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provideFixture) => {
       const server = await startTestServer({ webDirectory: WEB_DIRECTORY });
       await provideFixture(server);
