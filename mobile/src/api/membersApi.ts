@@ -1,0 +1,71 @@
+import type {
+  Invitation,
+  InviteMemberRequest,
+  ListResponse,
+  Membership,
+  ReplacePanelRequest,
+  System,
+  UpdateMemberRequest,
+} from '@vakta/core';
+import { baseApi } from './baseApi';
+
+type MembershipKey = Pick<Membership, 'systemId' | 'id'>;
+
+export const membersApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['Members', 'Invitations'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listMembers: build.query<ListResponse<Membership>, string>({
+        query: (systemId) => `/systems/${systemId}/members`,
+        providesTags: ['Members'],
+      }),
+      inviteMember: build.mutation<Membership, InviteMemberRequest & { systemId: string }>({
+        query: ({ systemId, ...body }) => ({
+          method: 'POST',
+          url: `/systems/${systemId}/members`,
+          body,
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      updateMember: build.mutation<Membership, UpdateMemberRequest & MembershipKey>({
+        query: ({ systemId, id, ...body }) => ({
+          method: 'PATCH',
+          url: `/systems/${systemId}/members/${id}`,
+          body,
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      removeMember: build.mutation<void, MembershipKey>({
+        query: ({ systemId, id }) => ({
+          method: 'DELETE',
+          url: `/systems/${systemId}/members/${id}`,
+        }),
+        invalidatesTags: ['Members'],
+      }),
+      transferOwnership: build.mutation<void, MembershipKey>({
+        query: ({ systemId, id }) => ({
+          method: 'POST',
+          url: `/systems/${systemId}/transfer`,
+          body: { membershipId: id },
+        }),
+      }),
+      replacePanel: build.mutation<System, ReplacePanelRequest & { systemId: string }>({
+        query: ({ systemId, ...body }) => ({
+          method: 'PUT',
+          url: `/systems/${systemId}/panel`,
+          body,
+        }),
+      }),
+      deleteSystem: build.mutation<void, string>({
+        query: (systemId) => ({ method: 'DELETE', url: `/systems/${systemId}` }),
+      }),
+      listInvitations: build.query<ListResponse<Invitation>, void>({
+        query: () => '/invitations',
+        providesTags: ['Invitations'],
+      }),
+      answerInvitation: build.mutation<void, { id: string; answer: 'accept' | 'decline' }>({
+        query: ({ id, answer }) => ({ method: 'POST', url: `/invitations/${id}/${answer}` }),
+        invalidatesTags: ['Invitations'],
+      }),
+    }),
+  });

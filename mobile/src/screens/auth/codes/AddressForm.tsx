@@ -1,0 +1,40 @@
+import { parseInput, passwordResetRequestSchema, smsRequestSchema } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components';
+import { useSchemaForm, useServices } from '../../../hooks';
+import { FormCard } from '../../shared/FormCard';
+import { INPUT_PROPS, type AddressKind } from '../inputProps';
+
+const ADDRESS_PARSERS = {
+  email: (input: unknown) => ({ address: parseInput(passwordResetRequestSchema, input).email }),
+  phone: (input: unknown) => ({ address: parseInput(smsRequestSchema, input).phone }),
+};
+
+interface AddressFormProps {
+  kind: AddressKind;
+  defaultAddress: string;
+  /** Receives the normalized address. */
+  onSubmit: (address: string) => Promise<void>;
+}
+
+export function AddressForm({ kind, defaultAddress, onSubmit }: AddressFormProps) {
+  const { t } = useTranslation();
+  const { region } = useServices().device.getLocale();
+  const { control, ...submission } = useSchemaForm(ADDRESS_PARSERS[kind], {
+    defaultValues: { [kind]: defaultAddress, region },
+    onSubmit: ({ address }) => onSubmit(address),
+  });
+  return (
+    <FormCard submitLabel={t('auth.code.send')} submission={submission}>
+      <FormTextField
+        control={control}
+        name={kind}
+        label={t(`auth.fields.${kind}`)}
+        hint={t('auth.code.hint')}
+        {...INPUT_PROPS[kind]}
+        enterKeyHint="send"
+        onSubmitEditing={submission.submitForm}
+      />
+    </FormCard>
+  );
+}

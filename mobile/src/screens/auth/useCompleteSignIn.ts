@@ -1,0 +1,17 @@
+import type { Language, SessionResponse } from '@vakta/core';
+import { accountsApi } from '../../api/accountsApi';
+import { useAppDispatch } from '../../hooks';
+import { userUpdated } from '../../store/sessionSlice';
+import { startSession } from '../../store/sessionThunks';
+
+/** Starts a session. A language that was selected before sign-in replaces the account's. */
+export function useCompleteSignIn(selectedLanguage: Language | undefined) {
+  const dispatch = useAppDispatch();
+  const [updateUser] = accountsApi.useUpdateUserMutation();
+  return async (session: SessionResponse): Promise<void> => {
+    await dispatch(startSession(session));
+    if (!selectedLanguage || selectedLanguage === session.user.language) return;
+    const { data: user } = await updateUser({ language: selectedLanguage });
+    if (user) dispatch(userUpdated(user));
+  };
+}

@@ -1,0 +1,31 @@
+import { formatPhone, type Membership } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import { membersApi } from '../../api/membersApi';
+import { EmptyState, ErrorState, LoadingState } from '../../components';
+import { useFormatters, usePermission, useSystemStatus } from '../../hooks';
+import { useLiveRefetch } from '../../hooks/useLiveRefetch';
+
+export function getMemberName({ userName, inviteTarget }: Membership): string {
+  return userName ?? formatPhone(inviteTarget);
+}
+
+/** The system's members, kept current. While `members` is undefined, `fallback` says why. */
+export function useMembers() {
+  const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const { system } = useSystemStatus();
+  const canManage = usePermission('manageMembers');
+  const query = membersApi.useListMembersQuery(system.id, { skip: !canManage });
+  useLiveRefetch(query);
+  const { data, error, refetch } = query;
+
+  if (!canManage) return { fallback: <EmptyState icon="lock" title={t('members.restricted')} /> };
+  if (data) return { members: data.items };
+  return {
+    fallback: error ? (
+      <ErrorState message={formatError(error)} onRetry={refetch} />
+    ) : (
+      <LoadingState />
+    ),
+  };
+}

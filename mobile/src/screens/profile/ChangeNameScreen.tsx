@@ -1,0 +1,41 @@
+import { updateUserSchema } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import { accountsApi } from '../../api/accountsApi';
+import { FormTextField, Screen } from '../../components';
+import { useAppDispatch, useAppSelector, useSchemaForm } from '../../hooks';
+import { selectUser, userUpdated } from '../../store/sessionSlice';
+import { FormCard } from '../shared/FormCard';
+import { INPUT_PROPS } from '../auth/inputProps';
+import type { ScreenProps } from '../routeTypes';
+import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
+
+export function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useAppSelector(selectUser);
+  const [updateUser] = accountsApi.useUpdateUserMutation();
+  const { control, hasUnsavedChanges, ...submission } = useSchemaForm(updateUserSchema, {
+    defaultValues: { name: user?.name },
+    async onSubmit(values) {
+      dispatch(userUpdated(await updateUser(values).unwrap()));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen title={t('profile.changeName')} onBack={navigation.goBack}>
+      <FormCard submitLabel={t('common.save')} submission={submission}>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('auth.fields.name')}
+          hint={t('auth.fields.nameHint')}
+          {...INPUT_PROPS.name}
+          autoFocus
+          onSubmitEditing={submission.submitForm}
+        />
+      </FormCard>
+      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
+    </Screen>
+  );
+}

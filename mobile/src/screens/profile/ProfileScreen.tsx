@@ -1,0 +1,78 @@
+import { formatPhone, type Language } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import { accountsApi } from '../../api/accountsApi';
+import { Avatar, Banner, Card, Row, RowGroup, Screen, SectionLabel, Text } from '../../components';
+import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
+import { languageSelected } from '../../store/preferencesSlice';
+import { selectUser, userUpdated } from '../../store/sessionSlice';
+import { LanguageChips } from '../auth/LanguageChips';
+import type { ScreenProps } from '../routeTypes';
+import { AccountActions } from './AccountActions';
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const user = useAppSelector(selectUser);
+  const [updateUser] = accountsApi.useUpdateUserMutation();
+  if (!user) return null;
+  const { name, email, isEmailVerified, phone, hasPassword, language: savedLanguage } = user;
+  const isEmailUnverified = email !== null && !isEmailVerified;
+
+  async function saveLanguage(language: Language): Promise<void> {
+    try {
+      dispatch(userUpdated(await updateUser({ language }).unwrap()));
+    } catch (error) {
+      dispatch(languageSelected(savedLanguage));
+      showError(error);
+    }
+  }
+
+  return (
+    <Screen title={t('profile.title')} onBack={navigation.goBack}>
+      <RowGroup>
+        <Row
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={t('profile.changeName')}
+          onPress={() => navigation.navigate('ChangeName')}
+        />
+      </RowGroup>
+
+      <SectionLabel title={t('profile.signInDetails')} />
+      {!(email && hasPassword) && <Banner message={t('profile.lostPhoneAdvice')} />}
+      <RowGroup>
+        <Row
+          icon="smartphone"
+          title={t('auth.fields.phone')}
+          subtitle={phone ? formatPhone(phone) : t('profile.notSet')}
+          onPress={() => navigation.navigate('VerifyAddress', { kind: 'phone' })}
+        />
+        <Row
+          icon="mail"
+          tone={isEmailUnverified ? 'warning' : undefined}
+          title={t(isEmailUnverified ? 'profile.unverifiedEmail' : 'auth.fields.email')}
+          subtitle={email ?? t('profile.notSet')}
+          onPress={() => navigation.navigate('VerifyAddress', { kind: 'email' })}
+        />
+        {!!email && (
+          <Row
+            icon="key"
+            title={t('auth.fields.password')}
+            subtitle={t(hasPassword ? 'profile.password.change' : 'profile.notSet')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        )}
+      </RowGroup>
+
+      <SectionLabel title={t('profile.language')} />
+      <Card gap={4}>
+        <LanguageChips onChange={saveLanguage} />
+        <Text variant="secondary">{t('profile.languageHint')}</Text>
+      </Card>
+
+      <SectionLabel title={t('profile.account')} />
+      <AccountActions />
+    </Screen>
+  );
+}
