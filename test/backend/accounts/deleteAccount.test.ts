@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+import { generatePhone } from '../../../dev/server/scenarios/members';
+import {
+  createErrorMatcher,
+  createVerifiedUser,
+  dumpDatabase,
+  listEvents,
+} from '../../support/accountFixtures';
+import { setUpTestServer } from '../../support/setUpTestServer';
+
+const server = setUpTestServer();
+
+test('an owner must transfer or delete each system before deleting the account', async () => {
+  const { members, clients } = await server.createScenario();
+  const client = server.createClient(members.owner.token);
+  expect(await client.delete('/me')).toMatchObject(createErrorMatcher(409, 'owns_systems'));
+  await clients.owner.post('/transfer', { membershipId: members.admin.membershipId });
+  expect((await client.delete('/me')).status).toBe(204);
+  expect((await client.get('/me')).status).toBe(401);
+});
+
+test('a concurrent transfer and account deletion leave exactly one owner', async () => {
+  const { members, clients } = await server.createScenario();
+  const responses = await Promise.all([
+    clients.owner.post('/transfer', { membershipId: members.arm.membershipId }),
+    server.createClient(members.arm.token).delete('/me'),
+  ]);
+  expect([
+    [204, 409],
+    [404, 204],
+  ]).toContainEqual(responses.map(({ status }) => status));
+  const { items } = (await clients.admin.get('/members')).body;
+  expect(items.filter(({ role }) => role === 'owner')).toHaveLength(1);
+});
+
+test("history keeps a deleted user's events, and no table keeps the name or addresses", async () => {
+  const { systemId, clients } = await server.createScenario();
+  const user = await createVerifiedUser(server, 'Zacharias');
+  const invitation = await clients.owner.post('/members', {
+    inviteTarget: user.phone,
+    role: 'admin',
+  });
+  await user.client.post(`/invitations/${invitation.body.id}/accept`);
+  const postAsUser = (path, body) => user.client.post(`/systems/${systemId}${path}`, body);
+  await postAsUser('/members', { inviteTarget: generatePhone(), role: 'arm' });
+  await postAsUser('/commands', { action: 'arm', payload: { mode: 'home' } });
+  await postAsUser('/commands', { action: 'emergency' });
+  await clients.arm.post('/commands', { action: 'emergency' });
+  await server.waitUntilIdle();
+  for (const { id } of await listEvents(clients.owner, 'emergency')) {
+    await postAsUser(`/events/${id}/acknowledge`, {});
+    await postAsUser(`/incidents/${id}/resolve`, {});
+  }
+  await server.waitUntilIdle();
+
+  expect((await user.client.delete('/me')).status).toBe(204);
+  await server.waitUntilIdle();
+  expect(await listEvents(clients.owner, 'arm')).toMatchObject([
+    { code: 'armed', actorName: null },
+  ]);
+  expect((await clients.owner.get('/members')).body.items).toHaveLength(4);
+  const rows = (await dumpDatabase(server)).split('\n');
+  expect(
+    rows.filter((row) => [user.name, user.phone, user.email].some((text) => row.includes(text))),
+  ).toEqual([]);
+});

@@ -1,0 +1,97 @@
+import { expect, test } from 'vitest';
+import { generatePhone } from '../../../dev/server/scenarios/members';
+import {
+  createErrorMatcher,
+  createVerifiedUser,
+  getLatestCode,
+  signUpUser,
+  verifyAddress,
+} from '../../support/accountFixtures';
+import { setUpTestServer } from '../../support/setUpTestServer';
+
+const server = setUpTestServer();
+const postAnonymously = (path, body) => server.createClient().post(path, body);
+
+test('changes name and language directly, but addresses only through verification', async () => {
+  const { client, email } = await signUpUser(server);
+  const phone = generatePhone();
+  await client.post('/me/verifications', { phone });
+  const { body } = await client.patch('/me', {
+    name: 'Åsa',
+    language: 'de',
+    email: 'new@example.com',
+    phone,
+  });
+  expect(body).toMatchObject({ name: 'Åsa', language: 'de', email, phone: null });
+
+  expect((await verifyAddress(server, client, { phone })).body).toMatchObject({
+    phone,
+    isEmailVerified: false,
+  });
+  expect((await verifyAddress(server, client, { email: 'new@example.com' })).body).toMatchObject({
+    email: 'new@example.com',
+    isEmailVerified: true,
+  });
+});
+
+test('accepts a verification code for no other account or purpose', async () => {
+  const [first, second] = [await signUpUser(server), await signUpUser(server)];
+  const phone = generatePhone();
+  await first.client.post('/me/verifications', { phone });
+  const body = { phone, code: getLatestCode(server, phone), name: 'Sara' };
+  const expected = createErrorMatcher(400, 'invalid_code');
+  expect(await second.client.post('/me/verifications/confirm', body)).toMatchObject(expected);
+  expect(await postAnonymously('/auth/sms/verify', body)).toMatchObject(expected);
+});
+
+test('refuses an address that another account has verified', async () => {
+  const { email, phone } = await createVerifiedUser(server);
+  const { client } = await signUpUser(server);
+  expect(await verifyAddress(server, client, { email })).toMatchObject(
+    createErrorMatcher(409, 'email_taken'),
+  );
+  expect(await verifyAddress(server, client, { phone })).toMatchObject(
+    createErrorMatcher(409, 'phone_taken'),
+  );
+  expect(
+    await postAnonymously('/auth/sign-up', { name: 'Eve', email, password: 'long enough' }),
+  ).toMatchObject(createErrorMatcher(409, 'email_taken'));
+});
+
+test('an account that only typed an address neither blocks its holder nor is locked out', async () => {
+  const unverified = await signUpUser(server);
+  const { email } = unverified;
+  const holder = await createVerifiedUser(server);
+  await holder.client.put('/me/password', {
+    currentPassword: holder.password,
+    password: 'holder password',
+  });
+  expect((await verifyAddress(server, holder.client, { email })).status).toBe(200);
+
+  const getSignedInId = async (password) =>
+    (await postAnonymously('/auth/sign-in', { email, password })).body.user.id;
+  expect(await getSignedInId('holder password')).toBe(holder.userId);
+  expect(await getSignedInId(unverified.password)).toBe(unverified.user.id);
+
+  await postAnonymously('/auth/password-reset/request', { email });
+  const reset = { email, code: getLatestCode(server, email), password: 'new password' };
+  expect((await postAnonymously('/auth/password-reset/confirm', reset)).body.user.id).toBe(
+    holder.userId,
+  );
+});
+
+test('an SMS account that adds an email address and a password can sign in with them', async () => {
+  const phone = generatePhone();
+  await postAnonymously('/auth/sms/request', { phone });
+  const { body } = await postAnonymously('/auth/sms/verify', {
+    phone,
+    code: getLatestCode(server, phone),
+    name: 'Sara',
+  });
+  const client = server.createClient(body.token);
+  const credentials = { email: 'sara@example.com', password: 'first password' };
+  await verifyAddress(server, client, { email: credentials.email });
+  expect((await postAnonymously('/auth/sign-in', credentials)).status).toBe(401);
+  expect((await client.put('/me/password', credentials)).body.hasPassword).toBe(true);
+  expect((await postAnonymously('/auth/sign-in', credentials)).body.user.id).toBe(body.user.id);
+});
