@@ -145,3 +145,17 @@ test('sends the stored configuration again after a parameter timeout', async () 
     30, 30,
   ]);
 });
+
+test('deletes a command 30 days after its completion and keeps its event', async () => {
+  const { clients, runCommand, getEvents } = await createRawPanelScenario(server);
+  const { id } = await runCommand('arm', { mode: 'home' });
+  for (const [dayCount, expectedStatus] of [
+    [29, 200],
+    [2, 404],
+  ]) {
+    server.clock.jumpToTime(server.clock.now() + dayCount * 86_400_000);
+    await server.waitUntilIdle();
+    expect((await clients.owner.get(`/commands/${id}`)).status).toBe(expectedStatus);
+  }
+  expect(await getEvents('armed')).toHaveLength(1);
+});

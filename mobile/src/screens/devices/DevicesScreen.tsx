@@ -30,11 +30,11 @@ export function DevicesScreen({ navigation }: TabScreenProps<'Devices'>) {
   );
   const openDevice = useCallback(
     ({ id, kind }: Device) =>
-      navigation.navigate(kind === 'camera' && !canManage ? 'Camera' : 'DeviceDetail', {
+      navigation.navigate(kind === 'camera' ? 'Camera' : 'DeviceDetail', {
         systemId,
         deviceId: id,
       }),
-    [navigation, systemId, canManage],
+    [navigation, systemId],
   );
   const showAddSheet = () => setIsAddSheetVisible(true);
 

@@ -59,7 +59,7 @@ export function DeviceDetail({ device }: { device: Device }) {
         <Button
           icon="video"
           label={t('devices.detail.openCamera')}
-          onPress={() => navigation.navigate('Camera', { systemId, deviceId })}
+          onPress={() => navigation.navigate('Camera', { systemId, deviceId }, { pop: true })}
         />
       ) : (
         <>

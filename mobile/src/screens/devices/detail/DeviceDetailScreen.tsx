@@ -7,10 +7,11 @@ import { DeviceDetail } from './DeviceDetail';
 
 /** Closes itself once the device is removed, by this member or another. */
 export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDetail'>) {
-  const device = useSystemStatus().devices.find(({ id }) => id === route.params.deviceId);
+  const { systemId, deviceId } = route.params;
+  const device = useSystemStatus().devices.find(({ id }) => id === deviceId);
   const shouldClose = useIsFocused() && !device;
   useEffect(() => {
-    if (shouldClose) navigation.goBack();
-  }, [shouldClose, navigation]);
+    if (shouldClose) navigation.popTo('System', { systemId });
+  }, [shouldClose, navigation, systemId]);
   return device ? <DeviceDetail key={device.id} device={device} /> : <Screen />;
 }

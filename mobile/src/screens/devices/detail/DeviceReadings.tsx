@@ -15,12 +15,15 @@ import {
 import { useFormatters, useServerNow } from '../../../hooks';
 import { useDeviceCondition, useIsDeviceLive } from '../useDeviceCondition';
 
+const GLYPH_HEIGHT = 16;
 const UNKNOWN_READING = '–';
 
 function Reading({ glyph, value, label }: { glyph: ReactNode; value: string; label: string }) {
   return (
     <Stack gap={4} align="center" accessible style={{ flexGrow: 1, minWidth: 72 }}>
-      {glyph}
+      <Stack justify="center" style={{ height: GLYPH_HEIGHT }}>
+        {glyph}
+      </Stack>
       <Text variant="button">{value}</Text>
       <Text variant="caption">{label}</Text>
     </Stack>
@@ -61,19 +64,19 @@ export function DeviceReadings({ device }: { device: Device }) {
       <Inline gap={8} align="flex-start" isWrapping>
         {device.kind !== 'camera' && (
           <Reading
-            glyph={<BatteryGlyph percent={battery} height={16} color={glyphColor} />}
+            glyph={<BatteryGlyph percent={battery} height={GLYPH_HEIGHT} color={glyphColor} />}
             value={battery === null ? UNKNOWN_READING : formatPercent(battery)}
             label={t('devices.detail.battery')}
           />
         )}
         <Reading
-          glyph={<SignalGlyph level={signal} height={16} color={glyphColor} />}
+          glyph={<SignalGlyph level={signal} height={GLYPH_HEIGHT} color={glyphColor} />}
           value={signal === null ? UNKNOWN_READING : `${signal}/${MAX_SIGNAL_LEVEL}`}
           label={t('devices.detail.signal')}
         />
         {temperatureC !== null && (
           <Reading
-            glyph={<Icon name="thermometer" size={16} color={glyphColor ?? 'primary'} />}
+            glyph={<Icon name="thermometer" size={GLYPH_HEIGHT} color={glyphColor ?? 'primary'} />}
             value={formatTemperature(temperatureC)}
             label={t('devices.detail.temperature')}
           />

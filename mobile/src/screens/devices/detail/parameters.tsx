@@ -43,7 +43,7 @@ export function ParameterFields({ kind, control, isDisabled }: ParameterFieldsPr
             name="entryDelaySec"
             label={t('names.settings.entryDelaySec')}
             hint={`${t('devices.parameters.entryDelaySec')} ${t('devices.detail.defaultDelay', { seconds: entryDelaySec })}`}
-            placeholder={String(entryDelaySec)}
+            placeholder={t('devices.detail.defaultDelayPlaceholder')}
             unit="s"
             editable={!isDisabled}
           />
