@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
 import { languageSelected } from '../../store/preferencesSlice';
 import { selectUser, userUpdated } from '../../store/sessionSlice';
 import { LanguageChips } from '../auth/LanguageChips';
+import { PushSettings } from '../push/PushSettings';
 import type { ScreenProps } from '../routeTypes';
 import { AccountActions } from './AccountActions';
 
@@ -38,6 +39,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           onPress={() => navigation.navigate('ChangeName')}
         />
       </RowGroup>
+      <PushSettings />
 
       <SectionLabel title={t('profile.signInDetails')} />
       {!(email && hasPassword) && <Banner message={t('profile.lostPhoneAdvice')} />}
