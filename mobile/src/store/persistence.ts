@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../platform/platformServices';
 import type { RootState } from './rootReducer';
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
+  'emergency',
   'pendingTarget',
   'preferences',
   'push',

@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { connectionSlice } from './connectionSlice';
+import { emergencySlice } from './emergencySlice';
 import { pendingTargetSlice } from './pendingTargetSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { pushSlice } from './pushSlice';
@@ -13,6 +14,7 @@ import { toastSlice } from './toastSlice';
 const combinedReducer = combineSlices(
   baseApi,
   connectionSlice,
+  emergencySlice,
   pendingTargetSlice,
   preferencesSlice,
   pushSlice,
