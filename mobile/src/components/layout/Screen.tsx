@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, RefObject } from 'react';
 import { ScrollView } from 'react-native';
 import { Header, type HeaderProps } from './Header';
 import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './ScreenFrame';
@@ -6,6 +6,7 @@ import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './ScreenFra
 interface ScreenProps extends ScreenFrameProps, HeaderProps, PropsWithChildren {
   /** Centres content that is shorter than the screen. */
   isCentered?: boolean;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export function Screen({
@@ -13,6 +14,7 @@ export function Screen({
   subtitle,
   headerRight,
   isCentered,
+  scrollRef,
   children,
   ...frameProps
 }: ScreenProps) {
@@ -20,6 +22,7 @@ export function Screen({
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        ref={scrollRef}
         // Lets a keyboard scroll a screen that has no focusable content.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,50 @@
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { Screen } from '../../components';
-import { useSystemStatus } from '../../hooks';
+import { usePermission, useSystemStatus } from '../../hooks';
+import { EmergencyButton } from '../emergency/EmergencyButton';
+import { IncidentHeader } from '../incident/IncidentHeader';
+import { PushNotice } from '../push/PushSettings';
+import type { TabScreenProps } from '../routeTypes';
+import { ArmControl } from './ArmControl';
+import { DashboardHeader } from './DashboardHeader';
+import { EndedIncidents } from './EndedIncidents';
+import { RecentEvents } from './RecentEvents';
 
-export function DashboardScreen() {
-  return <Screen title={useSystemStatus().system.name} />;
+export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
+  const { system, activeIncidents } = useSystemStatus();
+  const canSendEmergency = usePermission('emergency');
+  const systemId = system.id;
+  const openIncident = (incidentId: string) =>
+    navigation.navigate('Incident', { systemId, incidentId });
+
+  // Brings a new alarm or entry delay into view.
+  const scrollRef = useRef<ScrollView>(null);
+  const alertKey = [system.entryDeadline, ...activeIncidents.map(({ id }) => id)].join('');
+  useEffect(() => {
+    if (alertKey) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [alertKey]);
+
+  return (
+    <Screen scrollRef={scrollRef} testID="dashboard-screen">
+      <DashboardHeader onSwitchSystem={() => navigation.popTo('SystemList')} />
+      {activeIncidents.map((summary) => (
+        <IncidentHeader
+          key={summary.id}
+          summary={summary}
+          onPress={() => openIncident(summary.id)}
+        />
+      ))}
+      <ArmControl />
+      <EndedIncidents onOpenIncident={openIncident} />
+      {canSendEmergency && (
+        <EmergencyButton onTrigger={() => navigation.navigate('Emergency', { systemId })} />
+      )}
+      <PushNotice />
+      <RecentEvents
+        onOpenHistory={() => navigation.navigate('History')}
+        onOpenIncident={openIncident}
+      />
+    </Screen>
+  );
 }

@@ -1,4 +1,64 @@
 import type { Translation } from '@vakta/core';
 import type { emergency as source } from '../en/emergency';
 
-export const emergency: Translation<typeof source> = {};
+export const emergency: Translation<typeof source> = {
+  button: {
+    hold: '3 s halten',
+    keepHolding: 'Halten',
+    holdHint: 'Nichts gesendet. Halte die Taste 3 Sekunden gedrückt.',
+  },
+  live: {
+    buttonLabel: 'SOS, Notruf senden',
+    confirmTitle: 'Notruf senden?',
+    confirmMessage: 'Alle Mitglieder und Alarmkontakte erfahren sofort, dass du Hilfe brauchst.',
+    confirm: 'Notruf senden',
+  },
+  sending: {
+    title: 'Wird gesendet…',
+    message: 'Vakta wird kontaktiert, um Mitglieder und Alarmkontakte zu alarmieren.',
+  },
+  notSent: {
+    title: 'Nicht gesendet',
+    message: 'Vakta hat deinen Notruf nicht bestätigt. Bei Gefahr ruf jetzt an.',
+  },
+  retrying: 'Neue Versuche, solange diese Ansicht offen ist',
+  paused: 'Vakta hat aufgehört, als du diese Ansicht verlassen hast.',
+  sendNow: 'Jetzt senden',
+  stopTrying: 'Nicht weiter versuchen',
+  call: '{{number}} anrufen',
+  callNotStarted: 'Der Anruf wurde nicht gestartet. Wähle {{number}} auf einem Telefon.',
+  position: {
+    share: 'Meinen Standort teilen',
+    update: 'Standort aktualisieren',
+    settingSection: 'Bei einem echten Notruf',
+    settingHint: 'Mitglieder sehen bis zum Ende des Notrufs, wo du bist.',
+    permissionTitle: 'Hilf anderen, dich zu finden',
+    prompt:
+      'Mitglieder sehen deinen Standort nur während deines Notrufs. Danach wird er gelöscht. Dein Handy fragt gleich nach dem Standortzugriff.',
+    settings:
+      'Der Standortzugriff ist für Vakta blockiert. Erlaube ihn in den Handy-Einstellungen und versuch es erneut.',
+    denied: 'Ohne Standortzugriff wird dein Standort nicht geteilt.',
+    failed: 'Dein Standort wurde nicht geteilt. Prüfe Ortungsdienste und Verbindung.',
+  },
+  practice: {
+    title: 'Üben',
+    subtitle: 'Wissen, was zu tun ist, bevor es zählt',
+    badge: 'Nur Übung: Niemand wird alarmiert',
+    instruction: 'Halte die Taste, bis der Ring voll ist. Früher loslassen bricht ab.',
+    buttonLabel: 'SOS, Übung',
+    confirmTitle: 'Notruf üben?',
+    confirmMessage: 'Die echte Taste fragt genauso nach. Jetzt wird nichts gesendet.',
+    confirm: 'Übung abschließen',
+    completedTitle: 'Mehr braucht es nicht',
+    completedMessage:
+      'Niemand wurde alarmiert. In der Übersicht alarmiert dasselbe Halten alle Mitglieder und Alarmkontakte.',
+  },
+  testAlarm: {
+    title: 'Testalarm',
+    explanation:
+      'Prüfe, ob dich ein Alarm wecken würde. Nur du bekommst ihn, als Test gekennzeichnet.',
+    send: 'Testalarm an mich senden',
+    sentTitle: 'Der Testalarm ist unterwegs',
+    sentMessage: 'Hörst du nichts, prüfe Lautstärke und „Nicht stören“.',
+  },
+};

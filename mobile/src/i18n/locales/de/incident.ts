@@ -1,4 +1,76 @@
 import type { Translation } from '@vakta/core';
 import type { incident as source } from '../en/incident';
 
-export const incident: Translation<typeof source> = {};
+export const incident: Translation<typeof source> = {
+  needsHelp: '{{name}} braucht Hilfe',
+  sentByYou: 'Von dir gesendet',
+  ended: 'Beendet',
+  endedBy: 'Beendet von {{name}}',
+  moreAlarms_one: '{{count}} weiterer Alarm',
+  moreAlarms_other: '{{count}} weitere Alarme',
+  advice: {
+    intrusion: 'Stell niemanden zur Rede. Bei Fehlalarm genügt Unscharfschalten.',
+    smoke: 'Bring zuerst alle nach draußen und ruf dann die Feuerwehr.',
+    water: 'Dreh den Haupthahn zu und halte Abstand zu nasser Elektrik.',
+    panic: 'Jemand vor Ort hat die Paniktaste gedrückt und braucht vielleicht sofort Hilfe.',
+    emergency: 'Versuch die Person zu erreichen. Wenn es nicht gelingt, wähle die Notrufnummer.',
+    sender:
+      'Dein Notruf ist gesendet. Vakta ruft weder Polizei noch Rettung: Bei Gefahr ruf dort jetzt selbst an.',
+  },
+  actions: {
+    disarm: 'Unscharf schalten',
+    acknowledge: 'Bestätigen',
+    onMyWay: 'Ich komme',
+    cannotCome: 'Ich kann nicht',
+  },
+  end: {
+    action: 'Alarm beenden',
+    title: 'Diesen Alarm beenden?',
+    message:
+      'Weitere Anrufe entfallen, und alle Alarmierten erfahren, dass du ihn beendet hast. Der Alarmmodus bleibt.',
+  },
+  safe: {
+    action: 'Ich bin in Sicherheit',
+    title: 'Deinen Notruf beenden?',
+    message: 'Alle Alarmierten erfahren, dass du ihn beendet hast.',
+  },
+  stillDetecting: 'Meldet weiter',
+  sirenUnreachable: 'Die Zentrale ist offline, daher verstummt eine laufende Sirene nicht sofort.',
+  onTheWay_one: '{{names}} ist unterwegs',
+  onTheWay_other: 'Unterwegs: {{names}}',
+  nobodyOnTheWay: 'Noch ist niemand unterwegs',
+  nobodyReached: 'Noch wurde niemand erreicht',
+  nobodyToAlert: 'Dieses System hat sonst niemanden zu alarmieren. Ruf selbst Hilfe.',
+  alerted: 'Alarmiert: {{names}}',
+  sensors: 'Sensoren',
+  members: 'Mitglieder',
+  contacts: 'Alarmkontakte',
+  noContacts: 'Keine SMS und kein Anruf gesendet',
+  attempts: {
+    sms: 'SMS',
+    voice: 'Anruf',
+    followUp: 'Entwarnungs-SMS',
+  },
+  statuses: {
+    responding: 'Unterwegs',
+    acknowledged: 'Gesehen',
+    push_sent: 'Alarm gesendet',
+    push_off: 'Push aus',
+    not_notified: 'Nicht alarmiert',
+    queued: 'Wartet',
+    pending: 'Sendet…',
+    calling: 'Ruft an…',
+    sent: 'Gesendet',
+    delivered: 'Zugestellt',
+    answered: 'Angenommen',
+    busy: 'Besetzt',
+    no_answer: 'Keine Antwort',
+    failed: 'Gescheitert',
+    cancelled: 'Abgebrochen',
+  },
+  position: {
+    open: 'Standort in Karten öffnen',
+    shared: 'Mitglieder sehen deinen Standort',
+    noMapsApp: 'Keine Karten-App konnte den Standort öffnen.',
+  },
+};

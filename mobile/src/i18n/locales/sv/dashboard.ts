@@ -1,4 +1,51 @@
 import type { Translation } from '@vakta/core';
 import type { dashboard as source } from '../en/dashboard';
 
-export const dashboard: Translation<typeof source> = {};
+export const dashboard: Translation<typeof source> = {
+  switchSystem: '{{name}}, byt system',
+  armControl: 'Larmläge',
+  states: {
+    disarmed: 'Avlarmat',
+    home: 'Larmat hemma',
+    away: 'Larmat borta',
+    arming: 'Larmar på',
+    alarm: 'Larm',
+  },
+  waitingForPanel: 'Väntar på centralenheten…',
+  unconfirmed: 'Senast rapporterat',
+  changedBy: 'av {{name}}',
+  openSensors_one: '{{count}} sensor öppen',
+  openSensors_other: '{{count}} sensorer öppna',
+  bypassedSensors_one: '{{count}} sensor förbikopplad',
+  bypassedSensors_other: '{{count}} sensorer förbikopplade',
+  armedWithWarnings: 'Pålarmningen är bekräftad. Kontrollera: {{names}}',
+  doorOpened: '{{name}} öppnades',
+  delays: {
+    exit_one: 'Gå ut och stäng dörren inom {{count}} sekund',
+    exit_other: 'Gå ut och stäng dörren inom {{count}} sekunder',
+    entry_one: 'Larma av nu, annars går larmet om {{count}} sekund',
+    entry_other: 'Larma av nu, annars går larmet om {{count}} sekunder',
+    entryForViewer_one: 'Larmet går om {{count}} sekund om ingen larmar av',
+    entryForViewer_other: 'Larmet går om {{count}} sekunder om ingen larmar av',
+  },
+  faults: {
+    title_one: '{{count}} sensor är inte redo',
+    title_other: '{{count}} sensorer är inte redo',
+    message_one: 'Om du förbikopplar den kan den inte utlösa larmet förrän du larmar på igen.',
+    message_other: 'Om du förbikopplar dem kan de inte utlösa larmet förrän du larmar på igen.',
+    changed: 'Ytterligare en sensor är inte redo. Gå igenom listan igen.',
+    warnings: 'Kontrollera även · förbikopplas aldrig',
+    bypass: 'Förbikoppla och larma på',
+    reasons: {
+      open: 'Öppen',
+      triggered: 'Utlöst',
+      offline: 'Frånkopplad',
+      tampered: 'Sabotage',
+    },
+  },
+  endedIncidents: 'Avslutade, inte kvitterade',
+  recentActivity: 'Senaste händelser',
+  seeAll: 'Visa alla',
+  noEvents: 'Inget har hänt än',
+  noEventsHint: 'Pålarmningar, larm och ändringar visas här.',
+};

@@ -1,4 +1,75 @@
 import type { Translation } from '@vakta/core';
 import type { incident as source } from '../en/incident';
 
-export const incident: Translation<typeof source> = {};
+export const incident: Translation<typeof source> = {
+  needsHelp: '{{name}} behöver hjälp',
+  sentByYou: 'Skickat av dig',
+  ended: 'Avslutat',
+  endedBy: 'Avslutat av {{name}}',
+  moreAlarms_one: '{{count}} larm till',
+  moreAlarms_other: '{{count}} larm till',
+  advice: {
+    intrusion: 'Konfrontera ingen. Vid falsklarm räcker det att larma av.',
+    smoke: 'Se först till att alla kommer ut. Ring sedan räddningstjänsten.',
+    water: 'Stäng huvudkranen och håll dig borta från blöt elutrustning.',
+    panic: 'Någon på plats tryckte på panikknappen och kan behöva hjälp nu.',
+    emergency: 'Försök nå personen. Ring larmnumret om det inte går.',
+    sender: 'Ditt nödlarm är skickat. Vakta ringer inte larmnumret: ring själv nu om du är i fara.',
+  },
+  actions: {
+    disarm: 'Larma av',
+    acknowledge: 'Kvittera',
+    onMyWay: 'Jag är på väg',
+    cannotCome: 'Kan inte komme',
+  },
+  end: {
+    action: 'Avsluta larmet',
+    title: 'Avsluta det här larmet?',
+    message:
+      'Inga fler samtal rings, och alla som larmats får veta att du avslutade det. Larmläget ändras inte.',
+  },
+  safe: {
+    action: 'Jag är i säkerhet',
+    title: 'Avsluta ditt nödlarm?',
+    message: 'Alla som larmats får veta att du avslutade det.',
+  },
+  stillDetecting: 'Känner av ännu',
+  sirenUnreachable: 'Centralenheten är frånkopplad, så en siren som ljuder tystnar inte direkt.',
+  onTheWay_one: '{{names}} är på väg',
+  onTheWay_other: 'På väg: {{names}}',
+  nobodyOnTheWay: 'Ingen är på väg än',
+  nobodyReached: 'Ingen har nåtts än',
+  nobodyToAlert: 'Systemet har ingen annan att larma. Ring själv efter hjälp.',
+  alerted: 'Larmade: {{names}}',
+  sensors: 'Sensorer',
+  members: 'Medlemmar',
+  contacts: 'Larmkontakter',
+  noContacts: 'Inga sms eller samtal har gått ut',
+  attempts: {
+    sms: 'Sms',
+    voice: 'Samtal',
+    followUp: 'Sms om avslut',
+  },
+  statuses: {
+    responding: 'På väg',
+    acknowledged: 'Har sett',
+    push_sent: 'Larm skickat',
+    push_off: 'Notiser av',
+    not_notified: 'Inte larmad',
+    queued: 'Väntar',
+    pending: 'Skickar…',
+    calling: 'Ringer…',
+    sent: 'Skickat',
+    delivered: 'Levererat',
+    answered: 'Besvarat',
+    busy: 'Upptaget',
+    no_answer: 'Inget svar',
+    failed: 'Misslyckades',
+    cancelled: 'Avbrutet',
+  },
+  position: {
+    open: 'Öppna positionen i kartappen',
+    shared: 'Medlemmarna ser din position',
+    noMapsApp: 'Ingen kartapp kunde öppna positionen.',
+  },
+};

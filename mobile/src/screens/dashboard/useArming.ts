@@ -1,0 +1,89 @@
+import {
+  findArmWarnings,
+  type ArmedMode,
+  type ArmFault,
+  type ArmMode,
+  type CommandRequest,
+} from '@vakta/core';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand, useSystemStatus, useToast } from '../../hooks';
+
+type ArmRequest = Extract<CommandRequest, { action: 'arm' | 'bypass' }>;
+
+export interface ArmRefusal {
+  mode: ArmedMode;
+  faults: ArmFault[];
+  /** A bypass was refused, because a fault appeared after the previous list was shown. */
+  hasNewFaults: boolean;
+}
+
+function getTargetMode(request: CommandRequest | null): ArmMode | null {
+  if (!request) return null;
+  return request.action === 'arm' || request.action === 'bypass'
+    ? request.payload.mode
+    : 'disarmed';
+}
+
+export function useArming() {
+  const { t } = useTranslation();
+  const { system, devices } = useSystemStatus();
+  const { showToast } = useToast();
+  const { sendCommand, pendingRequest } = useCommand();
+  const [refusal, setRefusal] = useState<ArmRefusal | null>(null);
+  // An open fault list must not cover an alarm, an entry delay or another member's mode change.
+  const stateKey = `${system.armState} ${system.entryDeadline}`;
+  const [previousStateKey, setPreviousStateKey] = useState(stateKey);
+  if (stateKey !== previousStateKey) {
+    setPreviousStateKey(stateKey);
+    setRefusal(null);
+  }
+  // Cleared by a disarm, which makes the outcome of an earlier arm request irrelevant.
+  const currentArmRequest = useRef<ArmRequest | null>(null);
+
+  async function sendArmRequest(request: ArmRequest): Promise<void> {
+    currentArmRequest.current = request;
+    setRefusal(null);
+    const { data, error } = await sendCommand(request, {
+      handledErrors: ['arm_blocked', 'command_superseded'],
+    });
+    if (currentArmRequest.current !== request) return;
+    if (error?.code === 'arm_blocked') {
+      setRefusal({
+        mode: request.payload.mode,
+        faults: error.details?.faults ?? [],
+        hasNewFaults: request.action === 'bypass',
+      });
+    }
+    const warningIds = findArmWarnings(devices).map(({ deviceId }) => deviceId);
+    if (data && warningIds.length > 0) {
+      const names = devices.filter(({ id }) => warningIds.includes(id)).map(({ name }) => name);
+      showToast(t('dashboard.armedWithWarnings', { names: names.join(', ') }), 'warning');
+    }
+  }
+
+  function selectMode(mode: ArmMode): void {
+    if (mode === 'disarmed') {
+      currentArmRequest.current = null;
+      void sendCommand({ action: 'disarm', payload: {} });
+    } else {
+      void sendArmRequest({ action: 'arm', payload: { mode } });
+    }
+  }
+
+  /** Bypasses exactly the sensors that `refusal` showed. */
+  function bypassFaults({ mode, faults }: ArmRefusal): void {
+    void sendArmRequest({
+      action: 'bypass',
+      payload: { mode, deviceIds: faults.map(({ deviceId }) => deviceId) },
+    });
+  }
+
+  return {
+    pendingMode: getTargetMode(pendingRequest),
+    refusal,
+    selectMode,
+    bypassFaults,
+    dismissRefusal: () => setRefusal(null),
+  };
+}

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+import { ConfirmationSheet, ProgressRing, Stack, Text, useAnnouncement } from '../../components';
+import { useHoldGesture } from './useHoldGesture';
+
+const BUTTON_SIZE = 120;
+const RING_SIZE = 146;
+const HALO_SIZE = 172;
+
+const Disc = styled.View<{ $size: number; $opacity: number }>`
+  position: absolute;
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  border-radius: ${({ $size }) => $size / 2}px;
+  align-items: center;
+  justify-content: center;
+  opacity: ${({ $opacity }) => $opacity};
+  background-color: ${({ theme }) => theme.colors.emergency};
+`;
+
+/** False for a press from a keyboard, a switch device or a screen reader. */
+function isPointerPress({ nativeEvent }: GestureResponderEvent): boolean {
+  return (
+    !!nativeEvent.changedTouches || ('pointerType' in nativeEvent && !!nativeEvent.pointerType)
+  );
+}
+
+interface EmergencyButtonProps {
+  onTrigger: () => void;
+  wording?: 'live' | 'practice';
+}
+
+/** Triggers after a full hold, or after a confirmation for a screen reader or keyboard. */
+export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButtonProps) {
+  const { t } = useTranslation();
+  const { gesture, phase, remainingSec, progress } = useHoldGesture(onTrigger);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isHolding = phase === 'holding';
+  const hint = phase === 'cancelled' ? t('emergency.button.holdHint') : undefined;
+  useAnnouncement(hint);
+
+  return (
+    <Stack gap={4} align="center">
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Pressable
+          role="button"
+          aria-label={t(`emergency.${wording}.buttonLabel`)}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={() => setIsConfirming(true)}
+          onPress={(event) => setIsConfirming(!isPointerPress(event))}
+          style={styles.target}
+        >
+          <Disc $size={HALO_SIZE} $opacity={0.08} />
+          <Disc $size={RING_SIZE + 4} $opacity={0.13} />
+          <Disc $size={BUTTON_SIZE + 14} $opacity={0.12} />
+          <View style={styles.ring}>
+            <ProgressRing progress={progress} size={RING_SIZE} strokeWidth={8} color="error" />
+          </View>
+          <Disc $size={isHolding ? BUTTON_SIZE - 4 : BUTTON_SIZE} $opacity={1}>
+            <Text variant="title" color="onAlarm" allowFontScaling={false} style={styles.symbol}>
+              {isHolding ? remainingSec : 'SOS'}
+            </Text>
+            <Text variant="label" color="onAlarm" allowFontScaling={false}>
+              {t(isHolding ? 'emergency.button.keepHolding' : 'emergency.button.hold')}
+            </Text>
+          </Disc>
+        </Pressable>
+      </GestureDetector>
+      {!!hint && (
+        <Text variant="secondary" align="center" role="status">
+          {hint}
+        </Text>
+      )}
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        title={t(`emergency.${wording}.confirmTitle`)}
+        message={t(`emergency.${wording}.confirmMessage`)}
+        confirmLabel={t(`emergency.${wording}.confirm`)}
+        isDestructive
+        onConfirm={() => {
+          setIsConfirming(false);
+          onTrigger();
+        }}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: HALO_SIZE,
+    height: HALO_SIZE,
+    borderRadius: HALO_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: { position: 'absolute' },
+  symbol: { fontSize: 30, lineHeight: 36 },
+});

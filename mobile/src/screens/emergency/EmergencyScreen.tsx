@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  Inline,
+  Screen,
+  Spinner,
+  Text,
+  useAnnouncement,
+} from '../../components';
+import { useFormatters } from '../../hooks';
+import type { ScreenProps } from '../routeTypes';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { useEmergencyRequest } from './useEmergencyRequest';
+
+/** Shows an emergency until the backend confirms it, then gives way to its Incident screen. */
+export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>) {
+  const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const { systemId } = route.params;
+  const { state, restartRequest } = useEmergencyRequest(systemId);
+  const isStopped = state.status === 'stopped';
+  const phase = isStopped || state.status === 'retrying' ? 'notSent' : 'sending';
+  useAnnouncement(t(`emergency.${phase}.title`));
+
+  useEffect(() => {
+    if (state.status === 'sent')
+      navigation.replace('Incident', { systemId, incidentId: state.incidentId });
+  }, [state, navigation, systemId]);
+
+  return (
+    <Screen
+      testID="emergency-screen"
+      footer={
+        <>
+          <EmergencyCallButton kind="emergency" />
+          {isStopped && <Button label={t('emergency.sendNow')} onPress={restartRequest} />}
+          <Button
+            label={t(isStopped ? 'components.close' : 'emergency.stopTrying')}
+            variant="outline"
+            isDisabled={phase === 'sending'}
+            onPress={navigation.goBack}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon={phase === 'sending' ? 'send' : 'alert-octagon'}
+        tone={phase === 'sending' ? 'primary' : 'error'}
+        title={t(`emergency.${phase}.title`)}
+        message={t(`emergency.${phase}.message`)}
+      >
+        <Inline gap={8} justify="center">
+          {!isStopped && <Spinner />}
+          {state.status === 'retrying' && (
+            <Text variant="secondary">{t('emergency.retrying')}</Text>
+          )}
+          {isStopped && (
+            <Text variant="secondaryStrong" align="center">
+              {state.error ? formatError(state.error) : t('emergency.paused')}
+            </Text>
+          )}
+        </Inline>
+      </EmptyState>
+    </Screen>
+  );
+}

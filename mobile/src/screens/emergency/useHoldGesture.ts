@@ -1,0 +1,90 @@
+import * as Haptics from 'expo-haptics';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+
+export const HOLD_DURATION_SEC = 3;
+/** Tolerates a trembling finger. */
+const MAX_DRAG_DISTANCE = 40;
+
+type HoldPhase = 'idle' | 'holding' | 'completed' | 'cancelled';
+
+/** Holds the gesture and its state outside React, so that no render can restart a hold. */
+function createHoldRecognizer() {
+  let isHolding = false;
+  let reportPhase: (phase: HoldPhase) => void = () => {};
+
+  function endHold(outcome: 'completed' | 'cancelled') {
+    if (!isHolding) return;
+    isHolding = false;
+    reportPhase(outcome);
+  }
+
+  const gesture = Gesture.LongPress()
+    .withTestId('emergency-hold')
+    .minDuration(HOLD_DURATION_SEC * 1000)
+    .maxDistance(MAX_DRAG_DISTANCE)
+    // An alarm that arrives during the hold moves the button from under the finger.
+    .shouldCancelWhenOutside(false)
+    .runOnJS(true)
+    .onBegin(() => {
+      isHolding = true;
+      reportPhase('holding');
+    })
+    .onStart(() => endHold('completed'))
+    .onFinalize(() => endHold('cancelled'));
+
+  function subscribeToPhase(listener: typeof reportPhase) {
+    reportPhase = listener;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') endHold('cancelled');
+    });
+    return () => {
+      isHolding = false;
+      subscription.remove();
+    };
+  }
+
+  return { gesture, subscribeToPhase };
+}
+
+/** Calls `onComplete` once for each uninterrupted press of `HOLD_DURATION_SEC`. */
+export function useHoldGesture(onComplete: () => void) {
+  const [{ gesture, subscribeToPhase }] = useState(createHoldRecognizer);
+  const [phase, setPhase] = useState<HoldPhase>('idle');
+  const [remainingSec, setRemainingSec] = useState(HOLD_DURATION_SEC);
+  const progress = useSharedValue(0);
+
+  const handlePhase = useEffectEvent((nextPhase: HoldPhase) => {
+    setPhase(nextPhase);
+    setRemainingSec(HOLD_DURATION_SEC);
+    if (nextPhase !== 'completed') return;
+    onComplete();
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+  });
+  useEffect(() => subscribeToPhase((nextPhase) => handlePhase(nextPhase)), [subscribeToPhase]);
+
+  useEffect(() => {
+    if (phase !== 'holding') return;
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    // Reduced motion would fill the ring at once, which would misreport the remaining time.
+    progress.set(
+      withTiming(1, {
+        duration: HOLD_DURATION_SEC * 1000,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+    const interval = setInterval(() => {
+      setRemainingSec((seconds) => Math.max(1, seconds - 1));
+      void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
+    }, 1000);
+    return () => {
+      clearInterval(interval);
+      progress.set(0);
+    };
+  }, [phase, progress]);
+
+  return { gesture, phase, remainingSec, progress };
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ErrorState, LoadingState, Screen, Text } from '../../components';
+import { useAppSelector, useFormatters } from '../../hooks';
+import { selectUser } from '../../store/sessionSlice';
+import { SharePositionButton } from '../emergency/SharePositionButton';
+import type { ScreenProps } from '../routeTypes';
+import { ContactList, MemberList } from './details/RecipientLists';
+import { ResolutionSummary, ResponseSummary } from './details/ResponseSummary';
+import { SenderPosition } from './details/SenderPosition';
+import { TriggerList } from './details/TriggerList';
+import { IncidentActions } from './IncidentActions';
+import { IncidentHeader } from './IncidentHeader';
+import { useIncident } from './useIncident';
+
+export function IncidentScreen({ navigation, route }: ScreenProps<'Incident'>) {
+  const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const userId = useAppSelector(selectUser)?.id;
+  const { summary, incident, error, refetch } = useIncident(route.params.incidentId);
+  const requestState = error ? (
+    <ErrorState message={formatError(error)} onRetry={refetch} />
+  ) : (
+    !incident && <LoadingState />
+  );
+  if (!summary) return <Screen onBack={navigation.goBack}>{requestState}</Screen>;
+
+  const { kind, resolvedAt } = summary;
+  const isSender = summary.senderId === userId;
+  return (
+    <Screen onBack={navigation.goBack} testID="incident-screen">
+      <IncidentHeader summary={summary} />
+      {resolvedAt ? (
+        <ResolutionSummary resolvedAt={resolvedAt} resolvedByName={summary.resolvedByName} />
+      ) : (
+        <Text variant="bodyStrong" style={{ paddingHorizontal: 4 }}>
+          {t(`incident.advice.${isSender ? 'sender' : kind}`)}
+        </Text>
+      )}
+      <IncidentActions summary={summary} incident={incident} />
+      {/* Content that arrives later stays below the actions, so that no button moves. */}
+      {incident && !resolvedAt && (
+        <>
+          <ResponseSummary incident={incident} />
+          {incident.position && <SenderPosition position={incident.position} isSender={isSender} />}
+          {isSender && <SharePositionButton incident={incident} />}
+        </>
+      )}
+      {kind !== 'emergency' && <TriggerList summary={summary} />}
+      {incident && <MemberList incident={incident} />}
+      {incident && <ContactList incident={incident} />}
+      {requestState}
+    </Screen>
+  );
+}

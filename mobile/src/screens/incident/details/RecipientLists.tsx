@@ -1,0 +1,119 @@
+import type { Delivery, Incident } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Inline,
+  Pill,
+  Row,
+  RowGroup,
+  SectionLabel,
+  Stack,
+  Text,
+} from '../../../components';
+import { useFormatters, useSystemStatus } from '../../../hooks';
+import type { Tone } from '../../../theme';
+import { joinDetails } from '../incidentText';
+import {
+  getDeliveryStatus,
+  listContactRecipients,
+  listMemberRecipients,
+  type RecipientStatus,
+} from './recipients';
+
+const TONE_BY_STATUS: Record<RecipientStatus, Tone> = {
+  responding: 'success',
+  acknowledged: 'success',
+  answered: 'success',
+  delivered: 'success',
+  push_sent: 'primary',
+  sent: 'primary',
+  queued: 'neutral',
+  pending: 'warning',
+  calling: 'warning',
+  busy: 'warning',
+  no_answer: 'warning',
+  push_off: 'warning',
+  failed: 'error',
+  cancelled: 'neutral',
+  not_notified: 'neutral',
+};
+
+function StatusPill({ status }: { status: RecipientStatus }) {
+  const { t } = useTranslation();
+  return <Pill tone={TONE_BY_STATUS[status]} label={t(`incident.statuses.${status}`)} />;
+}
+
+export function MemberList({ incident }: { incident: Incident }) {
+  const { t } = useTranslation();
+  const { timeZone } = useSystemStatus().system;
+  const { formatTime } = useFormatters();
+  const members = listMemberRecipients(incident);
+  if (members.length === 0) return null;
+  return (
+    <>
+      <SectionLabel title={t('incident.members')} />
+      <RowGroup>
+        {members.map(({ id, name, status, updatedAt }) => (
+          <Row
+            key={id}
+            testID="incident-member"
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={updatedAt && formatTime(updatedAt, timeZone)}
+            trailing={<StatusPill status={status} />}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function AttemptLine({ attempt }: { attempt: Delivery }) {
+  const { t } = useTranslation();
+  const { timeZone } = useSystemStatus().system;
+  const { formatTime } = useFormatters();
+  const channel = attempt.channel === 'voice' ? 'voice' : 'sms';
+  return (
+    <Inline justify="space-between" align="flex-start">
+      <Text variant="secondary">
+        {joinDetails(
+          t(`incident.attempts.${attempt.purpose === 'resolved' ? 'followUp' : channel}`),
+          t(`incident.statuses.${getDeliveryStatus(attempt)}`),
+        )}
+      </Text>
+      <Text variant="secondary" style={{ flexShrink: 0 }}>
+        {formatTime(attempt.updatedAt, timeZone)}
+      </Text>
+    </Inline>
+  );
+}
+
+export function ContactList({ incident }: { incident: Incident }) {
+  const { t } = useTranslation();
+  const contacts = listContactRecipients(incident);
+  return (
+    <>
+      <SectionLabel title={t('incident.contacts')} />
+      <RowGroup>
+        {contacts.length === 0 && (
+          <Row icon="phone-off" tone="neutral" title={t('incident.noContacts')} />
+        )}
+        {contacts.map(({ id, name, status, attempts }, index) => (
+          <View key={id} testID="incident-contact">
+            <Row
+              leading={<Avatar name={String(index + 1)} />}
+              title={name}
+              trailing={<StatusPill status={status} />}
+            />
+            <Stack gap={4} style={{ marginTop: -8, paddingLeft: 50, paddingBottom: 12 }}>
+              {attempts.map((attempt) => (
+                <AttemptLine key={attempt.id} attempt={attempt} />
+              ))}
+            </Stack>
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+}

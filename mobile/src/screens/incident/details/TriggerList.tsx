@@ -1,0 +1,45 @@
+import type { Device, IncidentSummary } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import { DeviceIcon, Pill, Row, RowGroup, SectionLabel } from '../../../components';
+import { useFormatters, useSystemStatus } from '../../../hooks';
+import { joinDetails } from '../incidentText';
+
+export function isStillDetecting({ kind, open }: Device): boolean {
+  return open && (kind === 'smoke' || kind === 'water');
+}
+
+/** The sensors of an incident, in order of triggering. */
+export function TriggerList({ summary }: { summary: IncidentSummary }) {
+  const { t } = useTranslation();
+  const { system, devices } = useSystemStatus();
+  const { toLocalizedTime } = useFormatters();
+  return (
+    <>
+      <SectionLabel title={t('incident.sensors')} />
+      <RowGroup testID="incident-triggers">
+        {summary.triggers.map((trigger, index) => {
+          const device = devices.find(({ id }) => id === trigger.deviceId);
+          const time = toLocalizedTime(trigger.triggeredAt, system.timeZone).format('HH:mm:ss');
+          return (
+            <Row
+              key={index}
+              icon="radio"
+              tone="error"
+              leading={
+                device && <DeviceIcon kind={device.kind} isOpen={device.open} tone="error" />
+              }
+              title={trigger.deviceName ?? t('names.unknownSensor')}
+              subtitle={joinDetails(trigger.room, time)}
+              trailing={
+                device &&
+                isStillDetecting(device) && (
+                  <Pill tone="error" label={t('incident.stillDetecting')} />
+                )
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { isUnreachableError, type ApiError } from '../../api/apiError';
+import type { AppRuntime } from '../../appRuntime';
+import { selectIsInForeground } from '../../store/connectionSlice';
+import { selectIsPositionShared } from '../../store/emergencySlice';
+import { executeCommand } from '../executeCommand';
+import { waitForTimeout } from '../waitForTimeout';
+import { sharePosition } from './sharePosition';
+
+const RETRY_INTERVAL_MS = 2000;
+/** After a longer time in the background, the emergency may be over, so the user must confirm. */
+const MAX_RETRY_GAP_MS = 60_000;
+
+export type EmergencyOutcome =
+  { status: 'sent'; incidentId: string } | { status: 'stopped'; error?: ApiError };
+
+interface EmergencyOptions {
+  systemId: string;
+  idempotencyKey: string;
+  /** Stops further attempts. */
+  signal: AbortSignal;
+  onRetry: () => void;
+}
+
+/** Sends one emergency, and retries while the app is in the foreground. Never rejects. */
+export async function sendEmergency(
+  runtime: AppRuntime,
+  { systemId, idempotencyKey, signal, onRetry }: EmergencyOptions,
+): Promise<EmergencyOutcome> {
+  const { getState } = runtime.store;
+  for (;;) {
+    const attemptedAtMs = Date.now();
+    const { data, error } = await executeCommand(
+      runtime,
+      systemId,
+      { action: 'emergency', payload: {} },
+      idempotencyKey,
+    );
+    const incidentId = data?.incidentId;
+    if (incidentId) {
+      if (selectIsPositionShared(getState())) {
+        // After a failure, the Incident screen still offers to share the position.
+        sharePosition(runtime, { systemId, incidentId }).catch(() => {});
+      }
+      return { status: 'sent', incidentId };
+    }
+    if (error && !isUnreachableError(error) && error.code !== 'internal_error') {
+      return { status: 'stopped', error };
+    }
+    onRetry();
+    do {
+      await waitForTimeout(RETRY_INTERVAL_MS, signal);
+      if (signal.aborted || Date.now() - attemptedAtMs > MAX_RETRY_GAP_MS)
+        return { status: 'stopped' };
+    } while (!selectIsInForeground(getState()));
+  }
+}
