@@ -12,12 +12,7 @@ function getIncidentPath({ systemId, incidentId }: IncidentKey): string {
 
 export const incidentApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    // The status `version` is part of the cache key, because a refetch is dropped while an earlier
-    // request is pending, which would lose the newest change.
-    getIncident: build.query<Incident, IncidentKey & { version: number }>({
-      query: getIncidentPath,
-      keepUnusedDataFor: 0,
-    }),
+    getIncident: build.query<Incident, IncidentKey>({ query: getIncidentPath }),
     acknowledgeIncident: build.mutation<SystemEvent, IncidentKey & { isResponding?: boolean }>({
       query: ({ systemId, incidentId, isResponding }) => ({
         method: 'POST',

@@ -1,12 +1,15 @@
-const ALARM_COLORS = {
+const SHARED_COLORS = {
   emergency: '#DC2626',
   alarm: '#B91C1C',
   onAlarm: '#FFFFFF',
   onAlarmTint: 'rgba(255, 255, 255, 0.16)',
+  video: '#14142B',
+  videoHighlight: '#34364F',
+  onVideo: '#FFFFFF',
 };
 
 const LIGHT_COLORS = {
-  ...ALARM_COLORS,
+  ...SHARED_COLORS,
   background: '#F5F5FA',
   surface: '#FFFFFF',
   border: '#E6E6F2',
@@ -28,7 +31,7 @@ const LIGHT_COLORS = {
 };
 
 const DARK_COLORS: typeof LIGHT_COLORS = {
-  ...ALARM_COLORS,
+  ...SHARED_COLORS,
   background: '#0C0C18',
   surface: '#171729',
   border: '#292942',

@@ -17,7 +17,7 @@ import { FieldFrame, InputBox, type FieldFrameProps } from './FieldFrame';
 const AnchorLabelContext = createContext('');
 
 const Anchor = forwardRef<View, PressableProps>(function Anchor(
-  { onPress, onLayout, disabled },
+  { onPress, onLayout, disabled, children },
   _ref,
 ) {
   return (
@@ -26,7 +26,9 @@ const Anchor = forwardRef<View, PressableProps>(function Anchor(
       onLayout={onLayout}
       disabled={disabled}
       aria-label={use(AnchorLabelContext)}
-    />
+    >
+      {children}
+    </Touchable>
   );
 });
 

@@ -12,21 +12,21 @@ import {
   type TextFieldProps,
 } from './TextField';
 
-interface Binding<Values extends FieldValues> {
+export interface FieldBinding<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
   name: FieldPath<Values>;
 }
 
-type BoundProps<Values extends FieldValues, Props> = Binding<Values> &
+type BoundProps<Values extends FieldValues, Props> = FieldBinding<Values> &
   Omit<Props, 'value' | 'onChange' | 'onChangeText' | 'error'>;
 
-function useValueBinding<Values extends FieldValues>(binding: Binding<Values>) {
+function useValueBinding<Values extends FieldValues>(binding: FieldBinding<Values>) {
   const { field, fieldState } = useController(binding);
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
 function useTextBinding<Values extends FieldValues>(
-  binding: Binding<Values>,
+  binding: FieldBinding<Values>,
   parseText: (text: string) => unknown = (text) => text,
 ) {
   const { field, fieldState } = useController(binding);

@@ -20,7 +20,9 @@ export function CountdownRing({
   size = 140,
 }: CountdownRingProps) {
   const { t } = useTranslation();
-  const fraction = Math.min(1, remainingSec / Math.max(1, totalSec));
+  // The estimate of server time lags by the response latency.
+  const shownSec = Math.min(remainingSec, totalSec);
+  const fraction = shownSec / Math.max(1, totalSec);
   const progress = useDerivedValue(() =>
     withTiming(fraction, { duration: 300, easing: Easing.out(Easing.quad) }),
   );
@@ -28,7 +30,7 @@ export function CountdownRing({
     <View
       accessible
       role="timer"
-      aria-label={t('components.secondsLeft', { count: remainingSec })}
+      aria-label={t('components.secondsLeft', { count: shownSec })}
       style={{ alignSelf: 'center' }}
     >
       <ProgressRing
@@ -44,7 +46,7 @@ export function CountdownRing({
           allowFontScaling={false}
           style={{ fontVariant: ['tabular-nums'] }}
         >
-          {remainingSec}
+          {shownSec}
         </Text>
       </Stack>
     </View>

@@ -18,7 +18,7 @@ export function ArmControl() {
 
   // Without a connection, the outcome of an expired delay is unknown.
   if (delay && (remainingSec > 0 || !isLastKnown)) {
-    return <DelayCard delay={delay} remainingSec={remainingSec} />;
+    return <DelayCard delay={delay} remainingSec={Math.min(remainingSec, delay.totalSec)} />;
   }
   return (
     <Card gap={16} testID="arm-control">

@@ -3,9 +3,12 @@ import type { ScrollView } from 'react-native';
 import { Screen } from '../../components';
 import { usePermission, useSystemStatus } from '../../hooks';
 import { EmergencyButton } from '../emergency/EmergencyButton';
+import { AttentionSummary } from '../health/AttentionSummary';
+import { HealthTiles } from '../health/HealthTiles';
 import { IncidentHeader } from '../incident/IncidentHeader';
 import { PushNotice } from '../push/PushSettings';
 import type { TabScreenProps } from '../routeTypes';
+import { NextScheduleCard } from '../schedules/NextScheduleCard';
 import { ArmControl } from './ArmControl';
 import { DashboardHeader } from './DashboardHeader';
 import { EndedIncidents } from './EndedIncidents';
@@ -37,10 +40,13 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
       ))}
       <ArmControl />
       <EndedIncidents onOpenIncident={openIncident} />
+      <HealthTiles />
       {canSendEmergency && (
         <EmergencyButton onTrigger={() => navigation.navigate('Emergency', { systemId })} />
       )}
+      <AttentionSummary />
       <PushNotice />
+      <NextScheduleCard />
       <RecentEvents
         onOpenHistory={() => navigation.navigate('History')}
         onOpenIncident={openIncident}

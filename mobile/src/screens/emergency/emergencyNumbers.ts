@@ -1,5 +1,5 @@
 import type { IncidentKind } from '@vakta/core';
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import type { DeviceLocale } from '../../platform/platformServices';
 
 /** Mobile phones treat 112 as an emergency call on every GSM-based network. */

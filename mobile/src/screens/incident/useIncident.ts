@@ -1,17 +1,14 @@
 import type { IncidentSummary } from '@vakta/core';
 import { useGetIncidentQuery } from '../../api/incidentApi';
 import { useSystemStatus } from '../../hooks';
+import { useLiveRefetch } from '../../hooks/useLiveRefetch';
 
 /** `summary` comes from the status where possible, so it needs no request and works offline. */
 export function useIncident(incidentId: string) {
-  const { system, version, activeIncidents, unacknowledgedIncidents } = useSystemStatus();
-  const { data, error, refetch } = useGetIncidentQuery({
-    systemId: system.id,
-    incidentId,
-    version,
-  });
-  // `data` keeps the previous argument's result until the new one arrives.
-  const incident = data?.id === incidentId ? data : undefined;
+  const { system, activeIncidents, unacknowledgedIncidents } = useSystemStatus();
+  const query = useGetIncidentQuery({ systemId: system.id, incidentId });
+  useLiveRefetch(query);
+  const { currentData: incident, error, refetch } = query;
   const summary: IncidentSummary | undefined =
     [...activeIncidents, ...unacknowledgedIncidents].find(({ id }) => id === incidentId) ??
     incident;
