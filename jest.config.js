@@ -1,4 +1,7 @@
-import expoPreset from 'jest-expo/jest-preset.js';
+const BABEL_TRANSFORM = [
+  'babel-jest',
+  { presets: ['babel-preset-expo'], caller: { name: 'metro', platform: 'ios' } },
+];
 
 /** Name prefixes of the packages that ship ES modules or Flow. */
 const TRANSFORMED_PACKAGES = [
@@ -23,13 +26,7 @@ export default {
   roots: ['test/mobile', 'test/support', 'mobile', 'dev/app', 'core'],
   testMatch: ['<rootDir>/test/mobile/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver',
-  transform: {
-    ...expoPreset.transform,
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', platform: 'ios' } },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/mobile/support/setUpEnvironment.ts'],
