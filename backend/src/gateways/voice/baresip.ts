@@ -31,8 +31,9 @@ async function runCall(
   try {
     // baresip completes the number with the host of the account.
     sendCommand('dial', phone);
-    for await (const { type, param = '', ok, data } of messages) {
+    for await (const { type, param = '', direction, ok, data } of messages) {
       if (ok === false) throw new Error(`baresip refused a command: ${data}`);
+      if (direction !== 'outgoing') continue;
       if (type === 'CALL_ESTABLISHED' && !outcome) {
         cancelRingTimer();
         outcome = 'answered';

@@ -15,6 +15,7 @@ interface ControlMessage {
   /** Set on an event. */
   type?: string;
   param?: string;
+  direction?: 'incoming' | 'outgoing';
 }
 
 export interface BaresipControl {
