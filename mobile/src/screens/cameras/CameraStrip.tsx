@@ -1,0 +1,38 @@
+import { listCameras } from '@vakta/core';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { SectionLabel } from '../../components';
+import { useSystemStatus } from '../../hooks';
+import { LAYOUT } from '../../theme';
+import { CameraPreview } from './CameraPreview';
+
+/** Leaves the next card partly visible on a 320 dp screen. */
+const CARD_WIDTH = 240;
+
+export function CameraStrip() {
+  const { t } = useTranslation();
+  const cameras = listCameras(useSystemStatus().devices);
+  if (cameras.length === 0) return null;
+
+  return (
+    <>
+      <SectionLabel title={t('cameras.title')} />
+      {cameras.length === 1 ? (
+        <CameraPreview />
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ flexGrow: 0, marginHorizontal: -LAYOUT.gutter }}
+          contentContainerStyle={{ gap: 12, paddingHorizontal: LAYOUT.gutter }}
+        >
+          {cameras.map(({ id }) => (
+            <View key={id} style={{ width: CARD_WIDTH }}>
+              <CameraPreview deviceId={id} />
+            </View>
+          ))}
+        </ScrollView>
+      )}
+    </>
+  );
+}
