@@ -1,4 +1,10 @@
-import type { Incident, IncidentKind, IncidentSummary, IncidentTrigger } from '@vakta/core';
+import {
+  MAX_UNACKNOWLEDGED_INCIDENT_COUNT,
+  type Incident,
+  type IncidentKind,
+  type IncidentSummary,
+  type IncidentTrigger,
+} from '@vakta/core';
 import type { Queryable } from '../db/pool';
 import type { Transaction } from '../db/transaction';
 import { buildActiveMembershipSql } from './access';
@@ -15,8 +21,6 @@ export interface IncidentRecord extends IncidentSummary {
   notifiedTrigger: IncidentTrigger;
   resolvedByUserId: string | null;
 }
-
-const MAX_UNACKNOWLEDGED_INCIDENT_COUNT = 5;
 
 const SUMMARY_COLUMNS_SQL = `
   incidents.id, incidents.system_id AS "systemId", incidents.kind, incidents.triggers,

@@ -1,6 +1,9 @@
 import { object, type InferType } from 'yup';
 import { createNumberField } from '../validation';
 
+/** The most ended, unacknowledged incidents that a status lists. */
+export const MAX_UNACKNOWLEDGED_INCIDENT_COUNT = 5;
+
 export type IncidentKind = 'intrusion' | 'smoke' | 'water' | 'panic' | 'emergency';
 
 /** One sensor's trigger, or one hold of the emergency button. */

@@ -1,4 +1,62 @@
 import type { Translation } from '@vakta/core';
 import type { panelSettings as source } from '../en/panelSettings';
 
-export const panelSettings: Translation<typeof source> = {};
+export const panelSettings: Translation<typeof source> = {
+  title: 'Zentrale',
+  refused: 'Nur Eigentümer und Admins können diese Einstellungen ändern',
+  delaysAndSiren: 'Verzögerungen und Sirene',
+  disarmFirst: 'Schalte es unscharf, um Verzögerungen oder Sirene zu ändern.',
+  seconds: 'Sekunden',
+  hints: {
+    entryDelaySec: 'Zeit zum Unscharfschalten, nachdem eine Tür geöffnet wurde ({{min}}–{{max}}).',
+    exitDelaySec: 'Zeit zum Verlassen im Modus Abwesend ({{min}}–{{max}}).',
+    sirenSec: 'Wie lange die Sirene bei Alarm ertönt ({{min}}–{{max}}).',
+    name: 'Jeder Alarm nennt diesen Namen. Wähle einen, an dem andere den Ort erkennen.',
+    language: 'Für SMS und Anrufe an Alarmkontakte.',
+  },
+  notSaved: 'Speichern nicht möglich',
+  site: 'Standort',
+  siteName: 'Name des Standorts',
+  saveSite: 'Standort aktualisieren',
+  contacts: {
+    title: 'Alarmkontakte',
+    explanation:
+      'Bei Alarm erhalten die Kontakte in dieser Reihenfolge eine SMS und dann einen Anruf. Sie brauchen die App nicht.',
+    add: 'Kontakt hinzufügen',
+    edit: 'Alarmkontakt',
+    label: 'Person oder Firma',
+    phone: 'Telefonnummer',
+    order: 'Reihenfolge',
+    orderHint: 'Nummer 1 wird zuerst kontaktiert.',
+    channelHints: {
+      sms: 'Nennt, was wo und wann passiert ist',
+      voice: 'Liest den Alarm vor',
+    },
+    noChannel: 'Schalte SMS, Anruf oder beides ein',
+    listFull: 'Es gibt bereits {{max}} Kontakte. Entferne zuerst einen.',
+    test: 'Test senden',
+    testQuestion: 'Test an {{label}} senden?',
+    testMessage:
+      '{{phone}} wird wie bei einem Alarm kontaktiert. Die Nachricht sagt, dass es nur ein Test ist.',
+    testQueued: 'Der Test ist unterwegs. Frag {{label}}, ob er ankommt.',
+    remove: 'Kontakt entfernen',
+    removeQuestion: '{{label}} entfernen?',
+    removeMessage: 'Diese Nummer erhält bei künftigen Alarmen weder SMS noch Anruf.',
+  },
+  setup: {
+    title: 'Einrichtung abschließen',
+    hide: 'Ausblenden',
+    sensor: {
+      title: 'Sensor hinzufügen',
+      hint: 'Ohne Sensor wird nichts überwacht',
+    },
+    notifications: {
+      title: 'Mitteilungen einschalten',
+      hint: 'Damit Alarme dieses Telefon erreichen',
+    },
+    contact: {
+      title: 'Alarmkontakt hinzufügen',
+      hint: 'Jemand, der SMS und Anruf erhält',
+    },
+  },
+};

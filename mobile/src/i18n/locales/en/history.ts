@@ -1,1 +1,28 @@
-export const history = {} as const;
+export const history = {
+  title: 'Alerts & history',
+  filterLabel: 'Show',
+  filters: {
+    all: 'All',
+    alarm: 'Alarms',
+    emergency: 'Emergencies',
+    arming: 'Arming',
+    fault: 'Faults',
+    setting: 'Settings',
+    member: 'Members',
+  },
+  emptyTitle: 'Nothing here yet',
+  emptyMessages: {
+    all: 'Everything that happens in this system is listed here.',
+    alarm: 'No sensor has set off an alarm.',
+    emergency: 'Nobody has used the emergency button.',
+    arming: 'Each time someone arms or disarms, you see who and when.',
+    fault: 'Low batteries, power cuts and lost connections are listed here.',
+    setting: 'Changes to settings and devices are listed here, with who made them.',
+    member: 'Invitations and changes to access are listed here.',
+  },
+  incomplete: 'This list may be incomplete',
+  acknowledge: 'Acknowledge',
+  acknowledged: 'Acknowledged',
+  unacknowledged: 'Not acknowledged',
+  openCamera: 'Open camera',
+} as const;

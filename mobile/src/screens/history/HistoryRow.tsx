@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeEvent, formatSiteTime, type SystemEvent } from '@vakta/core';
+import { memo } from 'react';
+import { EventRow } from '../../components';
+import { useLanguage } from '../../hooks';
+import { AlarmActions } from './AlarmActions';
+
+interface HistoryRowProps {
+  event: SystemEvent;
+  timeZone: string;
+}
+
+export const HistoryRow = memo(function HistoryRow({ event, timeZone }: HistoryRowProps) {
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const isAlarm = event.type === 'alarm' || event.type === 'emergency';
+  const openIncident = () =>
+    navigation.navigate('Incident', { systemId: event.systemId, incidentId: event.id });
+
+  return (
+    <>
+      <EventRow
+        event={event}
+        time={formatSiteTime(event.createdAt, timeZone)}
+        // A cached `event.detail` would keep its language after the user changes it.
+        subtitle={describeEvent(event, language, timeZone)}
+        onPress={isAlarm ? openIncident : undefined}
+      />
+      {isAlarm && <AlarmActions event={event} />}
+    </>
+  );
+});

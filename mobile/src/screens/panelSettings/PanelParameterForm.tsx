@@ -1,0 +1,80 @@
+import {
+  ENTRY_DELAY_SEC,
+  EXIT_DELAY_SEC,
+  panelSettingsSchema,
+  SIREN_SEC,
+  SIREN_VOLUMES,
+} from '@vakta/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Card,
+  FormNumberField,
+  FormOptionChips,
+  SectionLabel,
+} from '../../components';
+import { useSystemStatus } from '../../hooks';
+import { useParameterForm } from '../../hooks/useParameterForm';
+import { DisarmRequiredBanner, useCanConfigurePanel } from '../devices/DisarmRequiredBanner';
+
+const DURATION_FIELDS = [
+  ['entryDelaySec', ENTRY_DELAY_SEC],
+  ['exitDelaySec', EXIT_DELAY_SEC],
+  ['sirenSec', SIREN_SEC],
+] as const;
+
+export function usePanelParameterForm() {
+  const { entryDelaySec, exitDelaySec, sirenSec, sirenVolume } = useSystemStatus().system;
+  const storedValues = useMemo(
+    () => ({ entryDelaySec, exitDelaySec, sirenSec, sirenVolume }),
+    [entryDelaySec, exitDelaySec, sirenSec, sirenVolume],
+  );
+  return useParameterForm(panelSettingsSchema, storedValues);
+}
+
+export function PanelParameterForm({
+  control,
+  submitForm,
+  isSubmitting,
+  formError,
+}: ReturnType<typeof usePanelParameterForm>) {
+  const { t } = useTranslation();
+  const isDisabled = !useCanConfigurePanel();
+  return (
+    <>
+      <SectionLabel title={t('panelSettings.delaysAndSiren')} />
+      <DisarmRequiredBanner message={t('panelSettings.disarmFirst')} />
+      <Card gap={16}>
+        {DURATION_FIELDS.map(([name, { min, max }]) => (
+          <FormNumberField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`names.settings.${name}`)}
+            hint={t(`panelSettings.hints.${name}`, { min, max })}
+            unit={t('panelSettings.seconds')}
+            isDisabled={isDisabled}
+          />
+        ))}
+        <FormOptionChips
+          control={control}
+          name="sirenVolume"
+          label={t('names.settings.sirenVolume')}
+          options={SIREN_VOLUMES.map((value) => ({ value, label: t(`names.levels.${value}`) }))}
+          isDisabled={isDisabled}
+        />
+        {!!formError && (
+          <Banner tone="error" title={t('panelSettings.notSaved')} message={formError} />
+        )}
+        <Button
+          label={t('common.save')}
+          onPress={submitForm}
+          isPending={isSubmitting}
+          isDisabled={isDisabled}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { LANGUAGES, SITE_TYPES, updateSystemSchema } from '@vakta/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUpdateSystemMutation } from '../../api/systemSettingsApi';
+import {
+  Banner,
+  Button,
+  Card,
+  FormDropdown,
+  FormOptionChips,
+  FormTextField,
+  SectionLabel,
+} from '../../components';
+import { useConnection, useSystemStatus } from '../../hooks';
+import { usePatchForm } from '../../hooks/usePatchForm';
+import { TimeZoneField } from '../shared/TimeZoneField';
+
+export function useSiteForm() {
+  const { id: systemId, name, siteType, timeZone, language } = useSystemStatus().system;
+  const [updateSystem] = useUpdateSystemMutation();
+  const storedValues = useMemo(
+    () => ({ name, siteType, timeZone, language }),
+    [name, siteType, timeZone, language],
+  );
+  return usePatchForm(updateSystemSchema, storedValues, (changes) =>
+    updateSystem({ systemId, ...changes }).unwrap(),
+  );
+}
+
+export function SiteForm({
+  control,
+  submitForm,
+  isSubmitting,
+  formError,
+}: ReturnType<typeof useSiteForm>) {
+  const { t } = useTranslation();
+  const { isOffline } = useConnection();
+  return (
+    <>
+      <SectionLabel title={t('panelSettings.site')} />
+      <Card gap={16}>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('panelSettings.siteName')}
+          hint={t('panelSettings.hints.name')}
+        />
+        <FormOptionChips
+          control={control}
+          name="siteType"
+          label={t('names.settings.siteType')}
+          options={SITE_TYPES.map((value) => ({ value, label: t(`names.siteTypes.${value}`) }))}
+        />
+        <FormDropdown
+          control={control}
+          name="language"
+          label={t('names.settings.language')}
+          hint={t('panelSettings.hints.language')}
+          options={LANGUAGES.map((value) => ({ value, label: t(`names.languages.${value}`) }))}
+        />
+        <TimeZoneField control={control} name="timeZone" />
+        {!!formError && (
+          <Banner tone="error" title={t('panelSettings.notSaved')} message={formError} />
+        )}
+        <Button
+          label={t('panelSettings.saveSite')}
+          onPress={submitForm}
+          isPending={isSubmitting}
+          isDisabled={isOffline}
+        />
+      </Card>
+    </>
+  );
+}
