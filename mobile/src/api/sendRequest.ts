@@ -35,7 +35,7 @@ export async function sendRequest<Data = unknown>(
   const token = await tokenStore.getToken().catch(() => undefined);
   if (token === undefined) return { error: { code: 'network_error' } };
 
-  const { data, error } = await fetchBaseQuery({
+  const { data, error, meta } = await fetchBaseQuery({
     baseUrl: `${services.apiUrl}/api/v1`,
     fetchFn: services.fetch,
     timeout: REQUEST_TIMEOUT_MS,
@@ -46,8 +46,9 @@ export async function sendRequest<Data = unknown>(
 
   // A response to an earlier session must neither end nor fill the current one.
   if (token !== (await tokenStore.getToken())) return { error: { code: 'invalid_session' } };
-  if (!error) return { data: data as Data };
-  if (typeof error.status !== 'number') return { error: { code: 'network_error' } };
+  if (!error && (data || meta?.request.method !== 'GET')) return { data: data as Data };
+  // Includes responses that are not the backend's JSON, such as a captive portal's page.
+  if (typeof error?.status !== 'number') return { error: { code: 'network_error' } };
 
   const apiError = toApiError(
     (error.data as Partial<ErrorResponse> | null)?.error,

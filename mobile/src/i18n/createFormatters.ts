@@ -19,7 +19,8 @@ export function createFormatters(language: Language, t: TFunction) {
     toSiteTime(time, timeZone).locale(locale);
 
   function formatNumber(value: number, fractionDigitCount = 0): string {
-    return value.toLocaleString(language, {
+    // `|| 0` replaces the -0 of a small negative value.
+    return (Number(value.toFixed(fractionDigitCount)) || 0).toLocaleString(language, {
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
     });

@@ -1,9 +1,17 @@
 import { normalizeSerial } from '@vakta/core';
 import { useState } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Banner, Button, FormTextField, PermissionSheet, Sheet, Stack } from '../../components';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  PermissionSheet,
+  Sheet,
+  Stack,
+  type FieldBinding,
+} from '../../components';
 import { useServices } from '../../hooks';
 
 const Preview = styled.View`
@@ -53,11 +61,6 @@ function ScannerSheet({ onSerial, onClose }: ScannerSheetProps) {
       {hasWrongCode && <Banner tone="warning" message={t('systems.serial.wrongCode')} />}
     </Sheet>
   );
-}
-
-export interface FieldBinding<Values extends FieldValues> {
-  control: Control<Values, unknown, FieldValues>;
-  name: FieldPath<Values>;
 }
 
 /** A panel serial, typed or scanned from the label. */

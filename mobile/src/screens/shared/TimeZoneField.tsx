@@ -2,7 +2,17 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Icon, Inline, Row, Sheet, Stack, Text, TextField, Touchable } from '../../components';
+import {
+  Icon,
+  Inline,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  TextField,
+  Touchable,
+  type FieldBinding,
+} from '../../components';
 import { FieldFrame, InputBox } from '../../components/fields/FieldFrame';
 import { useServices } from '../../hooks';
 import {
@@ -11,7 +21,6 @@ import {
   searchTimeZones,
   suggestTimeZones,
 } from '../../i18n/timeZones';
-import type { FieldBinding } from './PanelSerialField';
 
 /** Keeps the sheet from resizing as the last few matches narrow down. */
 const RESULT_LIST_MIN_HEIGHT = 260;

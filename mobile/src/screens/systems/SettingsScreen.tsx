@@ -2,6 +2,7 @@ import { hasPermission, type Permission } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Screen, SectionLabel, type IconName } from '../../components';
 import { useSystemStatus } from '../../hooks';
+import { SystemAccessSection } from '../members/SystemAccessSection';
 import type { StackRoutes, TabScreenProps } from '../routeTypes';
 
 interface SettingsLink {
@@ -59,6 +60,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
     >
       {renderSection(t('systems.settings.systemSection'), SYSTEM_LINKS)}
       {renderSection(t('systems.settings.personalSection'), PERSONAL_LINKS)}
+      <SystemAccessSection />
     </Screen>
   );
 }

@@ -1,17 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  IconButton,
-  Inline,
-  Screen,
-  ScreenBannerContext,
-  Stack,
-} from '../../components';
+import { EmptyState, IconButton, Inline, Screen, ScreenBannerContext } from '../../components';
 import { useAppSelector, useDataAgeLabel, useRuntime } from '../../hooks';
 import { selectPollState, SYSTEM_LIST_POLL_KEY } from '../../store/connectionSlice';
 import { selectSystems } from '../../store/systemsSlice';
+import { IncidentBanner } from '../incident/IncidentBanner';
+import { InvitationList } from '../members/InvitationList';
+import { VerificationPrompt } from '../members/VerificationPrompt';
 import type { ScreenProps } from '../routeTypes';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { FirstLoadState } from '../shared/FirstLoadState';
@@ -53,6 +49,18 @@ export function SystemListScreen({ navigation }: ScreenProps<'SystemList'>) {
           </Inline>
         }
       >
+        {systems?.flatMap(({ id: systemId, name, timeZone, activeIncidents }) =>
+          activeIncidents.map((incident) => (
+            <IncidentBanner
+              key={incident.id}
+              summary={incident}
+              systemName={name}
+              timeZone={timeZone}
+              onPress={() => navigation.navigate('Incident', { systemId, incidentId: incident.id })}
+            />
+          )),
+        )}
+        <InvitationList />
         {!systems && <FirstLoadState pollKey={SYSTEM_LIST_POLL_KEY} />}
         {systems?.length === 0 && (
           <EmptyState
@@ -64,14 +72,14 @@ export function SystemListScreen({ navigation }: ScreenProps<'SystemList'>) {
           />
         )}
         {systems?.map((system) => (
-          <Stack key={system.id} gap={8}>
-            <SystemCard
-              system={system}
-              isLastKnown={pollState !== 'current'}
-              onPress={() => navigation.navigate('System', { systemId: system.id })}
-            />
-          </Stack>
+          <SystemCard
+            key={system.id}
+            system={system}
+            isLastKnown={pollState !== 'current'}
+            onPress={() => navigation.navigate('System', { systemId: system.id })}
+          />
         ))}
+        {systems && <VerificationPrompt />}
       </Screen>
     </ScreenBannerContext>
   );

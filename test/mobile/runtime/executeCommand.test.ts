@@ -1,0 +1,103 @@
+import { selectStatus } from '../../../mobile/src/store/systemsSlice';
+import { executeCommand } from '../../../mobile/src/tasks/executeCommand';
+import { advanceTime, server, startRuntime, waitUntilSettled } from '../support';
+
+const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
+const ARM_HOME = { action: 'arm', payload: { mode: 'home' } };
+
+async function openSystem() {
+  const scenario = server.createScenario();
+  const { runtime } = startRuntime({ scenario });
+  runtime.polling.subscribeToStatus(scenario.systemId);
+  await waitUntilSettled();
+
+  /** The returned object gains the result, and the arm mode at that moment. */
+  function sendCommand(request) {
+    const outcome = {};
+    void executeCommand(runtime, scenario.systemId, request).then((result) => {
+      const { armMode } = selectStatus(runtime.store.getState(), scenario.systemId).system;
+      Object.assign(outcome, result, { armMode });
+    });
+    return outcome;
+  }
+  return { panel: scenario.panel, sendCommand };
+}
+
+test('stays pending until the ack, then resolves at once with the status updated', async () => {
+  const { panel, sendCommand } = await openSystem();
+  panel.isIgnoringCommands = true;
+  const outcome = sendCommand(ARM_HOME);
+  await advanceTime(4.3);
+  expect(outcome).toEqual({});
+
+  panel.emitAck({ ok: true });
+  await waitUntilSettled();
+  expect(outcome).toMatchObject({ data: { status: 'done' }, armMode: 'home' });
+});
+
+test('times out after 15 s without an ack', async () => {
+  const { panel, sendCommand } = await openSystem();
+  panel.isIgnoringCommands = true;
+  const outcome = sendCommand(ARM_HOME);
+  await advanceTime(14.9);
+  expect(outcome).toEqual({});
+  await advanceTime(0.3);
+  expect(outcome).toEqual({ error: { code: 'command_timeout' }, armMode: 'disarmed' });
+});
+
+test.each([
+  ['arm_blocked', 'arm_blocked'],
+  ['E42', 'command_failed'],
+])('maps the failure reason %s to %s', async (reason, code) => {
+  const { panel, sendCommand } = await openSystem();
+  panel.isIgnoringCommands = true;
+  const outcome = sendCommand(ARM_HOME);
+  await waitUntilSettled();
+  panel.emitAck({ ok: false, reason });
+  await waitUntilSettled();
+  expect(outcome.error.code).toBe(code);
+});
+
+test('executes once when the response is lost and the request is resent', async () => {
+  const { panel, sendCommand } = await openSystem();
+  const removeRoute = server.addRoute(COMMAND_ROUTE, async (_request, callNextHandler) => {
+    removeRoute();
+    await callNextHandler();
+    throw new TypeError('Network request failed');
+  });
+  const outcome = sendCommand(ARM_HOME);
+  await advanceTime(1);
+  expect(outcome.data.status).toBe('done');
+  expect(server.getRequests(COMMAND_ROUTE)).toHaveLength(2);
+  expect(panel.receivedCommands).toHaveLength(1);
+});
+
+test('reports an unknown outcome when the connection is lost after sending', async () => {
+  const { panel, sendCommand } = await openSystem();
+  panel.isIgnoringCommands = true;
+  const outcome = sendCommand(ARM_HOME);
+  await waitUntilSettled();
+  server.dropRequests();
+  await advanceTime(25);
+  expect(outcome.error.code).toBe('command_unconfirmed');
+});
+
+test('blocks a command while offline and never sends it later', async () => {
+  const { sendCommand } = await openSystem();
+  const restoreRequests = server.dropRequests();
+  await advanceTime(4);
+  const outcome = sendCommand(ARM_HOME);
+  restoreRequests();
+  await advanceTime(30);
+  expect(outcome.error.code).toBe('network_error');
+  expect(server.getRequests(COMMAND_ROUTE)).toEqual([]);
+});
+
+test('attempts an emergency although the last poll failed', async () => {
+  const { sendCommand } = await openSystem();
+  server.dropRequests('GET /systems/:systemId/status');
+  await advanceTime(4);
+  const outcome = sendCommand({ action: 'emergency', payload: {} });
+  await waitUntilSettled();
+  expect(outcome.data.status).toBe('done');
+});

@@ -1,0 +1,77 @@
+import { act, screen } from '@testing-library/react-native';
+import { notificationTapped } from '../../../mobile/src/store/pendingTargetSlice';
+import { fillField, pressButton, renderApp, server, waitUntilSettled } from '../support';
+
+async function tapNotification({ runtime }, data) {
+  await act(async () => runtime.store.dispatch(notificationTapped(data)));
+  await waitUntilSettled();
+}
+
+/** Raises a fire alarm and returns the data of its push. */
+function raiseAlarm({ panel, devices: { smokeDetector }, systemId }) {
+  panel.emitEvent({ zone: smokeDetector.zone, code: 'smoke' });
+  const eventId = panel.system.incidents[0].id;
+  return { type: 'alarm', systemId, deviceId: smokeDetector.id, eventId };
+}
+
+async function signIn({ user }) {
+  await fillField('Email', user.email);
+  await fillField('Password', 'vakta-test');
+  await pressButton('Sign in');
+}
+
+test('keeps the target through a cold start and a sign-in', async () => {
+  const scenario = server.createScenario();
+  const app = await renderApp();
+  await tapNotification(app, raiseAlarm(scenario));
+  await app.restartApp();
+  await signIn(scenario.members.arm);
+  expect(await screen.findByTestId('incident-screen')).toHaveTextContent(/Fire alarm/);
+
+  await pressButton('Back');
+  expect(screen.getByTestId('dashboard-screen')).toBeOnTheScreen();
+});
+
+test('keeps the target when the session turns out to be invalid', async () => {
+  const scenario = server.createScenario();
+  const data = raiseAlarm(scenario);
+  const app = await renderApp({ scenario });
+  server.revokeSessions();
+  await tapNotification(app, data);
+  await signIn(scenario.members.owner);
+  expect(await screen.findByTestId('incident-screen')).toBeOnTheScreen();
+});
+
+test('opens a target once', async () => {
+  const scenario = server.createScenario();
+  const app = await renderApp({ scenario, route: 'Practice' });
+  await tapNotification(app, raiseAlarm(scenario));
+  expect(screen.getByTestId('incident-screen')).toBeOnTheScreen();
+  await app.restartApp();
+  expect(screen.getByTestId('dashboard-screen')).toBeOnTheScreen();
+});
+
+test('returns to the Dashboard for each entry warning', async () => {
+  const scenario = server.createScenario();
+  const app = await renderApp({ scenario, route: 'Practice' });
+  for (let tapCount = 0; tapCount < 2; tapCount++) {
+    await tapNotification(app, { type: 'entry_delay', systemId: scenario.systemId });
+    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+    await pressButton('Settings', 'tab');
+  }
+});
+
+test('switches to the system of the notification', async () => {
+  const home = server.createScenario();
+  const shop = server.createScenario({ name: 'Corner shop' });
+  shop.members.arm.membership.user = home.members.owner.membership.user;
+  const app = await renderApp({ scenario: home });
+  await tapNotification(app, { type: 'entry_delay', systemId: shop.systemId });
+  expect(screen.getByTestId('dashboard-screen')).toHaveTextContent(/Corner shop/);
+});
+
+test('explains a notification from a system that the user cannot access', async () => {
+  const app = await renderApp({ member: server.createUser() });
+  await tapNotification(app, raiseAlarm(server.createScenario()));
+  expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+});
