@@ -14,8 +14,8 @@ export type AlarmInput =
   | { type: 'panel_message'; message: PanelMessage; isStaleConnection?: boolean }
   /** Fires every deadline that is due. */
   | { type: 'deadline' }
-  /** Silence before `monitoredSince`, the end of the last backend outage, does not count. */
-  | { type: 'availability_check'; monitoredSince?: string }
+  /** Opens the `panel_offline` fault if the panel has been silent for too long. */
+  | { type: 'availability_check' }
   | { type: 'end_incident'; incidentId: string; actor: Actor | null }
   | { type: 'sensor_test_start'; actor: Actor }
   | { type: 'sensor_test_finish'; actor: Actor }

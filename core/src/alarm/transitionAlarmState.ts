@@ -24,7 +24,7 @@ function applyInput(transition: Transition, input: AlarmInput): void {
     case 'deadline':
       return fireDeadlines(transition);
     case 'availability_check':
-      return checkAvailability(transition, input.monitoredSince);
+      return checkAvailability(transition);
     case 'end_incident':
       return resolveIncidents(transition, ({ id }) => id === input.incidentId, input.actor);
     case 'sensor_test_start':

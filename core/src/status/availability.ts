@@ -7,10 +7,10 @@ export function isOnline(lastSeen: string | Date | null | undefined, nowMs: numb
   return !!lastSeen && nowMs - new Date(lastSeen).getTime() < OFFLINE_TIMEOUT_SEC * 1000;
 }
 
-export function checkAvailability(transition: Transition, monitoredSince?: string): void {
+export function checkAvailability(transition: Transition): void {
   const { state, nowMs } = transition;
   if (state.lastSeen === null || state.faults.includes('panel_offline')) return;
-  if (isOnline(state.lastSeen, nowMs) || isOnline(monitoredSince, nowMs)) return;
+  if (isOnline(state.lastSeen, nowMs)) return;
   setFault(transition, null, 'panel_offline', true);
   transition.updateState({
     outageSmsDeadline: transition.getTimeAfter(OUTAGE_SMS_DELAY_SEC - OFFLINE_TIMEOUT_SEC),

@@ -1,6 +1,6 @@
 import { requiresWritePath } from '@vakta/core';
 import { describe, expect, it } from 'vitest';
-import { createAlarmMachine, getTimeAt, START_MS } from '../../support/alarmMachine';
+import { createAlarmMachine, START_MS } from '../../support/alarmMachine';
 
 function getFaultLog(machine) {
   return machine
@@ -93,18 +93,13 @@ describe('a silent panel', () => {
   }
 
   it.each([
-    [89, undefined, []],
-    [90, undefined, ['panel_offline']],
-    [600, getTimeAt(511), []],
-    [600, getTimeAt(510), ['panel_offline']],
-  ])(
-    'after %i s, monitored since %s, has the faults %j',
-    (silenceSec, monitoredSince, expected) => {
-      const machine = createSilentMachine('away', silenceSec);
-      machine.applyInput({ type: 'availability_check', monitoredSince });
-      expect(machine.getView().faults).toEqual(expected);
-    },
-  );
+    [89, []],
+    [90, ['panel_offline']],
+  ])('after %i s has the faults %j', (silenceSec, expected) => {
+    const machine = createSilentMachine('away', silenceSec);
+    machine.applyInput({ type: 'availability_check' });
+    expect(machine.getView().faults).toEqual(expected);
+  });
 
   it.each([
     ['away', 299, 0],
