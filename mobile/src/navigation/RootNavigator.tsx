@@ -63,11 +63,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        initialRouteName={isSignedIn ? 'SystemList' : 'SignIn'}
-        screenOptions={{ headerShown: false }}
-        screenLayout={renderScreenLayout}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         {Object.entries(isSignedIn ? SIGNED_IN_SCREENS : AUTH_SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}

@@ -11,6 +11,8 @@ import { SYSTEM_SCREENS } from '../screens/systems/routes';
 import { SystemTabs } from './SystemTabs';
 
 export const SIGNED_IN_SCREENS = {
+  // A sign-in opens the first screen, which is SystemList.
+  ...SYSTEM_SCREENS,
   System: SystemTabs,
   ...CAMERA_SCREENS,
   ...DEVICE_SCREENS,
@@ -21,5 +23,4 @@ export const SIGNED_IN_SCREENS = {
   ...PROFILE_SCREENS,
   ...REMINDER_SCREENS,
   ...SCHEDULE_SCREENS,
-  ...SYSTEM_SCREENS,
 };
