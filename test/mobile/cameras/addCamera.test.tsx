@@ -6,6 +6,10 @@ const CODE_LABEL = 'Setup code for the camera';
 const PASSWORD = 'wifi-secret';
 
 async function submitNetwork(ssid, password) {
+  server.addRoute(COMMAND_ROUTE, async (_request, callNextHandler) => ({
+    ...(await (await callNextHandler()).json()),
+    bindToken: 'token',
+  }));
   const app = await renderApp({ scenario: server.createScenario(), route: 'AddCamera' });
   await fillField('Wi-Fi name', ssid);
   await fillField('Wi-Fi password', password);

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { activePlayers } from 'expo-video';
 import { advanceTime, pressButton, renderApp, server, waitUntilSettled } from '../support';
 
 const STREAM_ROUTE = 'GET /systems/:systemId/devices/:deviceId/stream';
 const INTERRUPTED_TEXT = 'No picture from the camera. Trying again…';
 
-const { activePlayers } = jest.requireMock('expo-video');
 const getPlayer = () => [...activePlayers][0];
 const emitPlayerEvent = (name, event = {}) => act(() => getPlayer().emit(name, event));
 const startPlayback = () => emitPlayerEvent('statusChange', { status: 'readyToPlay' });
