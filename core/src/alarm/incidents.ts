@@ -2,7 +2,7 @@ import type { Actor } from '../schemas/events';
 import type { IncidentKind, IncidentTrigger } from '../schemas/incidents';
 import type { ActiveIncident, AlarmState, ZoneTrigger } from './alarmState';
 import { startSiren, stopSiren } from './panel/siren';
-import { removeItems, type Transition } from './transition';
+import { removeItems, upsertZoneItem, type Transition } from './transition';
 
 export function hasActiveIntrusion(state: AlarmState): boolean {
   return state.incidents.some((incident) => incident.kind === 'intrusion');
@@ -44,15 +44,15 @@ export function raiseIncident(
     !active ||
     kind === 'emergency' ||
     transition.nowMs >= Date.parse(active.notifiedAt) + settings.sirenSec * 1000;
-  const otherZones = removeItems(active?.zones ?? [], ({ zone }) => zone === trigger.zone);
-  const isNewZone = otherZones.length === active?.zones.length;
+  const zones = active?.zones ?? [];
+  const isNewZone = zones.every(({ zone }) => zone !== trigger.zone);
 
   storeIncident(transition, {
     id,
     kind,
     senderId,
     notifiedAt: shouldNotify ? transition.now : active.notifiedAt,
-    zones: trigger.zone ? [...otherZones, { zone: trigger.zone, isRestored: false }] : [],
+    zones: trigger.zone ? upsertZoneItem(zones, { zone: trigger.zone, isRestored: false }) : [],
   });
   if (!active) {
     transition.addEffect({ type: 'open_incident', incident: { id, kind, trigger, sender } });
@@ -107,8 +107,8 @@ export function unsilenceZone(transition: Transition, zone: string): void {
     silencedZones: removeItems(silencedZones, (item) => item.zone === zone),
   });
   for (const incident of incidents) {
-    const zones = removeItems(incident.zones, (item) => item.zone === zone && !item.isRestored);
-    if (zones === incident.zones) continue;
-    storeIncident(transition, { ...incident, zones: [...zones, { zone, isRestored: true }] });
+    if (!incident.zones.some((item) => item.zone === zone && !item.isRestored)) continue;
+    const zones = upsertZoneItem(incident.zones, { zone, isRestored: true });
+    storeIncident(transition, { ...incident, zones });
   }
 }

@@ -2,16 +2,16 @@ import { getPendingCommands } from '../commands/trackedCommands';
 import type { AlarmDevice, ZoneTrigger } from './alarmState';
 import { isMonitoredInMode } from './armFaults';
 import { createZoneTrigger, hasActiveIntrusion, raiseIncident } from './incidents';
-import { removeItems, type Transition } from './transition';
+import { MAX_TRACKED_ZONE_COUNT, removeItems, upsertZoneItem, type Transition } from './transition';
 
 /** Notes that the panel's `alarm` event for `zone` will describe a trigger already handled. */
 export function expectAlarmReport(transition: Transition, zone: string): void {
   const { expectedAlarmReports, settings } = transition.state;
   transition.updateState({
-    expectedAlarmReports: [
-      ...removeItems(expectedAlarmReports, (report) => report.zone === zone),
-      { zone, expiresAt: transition.getTimeAfter(settings.sirenSec) },
-    ],
+    expectedAlarmReports: upsertZoneItem(expectedAlarmReports, {
+      zone,
+      expiresAt: transition.getTimeAfter(settings.sirenSec),
+    }),
   });
 }
 
@@ -51,7 +51,9 @@ function delayTrigger(transition: Transition, trigger: ZoneTrigger, deadline: st
   transition.updateState({
     entryDelay: {
       deadline: Date.parse(deadline) < Date.parse(running.deadline) ? deadline : running.deadline,
-      triggers: isRecorded ? running.triggers : [...running.triggers, trigger],
+      triggers: isRecorded
+        ? running.triggers
+        : [...running.triggers, trigger].slice(0, MAX_TRACKED_ZONE_COUNT),
     },
   });
 }

@@ -1,4 +1,5 @@
 import { VaktaError } from '../errors';
+import { MAX_DEVICE_COUNT } from '../limits';
 import type { EventDraft } from '../schemas/events';
 import type { AlarmEffect } from './alarmEffect';
 import type { AlarmDevice, AlarmState } from './alarmState';
@@ -12,6 +13,14 @@ function mergeFields<Fields extends object>(record: Fields, fields: Partial<Fiel
 /** Returns `items` itself if no item matches. */
 export function removeItems<Item>(items: Item[], isMatch: (item: Item) => boolean): Item[] {
   return items.some(isMatch) ? items.filter((item) => !isMatch(item)) : items;
+}
+
+/** Bounds per-zone lists, which a faulty panel could otherwise fill with unknown zones. */
+export const MAX_TRACKED_ZONE_COUNT = 2 * MAX_DEVICE_COUNT;
+
+/** Replaces the item of the same zone, or appends `item` and drops the oldest past the bound. */
+export function upsertZoneItem<Item extends { zone: string }>(items: Item[], item: Item): Item[] {
+  return [...items.filter(({ zone }) => zone !== item.zone), item].slice(-MAX_TRACKED_ZONE_COUNT);
 }
 
 /** Accumulates the next state and the effects of one input. Unchanged values keep their identity. */

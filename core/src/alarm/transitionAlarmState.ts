@@ -10,7 +10,7 @@ import { finishSensorTest, startDetectorTest, startSensorTest } from './installa
 import { handlePanelMessage } from './panel/handlePanelMessage';
 import { Transition } from './transition';
 
-export interface AlarmTransition {
+interface AlarmTransition {
   state: AlarmState;
   effects: AlarmEffect[];
 }

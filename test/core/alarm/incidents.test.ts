@@ -58,6 +58,20 @@ describe('incidents', () => {
     expect(machine.sendStatus()).toEqual([]);
   });
 
+  it.each(['intrusion', 'smoke', 'tamper'])(
+    'keeps the state bounded under %s from unknown zones',
+    (code) => {
+      const machine = createAlarmMachine({ armMode: 'away', hasRestoreReports: false });
+      const [firstSize, secondSize] = [1000, 2000].map((offset) => {
+        for (let index = 0; index < 150; index += 1) machine.sendEvent(`d-${offset + index}`, code);
+        return JSON.stringify(machine.state).length;
+      });
+      expect(secondSize).toBeLessThan(firstSize * 1.02);
+      machine.advanceTime(30);
+      expect(machine.getEffects('open_incident')).toHaveLength(1);
+    },
+  );
+
   it('ignores End alarm for an incident that is not active', () => {
     expect(createAlarmMachine().endIncident('smoke')).toEqual([]);
   });

@@ -50,6 +50,14 @@ describe('learn mode', () => {
     expect(machine.sendEvent('d-1', 'paired')).toEqual([{ type: 'send_config' }]);
   });
 
+  it('counts a pairing as the ack of a pending sensor_learn', () => {
+    const machine = createAlarmMachine();
+    const commandId = machine.issueCommand('sensor_learn', { kind: 'door' });
+    machine.sendEvent('d-1', 'paired');
+    expect(machine.getCommandStatus(commandId)).toBe('done');
+    expect(machine.getEffects('add_device')).toMatchObject([{ commandId }]);
+  });
+
   it('does not pair a zone twice', () => {
     const machine = createLearningMachine('door');
     machine.sendEvent('door', 'paired');

@@ -1,4 +1,5 @@
 import { handleAck } from '../../commands/handleAck';
+import { getPendingCommands } from '../../commands/trackedCommands';
 import type { PanelEventBody, PanelEventCode, PanelMessage } from '../../schemas/panelProtocol';
 import { pairSensor } from '../installation/learnMode';
 import { handleAlarmReport } from '../intrusion';
@@ -41,6 +42,16 @@ function handleRemote(transition: Transition, { zone, code, replayed }: PanelEve
   applyArm(transition, mode, origin, { hasExitDelay: !replayed });
 }
 
+/** A pairing shows that the panel is in learn mode, even if its ack was lost. */
+function handlePaired(transition: Transition, body: PanelEventBody): void {
+  const command = getPendingCommands(transition.state).find(
+    ({ request }) => request.action === 'sensor_learn',
+  );
+  if (command && !transition.state.learnMode)
+    handleAck(transition, { commandId: command.commandId, ok: true });
+  pairSensor(transition, body);
+}
+
 function handleEvent(transition: Transition, body: PanelEventBody): void {
   const { zone, code, replayed = false } = body;
   if (!replayed) markSensorSeen(transition, zone);
@@ -61,7 +72,7 @@ function handleEvent(transition: Transition, body: PanelEventBody): void {
     case 'disarm':
       return handleRemote(transition, body);
     case 'paired':
-      return pairSensor(transition, body);
+      return handlePaired(transition, body);
   }
 }
 

@@ -1,7 +1,7 @@
 import { SUPERVISION_CYCLE_SEC } from '../../limits';
 import { setFault } from '../../status/faults';
 import { unsilenceZone } from '../incidents';
-import { removeItems, type Transition } from '../transition';
+import { removeItems, upsertZoneItem, type Transition } from '../transition';
 
 export function confirmRestoreReports(transition: Transition): void {
   if (transition.state.hasRestoreReports) return;
@@ -29,10 +29,10 @@ export function scheduleAssumedRestore(transition: Transition, zone: string): vo
   const { hasRestoreReports, assumedRestores } = transition.state;
   if (hasRestoreReports) return;
   transition.updateState({
-    assumedRestores: [
-      ...removeItems(assumedRestores, (restore) => restore.zone === zone),
-      { zone, deadline: transition.getTimeAfter(SUPERVISION_CYCLE_SEC) },
-    ],
+    assumedRestores: upsertZoneItem(assumedRestores, {
+      zone,
+      deadline: transition.getTimeAfter(SUPERVISION_CYCLE_SEC),
+    }),
   });
 }
 

@@ -6,7 +6,6 @@ import {
   ErrorState,
   IconButton,
   LoadingState,
-  Pill,
   Row,
   RowGroup,
   Screen,
@@ -22,14 +21,13 @@ function ScheduleRow({ schedule, onPress }: { schedule: Schedule; onPress?: () =
   const { t } = useTranslation();
   const { formatWeekdays } = useScheduleFormatters();
   const { name, time, mode, weekdays, isEnabled } = schedule;
+  const outcome = isEnabled ? t(`names.armModes.${mode}`) : t('schedules.paused');
   return (
     <Row
-      icon={ARM_MODE_APPEARANCE[mode].icon}
+      icon={isEnabled ? ARM_MODE_APPEARANCE[mode].icon : 'pause'}
       tone={isEnabled ? 'primary' : 'neutral'}
       title={name ? `${time} · ${name}` : time}
-      subtitle={`${t(`names.armModes.${mode}`)} · ${formatWeekdays(weekdays)}`}
-      trailing={!isEnabled && <Pill label={t('schedules.paused')} tone="neutral" />}
-      hasChevron={!!onPress}
+      subtitle={`${outcome} · ${formatWeekdays(weekdays)}`}
       onPress={onPress}
     />
   );
