@@ -55,6 +55,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
 
   return (
     <Screen
+      testID="settings-screen"
       title={t('common.tabs.Settings')}
       subtitle={`${system.name} · ${t(`names.roles.${role}`)}`}
     >
