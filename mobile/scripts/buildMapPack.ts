@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { strToU8, zipSync } from 'fflate';
 import timeZoneData from 'moment-timezone/data/meta/latest.json';
 import { MANIFEST_PATH, type PackManifest } from '../src/map/packFormat';
-import { encodeOpenDataTiles } from './mapPack/openDataTiles';
+import { encodeOpenDataTiles, OPEN_DATA_CREDITS } from './mapPack/openDataTiles';
 import { readStreetTiles } from './mapPack/streetTiles';
 
 const DEFAULT_OUTPUT_PATH = fileURLToPath(new URL('../assets/map-pack.zip', import.meta.url));
@@ -27,7 +27,10 @@ async function buildMapPack(): Promise<void> {
     timeZoneCenters: Object.fromEntries(
       Object.values(timeZoneData.zones).map((zone) => [zone.name, [zone.long, zone.lat]]),
     ),
-    streets: streets?.summary ?? null,
+    streets: streets?.zoomRange ?? null,
+    attribution: [
+      ...new Set([...(streets?.attribution.split(', ') ?? []), ...OPEN_DATA_CREDITS]),
+    ].join(' · '),
   };
   const tileEntries = [...encodeOpenDataTiles(), ...(streets?.entries ?? [])];
   const bytes = zipSync(

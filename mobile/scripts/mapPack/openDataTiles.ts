@@ -9,6 +9,8 @@ type Topology = Parameters<typeof mesh>[0];
 type TopologyObject = NonNullable<Parameters<typeof mesh>[1]>;
 export type PackEntry = [path: string, bytes: Uint8Array];
 
+export const OPEN_DATA_CREDITS = ['Natural Earth', 'GeoNames (CC BY 4.0)'];
+
 const MIN_TOWN_POPULATION = 15_000;
 /** Countries of the app's languages and their Nordic neighbours, where every town is included. */
 const DETAILED_COUNTRIES = ['SE', 'NO', 'DK', 'FI', 'AX', 'IS', 'DE', 'AT', 'CH', 'GB', 'IE'];

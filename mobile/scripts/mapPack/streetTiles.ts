@@ -69,6 +69,7 @@ export async function readStreetTiles(archivePath: string) {
     .replaceAll('&copy;', '©');
   return {
     entries,
-    summary: { minZoom: Math.min(...zooms), maxZoom: Math.max(...zooms), attribution },
+    attribution,
+    zoomRange: { minZoom: Math.min(...zooms), maxZoom: Math.max(...zooms) },
   };
 }

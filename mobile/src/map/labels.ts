@@ -4,6 +4,7 @@ import type { ScreenFeature } from './visibleFeatures';
 export const LABEL_FONT_SIZE = 11;
 const CHARACTER_WIDTH_DP = LABEL_FONT_SIZE * 0.58;
 const LABEL_PADDING_DP = 9;
+const PIN_CLEARANCE_DP = 19;
 const MAX_LABEL_COUNT = 60;
 const MIN_SEGMENT_TO_TEXT_RATIO = 0.5;
 
@@ -15,13 +16,24 @@ export interface MapLabel {
   angleDeg: number;
 }
 
-export function createTownLabels(towns: ScreenFeature[]): MapLabel[] {
+/** Largest town first. A label that the pin would cover moves below it. */
+export function createTownLabels(towns: ScreenFeature[], { width, height }: Viewport): MapLabel[] {
   return [...towns]
     .sort((left, right) => Number(right.properties.population) - Number(left.properties.population))
     .flatMap(({ properties, parts }) =>
-      parts
-        .flat()
-        .map(([x, y]) => ({ kind: 'town', text: String(properties.name), x, y, angleDeg: 0 })),
+      parts.flat().map(([x, y]) => {
+        const text = String(properties.name);
+        const isUnderPin =
+          Math.abs(x - width / 2) < (text.length * CHARACTER_WIDTH_DP + PIN_CLEARANCE_DP) / 2 &&
+          Math.abs(y - height / 2) < PIN_CLEARANCE_DP;
+        return {
+          kind: 'town',
+          text,
+          x,
+          y: isUnderPin ? height / 2 + PIN_CLEARANCE_DP : y,
+          angleDeg: 0,
+        };
+      }),
     );
 }
 

@@ -15,7 +15,8 @@ export type TileAddress = [x: number, y: number, z: number];
 export interface PackManifest {
   /** [lng, lat] within 2° of each IANA time zone's principal city, for the initial view. */
   timeZoneCenters: Record<string, [number, number]>;
-  streets: { minZoom: number; maxZoom: number; attribution: string } | null;
+  streets: { minZoom: number; maxZoom: number } | null;
+  attribution: string;
 }
 
 export function getTilePath(tileSet: TileSetName, [x, y, z]: TileAddress): string {

@@ -26,12 +26,10 @@ const MAJOR_ROAD_KIND_PATTERN = /^(highway|major)/;
 export type MapLayerName =
   'sea' | 'land' | 'water' | 'boundaries' | 'grid' | 'buildings' | 'minorRoads' | 'majorRoads';
 
-export interface MapScene {
+interface MapScene {
   /** One SVG path per layer, bottom layer first. */
   layers: [name: MapLayerName, pathData: string][];
   labels: MapLabel[];
-  /** Whether any part of the viewport is drawn from the street tiles. */
-  hasStreetData: boolean;
 }
 
 const formatLine = line().digits(1);
@@ -85,14 +83,12 @@ function createWorldScene(pack: MapPack, viewport: Viewport): MapScene {
       ['land', toPathData(world.listFeatures('land', 'polygon'))],
       ['boundaries', toPathData(world.listFeatures('boundaries', 'line'))],
     ],
-    labels: removeOverlappingLabels(createTownLabels(towns)),
-    hasStreetData: false,
+    labels: removeOverlappingLabels(createTownLabels(towns, viewport)),
   };
 }
 
 function createLocalScene(pack: MapPack, viewport: Viewport): MapScene {
   const streets = queryStreetTiles(pack, viewport);
-  const outlines = streets.listOutlines();
   const listAreas = (layerName: string) => streets.listFeatures(layerName, 'polygon');
   const roads = streets.listFeatures('roads', 'line');
   const isMajorRoad = (road: ScreenFeature) =>
@@ -101,7 +97,7 @@ function createLocalScene(pack: MapPack, viewport: Viewport): MapScene {
   return {
     layers: [
       ['grid', createGridPathData(viewport)],
-      ['sea', toPathData(outlines)],
+      ['sea', toPathData(streets.listOutlines())],
       ['land', toPathData([...listAreas('land'), ...listAreas('earth')])],
       ['water', toPathData(listAreas('water'))],
       ['buildings', isDetailed ? toPathData(listAreas('buildings')) : ''],
@@ -109,10 +105,9 @@ function createLocalScene(pack: MapPack, viewport: Viewport): MapScene {
       ['majorRoads', toPathData(roads.filter(isMajorRoad))],
     ],
     labels: removeOverlappingLabels([
-      ...createTownLabels(listTowns(pack, viewport)),
+      ...createTownLabels(listTowns(pack, viewport), viewport),
       ...(isDetailed ? createRoadLabels(roads, viewport) : []),
     ]),
-    hasStreetData: outlines.length > 0,
   };
 }
 

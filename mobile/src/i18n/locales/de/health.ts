@@ -10,7 +10,7 @@ export const health: Translation<typeof source> = {
       normalAdvice:
         'Der Akku der Zentrale hält die Anlage bei Stromausfall in Betrieb. Du wirst benachrichtigt, wenn eine Batterie unter {{limit}} fällt.',
       warningAdvice:
-        'Die Zentrale würde einen Stromausfall nicht überstehen. Prüfe den Netzstecker und tausche den Akku, wenn er nach einem Tag nicht geladen ist.',
+        'Die Zentrale übersteht einen Stromausfall womöglich nicht. Prüfe den Netzstecker und tausche den Akku, wenn er nach einem Tag nicht geladen ist.',
       deviceAdvice: 'Wechsle die Batterie in: {{names}}.',
     },
     signal: {
@@ -27,7 +27,7 @@ export const health: Translation<typeof source> = {
       title: 'Innentemperatur',
       warning: 'Frost',
       normalAdvice:
-        'Keine Frostgefahr. Du wirst benachrichtigt, wenn ein Raum unter {{limit}} fällt.',
+        'Keine Frostgefahr. Du wirst benachrichtigt, wenn ein Messwert unter {{limit}} fällt.',
       warningAdvice:
         'Leitungen können einfrieren. Prüfe die Heizung und ob Türen und Fenster geschlossen sind.',
       deviceAdvice: 'Leitungen können einfrieren. Prüfe die Heizung bei: {{names}}.',

@@ -81,6 +81,7 @@ export const reminders: Translation<typeof source> = {
     label: 'Karte mit Markierung und einem Kreis mit {{radius}} Radius',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
+    noPosition: 'Noch kein Ort gewählt.',
     nearestTown: '{{distance}} von {{name}}.',
     noStreets: 'Hier gibt es keine Straßenkarte. Ein Feld misst {{distance}}.',
     loadFailed: 'Die Karte konnte nicht geöffnet werden.',

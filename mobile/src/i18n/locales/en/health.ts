@@ -7,7 +7,7 @@ export const health = {
       normalAdvice:
         'The panel’s battery keeps the alarm running during a power cut. You get a notification if any battery falls below {{limit}}.',
       warningAdvice:
-        'The panel would not last through a power cut. Check that it is plugged in, and replace its battery if it has not charged within a day.',
+        'The panel may not last through a power cut. Check that it is plugged in, and replace its battery if it has not charged within a day.',
       deviceAdvice: 'Replace the battery in: {{names}}.',
     },
     signal: {
@@ -23,7 +23,7 @@ export const health = {
       label: 'Indoors',
       title: 'Indoor temperature',
       warning: 'Frost risk',
-      normalAdvice: 'No risk of frost. You get a notification if any room falls below {{limit}}.',
+      normalAdvice: 'No risk of frost. You get a notification if a reading falls below {{limit}}.',
       warningAdvice: 'Pipes can freeze. Check the heating, and that doors and windows are shut.',
       deviceAdvice: 'Pipes can freeze. Check the heating near: {{names}}.',
     },

@@ -73,6 +73,7 @@ export const reminders = {
     label: 'Map with a pin and a circle of {{radius}} radius',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    noPosition: 'No location chosen yet.',
     nearestTown: '{{distance}} from {{name}}.',
     noStreets: 'No street map here; each square is {{distance}}.',
     loadFailed: 'The map could not be opened.',

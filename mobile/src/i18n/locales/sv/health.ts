@@ -10,7 +10,7 @@ export const health: Translation<typeof source> = {
       normalAdvice:
         'Centralenhetens batteri håller larmet igång vid strömavbrott. Du får en avisering om något batteri går under {{limit}}.',
       warningAdvice:
-        'Centralenheten klarar inte ett strömavbrott. Kontrollera att sladden sitter i och byt batteriet om det inte har laddats inom ett dygn.',
+        'Centralenheten klarar kanske inte ett strömavbrott. Kontrollera att sladden sitter i och byt batteriet om det inte har laddats inom ett dygn.',
       deviceAdvice: 'Byt batteri i: {{names}}.',
     },
     signal: {
@@ -26,7 +26,7 @@ export const health: Translation<typeof source> = {
       label: 'Inne',
       title: 'Temperatur inne',
       warning: 'Frostrisk',
-      normalAdvice: 'Ingen frostrisk. Du får en avisering om något rum blir kallare än {{limit}}.',
+      normalAdvice: 'Ingen frostrisk. Du får en avisering om ett värde går under {{limit}}.',
       warningAdvice: 'Rören kan frysa. Kontrollera värmen och att dörrar och fönster är stängda.',
       deviceAdvice: 'Rören kan frysa. Kontrollera värmen vid: {{names}}.',
     },

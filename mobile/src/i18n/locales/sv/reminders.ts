@@ -26,7 +26,7 @@ export const reminders: Translation<typeof source> = {
     action: 'Öppna och larma på',
   },
   return: {
-    title: 'När jag kommer tillbaka',
+    title: 'När jag återvänder',
     subtitle: 'Påminn mig att larma av',
     notificationTitle: 'Larma av {{name}}?',
     body: 'Larmet är på. Larma av innan du går in.',
@@ -77,6 +77,7 @@ export const reminders: Translation<typeof source> = {
     label: 'Karta med en nål och en cirkel med radien {{radius}}',
     zoomIn: 'Zooma in',
     zoomOut: 'Zooma ut',
+    noPosition: 'Ingen plats är vald än.',
     nearestTown: '{{distance}} från {{name}}.',
     noStreets: 'Gatukarta saknas här. Varje ruta är {{distance}}.',
     loadFailed: 'Det gick inte att öppna kartan.',
