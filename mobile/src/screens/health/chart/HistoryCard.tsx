@@ -37,7 +37,9 @@ export function HistoryCard({ metric }: { metric: ReadingMetric }) {
         max: formatValue(metric, max),
       });
     }
-    const lastCut = loadedHistory.buckets.findLast((bucket) => bucket.min === 0);
+    const lastCut = loadedHistory.buckets.findLast(
+      (bucket, index, buckets) => bucket.min === 0 && buckets[index - 1]?.min !== 0,
+    );
     if (!lastCut) return t('health.chart.noPowerCuts');
     const time = formatTimestamp(lastCut.startedAt, timeZone, Date.parse(loadedHistory.to));
     return t('health.chart.lastPowerCut', { time });

@@ -13,6 +13,7 @@ import { listSegments, listTimeTicks, listValueTicks, type ChartPoint } from './
 export const CHART_HEIGHT_DP = 190;
 export const THRESHOLD_STROKE = { strokeWidth: 1.5, strokeDasharray: [4, 3] };
 export const GAP_OPACITY = 0.3;
+const MIN_GAP_WIDTH_DP = 2;
 const PLOT_TOP_DP = 10;
 const PLOT_BOTTOM_DP = CHART_HEIGHT_DP - 24;
 const TIME_LABEL_HALF_WIDTH_DP = 18;
@@ -101,7 +102,7 @@ export const ReadingChart = memo(function ReadingChart({
               testID="chart-gap"
               x={getX(Date.parse(from))}
               y={PLOT_TOP_DP}
-              width={getX(Date.parse(to)) - getX(Date.parse(from))}
+              width={Math.max(MIN_GAP_WIDTH_DP, getX(Date.parse(to)) - getX(Date.parse(from)))}
               height={PLOT_BOTTOM_DP - PLOT_TOP_DP}
               fill={colors.outline}
               fillOpacity={GAP_OPACITY}
