@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { GeofenceState, LocationAccess, LocationService } from './locationService';
 
 const GEOFENCE_TASK_NAME = 'vakta-geofence';
@@ -83,5 +83,12 @@ export const expoLocationService: LocationService = {
     );
   },
 
-  openSettings: () => Linking.openSettings(),
+  async openSettings() {
+    // iOS has no public link to its Location Services page.
+    if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
+      await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+    } else {
+      await Linking.openSettings();
+    }
+  },
 };

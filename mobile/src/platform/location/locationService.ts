@@ -39,7 +39,7 @@ export interface LocationService {
   setGeofenceRegions(regions: GeofenceRegion[]): Promise<void>;
   /** Must be called while the entry module evaluates, since a background launch mounts no view. */
   setGeofenceHandler(handleReport: (report: GeofenceReport) => Promise<void>): void;
-  /** Opens the app's page in the phone's settings. */
+  /** Opens the page of the phone's settings that changes location access. */
   openSettings(): Promise<void>;
 }
 
