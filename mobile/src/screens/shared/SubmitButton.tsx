@@ -1,18 +1,22 @@
 import { Banner, Button } from '../../components';
 
-/** The submission state that `useSchemaForm` returns. */
-export interface Submission {
-  submitForm: () => void;
-  isSubmitting: boolean;
-  formError?: string;
+export interface SubmitButtonProps {
+  label: string;
+  /** The submission state that `useSchemaForm` returns. */
+  submission: { submitForm: () => void; isSubmitting: boolean; formError?: string };
+  isDisabled?: boolean;
 }
 
 /** A form's submit button, below the error of its last submission. */
-export function SubmitButton({ label, submission }: { label: string; submission: Submission }) {
+export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
       {!!submission.formError && <Banner tone="error" message={submission.formError} />}
-      <Button label={label} isPending={submission.isSubmitting} onPress={submission.submitForm} />
+      <Button
+        {...buttonProps}
+        isPending={submission.isSubmitting}
+        onPress={submission.submitForm}
+      />
     </>
   );
 }
