@@ -105,7 +105,11 @@ test('saves parameters on the panel, and removes devices from the detail screen 
   await clickButton(page.getByRole('dialog', { name: 'Discard changes?' }), 'Discard');
 
   await swipeLeft(page, getDeviceRow(page, 'Hall motion'));
-  await clickButton(page.getByRole('dialog', { name: 'Remove Hall motion?' }), 'Remove');
+  const confirmation = page.getByRole('dialog', { name: 'Remove Hall motion?' });
+  await clickButton(confirmation, 'Cancel');
+  await expect(page.getByTestId('device-detail-screen')).toHaveCount(0);
+  await swipeLeft(page, getDeviceRow(page, 'Hall motion'));
+  await clickButton(confirmation, 'Remove');
   await expect(page.getByText('6 of 64')).toBeVisible();
   expect(simulator.getState().zones).toHaveLength(6);
 });

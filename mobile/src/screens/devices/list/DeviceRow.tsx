@@ -1,5 +1,5 @@
 import { MAX_SIGNAL_LEVEL, type Device } from '@vakta/core';
-import { Fragment, memo } from 'react';
+import { Fragment, memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BatteryGlyph, DeviceIcon, Inline, Row, SignalGlyph, Text } from '../../../components';
 import { useFormatters } from '../../../hooks';
@@ -23,6 +23,8 @@ export const DeviceRow = memo(function DeviceRow({
   const { t } = useTranslation();
   const { formatPercent, formatTemperature } = useFormatters();
   const { states, tone } = useDeviceCondition(device);
+  // A browser sends a click at the end of a mouse drag.
+  const isSwipingRef = useRef(false);
   const { name, kind, battery, signal, temperatureC } = device;
   const glyphColor = isLive && device.online ? undefined : 'textSecondary';
 
@@ -63,8 +65,16 @@ export const DeviceRow = memo(function DeviceRow({
         </Inline>
       }
       accessibilityLabel={[...spokenLabels].join(', ')}
-      onPress={() => onPress(device)}
+      onPress={() => !isSwipingRef.current && onPress(device)}
     />
   );
-  return onRemove ? <SwipeToRemove onRemove={() => onRemove(device)}>{row}</SwipeToRemove> : row;
+  if (!onRemove) return row;
+  return (
+    <SwipeToRemove
+      onRemove={() => onRemove(device)}
+      onSwipeChange={(isSwiping) => (isSwipingRef.current = isSwiping)}
+    >
+      {row}
+    </SwipeToRemove>
+  );
 });

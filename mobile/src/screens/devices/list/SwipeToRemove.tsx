@@ -19,8 +19,13 @@ function renderAction() {
   );
 }
 
+interface SwipeToRemoveProps extends PropsWithChildren {
+  onRemove: () => void;
+  onSwipeChange: (isSwiping: boolean) => void;
+}
+
 /** Calls `onRemove` when the row has been swiped to the left, and slides the row back. */
-export function SwipeToRemove({ onRemove, children }: PropsWithChildren<{ onRemove: () => void }>) {
+export function SwipeToRemove({ onRemove, onSwipeChange, children }: SwipeToRemoveProps) {
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
   return (
@@ -28,6 +33,8 @@ export function SwipeToRemove({ onRemove, children }: PropsWithChildren<{ onRemo
       ref={swipeable}
       renderRightActions={renderAction}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
+      onSwipeableOpenStartDrag={() => onSwipeChange(true)}
+      onSwipeableClose={() => onSwipeChange(false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onRemove();
