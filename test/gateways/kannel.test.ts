@@ -28,16 +28,19 @@ function createGateway(password = PASSWORD) {
 }
 
 const server = setUpTestServer({ gateways: { sms: createGateway() } });
+const localSettings = {
+  '= 13000': `= ${adminPort}`,
+  '= 13001': `= ${boxPort}`,
+  '= 13013': `= ${sendPort}`,
+  '/var/spool/kannel': directory,
+};
 let carrier;
 
 beforeAll(async () => {
   const config = readDeployFile('kannel.conf', {
-    '= 13000': `= ${adminPort}`,
-    '= 13001': `= ${boxPort}`,
-    '= 13013': `= ${sendPort}`,
+    ...localSettings,
     '# admin-password = PASSWORD': 'admin-password = admin-secret',
     '# password = PASSWORD': `password = "${PASSWORD}"`,
-    '/var/spool/kannel': directory,
     '# group = smsc': `group = smsc\nsmsc = fake\nsmsc-id = carrier\nour-host = 127.0.0.1\nport = ${carrierPort}`,
   });
   writeFile('kannel.conf', config);
@@ -102,4 +105,11 @@ test("marks an alarm's SMS as delivered on the carrier's report", async () => {
 
 test('rejects wrong credentials with an error that holds no password or text', async () => {
   await expect(sendText('123456', 'wrong')).rejects.toThrow(/^Kannel responded with status 403$/);
+});
+
+test('does not start with the example configuration, which has no password', async () => {
+  writeFile('example.conf', readDeployFile('kannel.conf', localSettings));
+  const bearerbox = startProgram('/usr/sbin/bearerbox', ['example.conf']);
+  expect(await bearerbox.exitCode).not.toBe(0);
+  expect(bearerbox.output).toMatch(/PANIC.*admin-password/);
 });

@@ -14,7 +14,7 @@ const message = {
   text: 'Din kod är 123456',
 };
 
-async function startSmtpServer() {
+async function startSmtpServer(listenAddress = undefined) {
   const emails = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -28,7 +28,7 @@ async function startSmtpServer() {
     },
   });
   onTestFinished(() => server.close());
-  return { emails, host: await listenOnLoopback(server.server) };
+  return { emails, host: await listenOnLoopback(server.server, listenAddress) };
 }
 
 function sendEmail(
@@ -61,6 +61,11 @@ test('keeps a line break in the subject from adding a header', async () => {
 test('rejects when the server refuses the credentials', async () => {
   const { host } = await startSmtpServer();
   await expect(sendEmail(host, { password: 'wrong' })).rejects.toMatchObject({ code: 'EAUTH' });
+});
+
+test('requires TLS from any host but localhost', async () => {
+  const { host } = await startSmtpServer('127.0.0.2');
+  await expect(sendEmail(host)).rejects.toMatchObject({ code: 'ETLS' });
 });
 
 test('closes the connection to a silent server on abort', async () => {
