@@ -26,6 +26,11 @@ export default {
   roots: ['test/mobile', 'test/support', 'mobile', 'dev/app', 'core'],
   testMatch: ['<rootDir>/test/mobile/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    // Metro uses the source; the CommonJS build has no worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: { '\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
