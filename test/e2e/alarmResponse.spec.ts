@@ -3,7 +3,10 @@ import { checkAccessibility, expect, saveScreenshot, test } from './support';
 import { completeHold, getEmergencyButton, startHold } from './support/emergencyButton';
 import { hideNotifications, tapNotification } from './support/notifications';
 
-test('a 3 s hold reaches another member while the panel is offline, and the sender sees who is coming', async ({ server, openApp }) => {
+test('a 3 s hold reaches another member while the panel is offline, and the sender sees who is coming', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createSimulatorScenario(server);
   await scenario.simulator.disconnect();
   await server.advanceClock(95);
@@ -16,12 +19,16 @@ test('a 3 s hold reaches another member while the panel is offline, and the send
   await startHold(senderPage);
   // Causes a status refresh during the hold.
   await scenario.clients.owner.patch('', { name: 'Villa Solbacken' });
-  await expect(senderPage.getByTestId('response-summary')).toContainText('Alerted: Anna, Erik, Nils, Security company, Neighbour');
+  await expect(senderPage.getByTestId('response-summary')).toContainText(
+    'Alerted: Anna, Erik, Nils, Security company, Neighbour',
+  );
   await senderPage.mouse.up();
   expect(await scenario.getEvents('emergency_raised', 'emergency_repeated')).toHaveLength(1);
   await expect
     .poll(() => server.getMessages(scenario.contacts[0].phone))
-    .toMatchObject(['sms', 'voice'].map((channel) => ({ channel, text: expect.stringContaining('Maja') })));
+    .toMatchObject(
+      ['sms', 'voice'].map((channel) => ({ channel, text: expect.stringContaining('Maja') })),
+    );
 
   await tapNotification(responderPage, 'Maja', { isColdStart: true });
   const responderScreen = responderPage.getByTestId('incident-screen');
@@ -43,10 +50,18 @@ test('a 3 s hold reaches another member while the panel is offline, and the send
   await expect(positionLink).toHaveCount(0);
 });
 
-test('a dropped response shows "Not sent", and its retry makes one emergency', async ({ server, openApp }) => {
+test('a dropped response shows "Not sent", and its retry makes one emergency', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createSimulatorScenario(server);
   const page = await openApp({ scenario, role: 'arm' });
+  await expect(getEmergencyButton(page)).toBeVisible();
   let isDroppingResponses = true;
+  // The status would also confirm the emergency.
+  await page.route('**/status*', (route) => route.abort());
+  await scenario.triggerSensor('patioDoor');
+  await expect(page.getByTestId('connection-banner')).toBeVisible();
   await page.route('**/commands', async (route) => {
     if (!isDroppingResponses) return route.continue();
     await route.fetch();
@@ -69,7 +84,10 @@ test('a dropped response shows "Not sent", and its retry makes one emergency', a
   await expect(getEmergencyButton(page)).toContainText('SOS');
 });
 
-test('smoke during a burglary makes two incidents, of which Disarm ends one', async ({ server, openApp }) => {
+test('smoke during a burglary makes two incidents, of which Disarm ends one', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createSimulatorScenario(server, { exitDelaySec: 0 });
   await scenario.runCommand('arm', { mode: 'away' });
   for (const sensor of ['livingRoomMotion', 'hallMotion', 'smokeDetector']) {
@@ -82,8 +100,12 @@ test('smoke during a burglary makes two incidents, of which Disarm ends one', as
   await expect(viewerBanners).toContainText(['Burglar alarm', 'Fire alarm']);
 
   await page.getByRole('button', { name: /^Burglar alarm\./ }).click();
-  await expect(page.getByTestId('incident-triggers')).toContainText(/Living room motion.*Hall motion/);
-  await expect(page.getByTestId('incident-contact').first()).toContainText(/Security company.*SMS.*Call · Answered/);
+  await expect(page.getByTestId('incident-triggers')).toContainText(
+    /Living room motion.*Hall motion/,
+  );
+  await expect(page.getByTestId('incident-contact').first()).toContainText(
+    /Security company.*SMS.*Call · Answered/,
+  );
   await saveScreenshot(page, 'incident-burglary');
   await checkAccessibility(page);
   await page.getByRole('button', { name: 'Disarm', exact: true }).click();

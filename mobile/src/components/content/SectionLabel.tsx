@@ -16,13 +16,13 @@ export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLa
     <Inline
       justify="space-between"
       // The action's touch target overlaps the surrounding gaps, which keeps the spacing equal.
-      style={[{ paddingHorizontal: 4 }, onAction ? { marginVertical: -12 } : { marginTop: 4 }]}
+      style={[{ paddingHorizontal: 4 }, actionLabel ? { marginVertical: -12 } : { marginTop: 4 }]}
     >
       <Text variant="label" role="heading" aria-level={2}>
         {title}
       </Text>
       {!!detail && <Text variant="caption">{detail}</Text>}
-      {onAction && (
+      {!!actionLabel && (
         <Touchable
           onPress={onAction}
           style={{

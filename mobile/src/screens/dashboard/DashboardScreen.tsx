@@ -2,10 +2,12 @@ import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Screen } from '../../components';
 import { usePermission, useSystemStatus } from '../../hooks';
+import { CameraStrip } from '../cameras/CameraStrip';
 import { EmergencyButton } from '../emergency/EmergencyButton';
 import { AttentionSummary } from '../health/AttentionSummary';
 import { HealthTiles } from '../health/HealthTiles';
 import { IncidentHeader } from '../incident/IncidentHeader';
+import { SetupChecklist } from '../panelSettings/SetupChecklist';
 import { PushNotice } from '../push/PushSettings';
 import type { TabScreenProps } from '../routeTypes';
 import { NextScheduleCard } from '../schedules/NextScheduleCard';
@@ -17,6 +19,7 @@ import { RecentEvents } from './RecentEvents';
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const { system, activeIncidents } = useSystemStatus();
   const canSendEmergency = usePermission('emergency');
+  const canManageSettings = usePermission('manageSettings');
   const systemId = system.id;
   const openIncident = (incidentId: string) =>
     navigation.navigate('Incident', { systemId, incidentId });
@@ -45,12 +48,13 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
         <EmergencyButton onTrigger={() => navigation.navigate('Emergency', { systemId })} />
       )}
       <AttentionSummary />
-      <PushNotice />
+      {canManageSettings ? <SetupChecklist /> : <PushNotice />}
       <NextScheduleCard />
       <RecentEvents
         onOpenHistory={() => navigation.navigate('History')}
         onOpenIncident={openIncident}
       />
+      <CameraStrip />
     </Screen>
   );
 }

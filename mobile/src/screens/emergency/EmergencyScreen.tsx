@@ -9,7 +9,9 @@ import {
   Text,
   useAnnouncement,
 } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useRuntime } from '../../hooks';
+import { selectIsPositionShared } from '../../store/emergencySlice';
+import { sharePosition } from '../../tasks/emergency/sharePosition';
 import type { ScreenProps } from '../routeTypes';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { useEmergencyRequest } from './useEmergencyRequest';
@@ -18,16 +20,21 @@ import { useEmergencyRequest } from './useEmergencyRequest';
 export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
+  const runtime = useRuntime();
   const { systemId } = route.params;
-  const { state, restartRequest } = useEmergencyRequest(systemId);
+  const { state, incidentId, restartRequest } = useEmergencyRequest(systemId);
   const isStopped = state.status === 'stopped';
   const phase = isStopped || state.status === 'retrying' ? 'notSent' : 'sending';
   useAnnouncement(t(`emergency.${phase}.title`));
 
   useEffect(() => {
-    if (state.status === 'sent')
-      navigation.replace('Incident', { systemId, incidentId: state.incidentId });
-  }, [state, navigation, systemId]);
+    if (!incidentId) return;
+    if (selectIsPositionShared(runtime.store.getState())) {
+      // After a failure, the Incident screen still offers to share the position.
+      sharePosition(runtime, { systemId, incidentId }).catch(() => {});
+    }
+    navigation.replace('Incident', { systemId, incidentId });
+  }, [incidentId, navigation, runtime, systemId]);
 
   return (
     <Screen

@@ -1,13 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
-import { useRuntime } from '../../hooks';
+import { useAppSelector, useRuntime, useSystemStatus } from '../../hooks';
+import { selectUser } from '../../store/sessionSlice';
 import { sendEmergency, type EmergencyOutcome } from '../../tasks/emergency/sendEmergency';
-import { useNavigation } from '@react-navigation/native';
 
 /** An emergency that is unconfirmed for this long is shown as not sent. */
 const SENDING_TIMEOUT_MS = 3000;
 
 type RequestState = EmergencyOutcome | { status: 'sending' | 'retrying' };
+
+/** The user's emergency, once the status shows a hold that it lacked on mount. */
+function useConfirmedIncidentId(): string | undefined {
+  const userId = useAppSelector(selectUser)?.id;
+  const emergency = useSystemStatus().activeIncidents.find(({ senderId }) => senderId === userId);
+  const lastHoldTime = emergency?.triggers.at(-1)?.triggeredAt;
+  const [initialHoldTime] = useState(lastHoldTime);
+  return lastHoldTime === initialHoldTime ? undefined : emergency?.id;
+}
 
 /** Sends an emergency on mount, with one idempotency key, for as long as the screen is visible. */
 export function useEmergencyRequest(systemId: string) {
@@ -43,5 +53,8 @@ export function useEmergencyRequest(systemId: string) {
     setRestartCount(restartCount + 1);
   }
 
-  return { state, restartRequest };
+  // The status confirms an emergency whose response was lost.
+  const confirmedIncidentId = useConfirmedIncidentId();
+  const incidentId = state.status === 'sent' ? state.incidentId : confirmedIncidentId;
+  return { state, incidentId, restartRequest };
 }

@@ -15,6 +15,11 @@ function createHoldRecognizer() {
   let isHolding = false;
   let reportPhase: (phase: HoldPhase) => void = () => {};
 
+  function startHold() {
+    isHolding = true;
+    reportPhase('holding');
+  }
+
   function endHold(outcome: 'completed' | 'cancelled') {
     if (!isHolding) return;
     isHolding = false;
@@ -28,10 +33,8 @@ function createHoldRecognizer() {
     // An alarm that arrives during the hold moves the button from under the finger.
     .shouldCancelWhenOutside(false)
     .runOnJS(true)
-    .onBegin(() => {
-      isHolding = true;
-      reportPhase('holding');
-    })
+    // The worklets compiler captures these callbacks' variables by value, so they only delegate.
+    .onBegin(() => startHold())
     .onStart(() => endHold('completed'))
     .onFinalize(() => endHold('cancelled'));
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState, LoadingState, Screen, Text } from '../../components';
 import { useAppSelector, useFormatters } from '../../hooks';
 import { selectUser } from '../../store/sessionSlice';
+import { CameraPreview } from '../cameras/CameraPreview';
 import { SharePositionButton } from '../emergency/SharePositionButton';
 import type { ScreenProps } from '../routeTypes';
 import { ContactList, MemberList } from './details/RecipientLists';
@@ -45,6 +46,7 @@ export function IncidentScreen({ navigation, route }: ScreenProps<'Incident'>) {
           {isSender && <SharePositionButton incident={incident} />}
         </>
       )}
+      <CameraPreview deviceId={summary.triggers[0]?.deviceId} incidentId={summary.id} />
       {kind !== 'emergency' && <TriggerList summary={summary} />}
       {incident && <MemberList incident={incident} />}
       {incident && <ContactList incident={incident} />}

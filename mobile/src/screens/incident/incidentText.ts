@@ -18,7 +18,7 @@ export function describeIncidentSource(
     return summary.resolvedAt ? name : t('incident.needsHelp', { name });
   }
   const [trigger] = summary.triggers;
-  return [trigger?.deviceName ?? t('names.unknownSensor'), trigger?.room]
-    .filter(Boolean)
-    .join(', ');
+  const name = trigger?.deviceName ?? t('names.unknownSensor');
+  const room = trigger?.room ?? '';
+  return name.toLowerCase().includes(room.toLowerCase()) ? name : `${name}, ${room}`;
 }

@@ -1,10 +1,8 @@
 import { isUnreachableError, type ApiError } from '../../api/apiError';
 import type { AppRuntime } from '../../appRuntime';
 import { selectIsInForeground } from '../../store/connectionSlice';
-import { selectIsPositionShared } from '../../store/emergencySlice';
 import { executeCommand } from '../executeCommand';
 import { waitForTimeout } from '../waitForTimeout';
-import { sharePosition } from './sharePosition';
 
 const RETRY_INTERVAL_MS = 2000;
 /** After a longer time in the background, the emergency may be over, so the user must confirm. */
@@ -35,14 +33,7 @@ export async function sendEmergency(
       { action: 'emergency', payload: {} },
       idempotencyKey,
     );
-    const incidentId = data?.incidentId;
-    if (incidentId) {
-      if (selectIsPositionShared(getState())) {
-        // After a failure, the Incident screen still offers to share the position.
-        sharePosition(runtime, { systemId, incidentId }).catch(() => {});
-      }
-      return { status: 'sent', incidentId };
-    }
+    if (data?.incidentId) return { status: 'sent', incidentId: data.incidentId };
     if (error && !isUnreachableError(error) && error.code !== 'internal_error') {
       return { status: 'stopped', error };
     }
