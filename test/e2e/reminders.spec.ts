@@ -107,3 +107,24 @@ test('the map loads on demand, is true to scale, and saves the dragged location 
   expect(system).toMatchObject({ homeLng, homeRadiusM: 2000 });
   expect(Math.abs((system.homeLat - homeLat) * 111_195 - 200)).toBeLessThan(15);
 });
+
+test('a pinch zooms the map and leaves the home location unchanged', async ({
+  server,
+  openApp,
+}) => {
+  const scenario = await server.createScenario();
+  const page = await openApp({ scenario, contextOptions: { hasTouch: true } });
+  await openReminders(page);
+  const { x, y } = await page.getByRole('img', { name: /^Map/ }).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  for (let spread = 120; spread >= 30; spread -= 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: spread === 120 ? 'touchStart' : 'touchMove',
+      touchPoints: [-spread, spread].map((offset, id) => ({ id, x: x + 170 + offset, y: y + 80 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(page.getByText(/each square is 500\sm/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+});

@@ -68,6 +68,8 @@ export const MapCanvas = memo(function MapCanvas({ pack, viewport, liveCamera }:
     <Animated.View
       style={[
         { position: 'absolute', left: -OVERSCAN_DP, top: -OVERSCAN_DP, width, height },
+        // A redraw replaces this view, which would end a touch that had it as its target.
+        { pointerEvents: 'none' },
         transformStyle,
       ]}
     >
