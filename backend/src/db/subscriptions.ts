@@ -8,7 +8,7 @@ export const NOTIFY_CHANNEL = 'vakta';
 const RECONNECT_DELAY_MS = 500;
 
 /** Nothing publishes `connection`, so it fires only when LISTEN connects. */
-export type Topic = 'connection' | 'jobs' | `system:${string}` | `panel:${string}`;
+type Topic = 'connection' | 'jobs' | `system:${string}` | `panel:${string}`;
 
 export function createSubscriptions(pool: pg.Pool, logger: Logger) {
   const emitter = new EventEmitter().setMaxListeners(0);

@@ -4,7 +4,7 @@ import { NOTIFY_CHANNEL } from '../../db/subscriptions';
 import type { Transaction } from '../../db/transaction';
 import type { ConnectionKey } from './connections';
 
-export interface OutboxEntry {
+interface OutboxEntry {
   message: Extract<BackendMessage, { type: 'command' | 'config' }>;
   /** Null for a configuration. */
   deadline: string | null;

@@ -1,4 +1,4 @@
-import { MAX_SIGNAL_LEVEL, type Device } from '@vakta/core';
+import type { Device } from '@vakta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,10 +13,10 @@ import {
   Text,
 } from '../../../components';
 import { useFormatters, useServerNow } from '../../../hooks';
+import { useValueFormatter } from '../../health/useValueFormatter';
 import { useDeviceCondition, useIsDeviceLive } from '../useDeviceCondition';
 
 const GLYPH_HEIGHT = 16;
-const UNKNOWN_READING = '–';
 
 function Reading({ glyph, value, label }: { glyph: ReactNode; value: string; label: string }) {
   return (
@@ -32,7 +32,8 @@ function Reading({ glyph, value, label }: { glyph: ReactNode; value: string; lab
 
 export function DeviceReadings({ device }: { device: Device }) {
   const { t } = useTranslation();
-  const { formatAge, formatPercent, formatTemperature } = useFormatters();
+  const { formatAge } = useFormatters();
+  const formatValue = useValueFormatter();
   const nowMs = useServerNow();
   const isLive = useIsDeviceLive()(device);
   const { states, tone } = useDeviceCondition(device);
@@ -65,19 +66,19 @@ export function DeviceReadings({ device }: { device: Device }) {
         {device.kind !== 'camera' && (
           <Reading
             glyph={<BatteryGlyph percent={battery} height={GLYPH_HEIGHT} color={glyphColor} />}
-            value={battery === null ? UNKNOWN_READING : formatPercent(battery)}
+            value={formatValue('battery', battery)}
             label={t('devices.detail.battery')}
           />
         )}
         <Reading
           glyph={<SignalGlyph level={signal} height={GLYPH_HEIGHT} color={glyphColor} />}
-          value={signal === null ? UNKNOWN_READING : `${signal}/${MAX_SIGNAL_LEVEL}`}
+          value={formatValue('signal', signal)}
           label={t('devices.detail.signal')}
         />
         {temperatureC !== null && (
           <Reading
             glyph={<Icon name="thermometer" size={GLYPH_HEIGHT} color={glyphColor ?? 'primary'} />}
-            value={formatTemperature(temperatureC)}
+            value={formatValue('temperature', temperatureC)}
             label={t('devices.detail.temperature')}
           />
         )}
