@@ -12,6 +12,7 @@ import { RuntimeContext } from './hooks/useRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/shared/CrashScreen';
 import { ToastHost } from './screens/shared/ToastHost';
+import { systemCacheCleared } from './store/systemsSlice';
 import { AppThemeProvider, FONT_ASSETS } from './theme';
 
 interface AppProps extends PropsWithChildren {
@@ -44,6 +45,8 @@ export function App({ runtime, initialState, children }: AppProps) {
                 <ErrorBoundary
                   FallbackComponent={CrashScreen}
                   onError={(error) => runtime.services.crashReporter.reportError(error)}
+                  // Cached data that caused the error would cause it again.
+                  onReset={() => runtime.store.dispatch(systemCacheCleared())}
                 >
                   <RootNavigator initialState={initialState} />
                   <ToastHost />

@@ -7,6 +7,7 @@ import {
   sendAppMessage,
   test,
 } from './support';
+import { hideNotifications } from './support/notifications';
 
 async function checkScreen(page, name) {
   await checkAccessibility(page);
@@ -85,6 +86,7 @@ test('shows an incident on the System list and on the Settings tab', async ({
   });
   await expect(page.getByTestId('system-card')).toContainText('Avlarmat');
 
+  await hideNotifications(page);
   await clients.arm.post('/commands', { action: 'emergency', payload: {} });
   const banner = page.getByTestId('incident-banner').filter({ visible: true });
   await expect(banner).toContainText('Maja');

@@ -34,6 +34,8 @@ export async function sendRequest<Data = unknown>(
   // Unreadable secure storage is not a sign-out, so no request goes out without its token.
   const token = await tokenStore.getToken().catch(() => undefined);
   if (token === undefined) return { error: { code: 'network_error' } };
+  // `fetchBaseQuery` would call `AbortSignal.abort`, which React Native lacks.
+  if (signal.aborted) return { error: { code: 'network_error' } };
 
   const { data, error, meta } = await fetchBaseQuery({
     baseUrl: `${services.apiUrl}/api/v1`,

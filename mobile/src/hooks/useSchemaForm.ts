@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import type { AnySchema, InferType } from 'yup';
 import { toApiError, type ApiErrorCode } from '../api/apiError';
 import { useFormatters } from './useFormatters';
+import { useServices } from './useRuntime';
 
 type Parser = AnySchema | ((input: unknown) => FieldValues);
 type ParsedValues<Schema> = Schema extends AnySchema
@@ -36,6 +37,7 @@ export function useSchemaForm<Schema extends Parser, Values extends FieldValues>
 ) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
+  const { crashReporter } = useServices();
   const [submitError, setSubmitError] = useState<unknown>();
   const toFieldError = ({ rule, min = 0, max = 0 }: FieldIssue) => ({
     type: rule,
@@ -89,6 +91,8 @@ export function useSchemaForm<Schema extends Parser, Values extends FieldValues>
         await onSubmit(values as ParsedValues<Schema>);
         form.reset(submittedInput, { keepValues: true });
       } catch (error) {
+        // Refusals and network failures are plain objects, so an Error is a defect.
+        if (error instanceof Error) crashReporter.reportError(error);
         showSubmitError(error);
       }
     })();

@@ -38,7 +38,7 @@ export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
 >;
 
 export type ScreenRegistry<Routes> = {
-  [Name in keyof Routes & keyof StackRoutes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes & keyof StackRoutes]: ComponentType<ScreenProps<Name>>;
 };
 
 declare global {

@@ -61,6 +61,7 @@ export const systemsSlice = createSlice({
         };
       },
     },
+    systemCacheCleared: () => initialState,
     systemOpened(state, { payload }: PayloadAction<string>) {
       state.lastSystemId = payload;
     },
@@ -78,6 +79,11 @@ export const systemsSlice = createSlice({
   },
 });
 
-export const { statusReceived, systemListReceived, systemOpened, systemRemoved } =
-  systemsSlice.actions;
+export const {
+  statusReceived,
+  systemListReceived,
+  systemCacheCleared,
+  systemOpened,
+  systemRemoved,
+} = systemsSlice.actions;
 export const { selectSystems, selectStatus, selectServerTimeOffsetMs } = systemsSlice.selectors;

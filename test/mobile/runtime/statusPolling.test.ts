@@ -143,3 +143,13 @@ test('accepts a lower version after a database restore', async () => {
   await advanceTime(5);
   expect(getStatus().version).toBe(status.version);
 });
+
+test('resolves an aborted request without AbortSignal.abort, which React Native lacks', async () => {
+  const { scenario, store } = await startPolling();
+  const abortSpy = jest.spyOn(AbortSignal, 'abort');
+  const controller = new AbortController();
+  const result = store.dispatch(fetchStatus(scenario.systemId, { signal: controller.signal }));
+  controller.abort();
+  expect(await result).toEqual({ error: { code: 'network_error' } });
+  expect(abortSpy).not.toHaveBeenCalled();
+});

@@ -73,6 +73,7 @@ export async function renderApp(options = {}) {
     <App runtime={app.runtime} initialState={createInitialState(options)}>
       <NotificationOverlay push={app.services.push} />
     </App>,
+    { wrapper: options.wrapper },
   );
   await waitUntilSettled();
 

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { advanceTime, pressButton, renderApp, server } from '../support';
 
+const STATUS_ROUTE = 'GET /systems/:systemId/status';
 const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
 
 const getArmControl = () => screen.getByRole('radio', { name: 'Away arm' });
@@ -69,7 +71,7 @@ test('shows that the panel is offline on every screen of its system', async () =
 
 test('counts down in server time when the clock of the phone is wrong', async () => {
   const addHour = (time) => time && new Date(Date.parse(time) + 3600_000);
-  server.addRoute('GET /systems/:systemId/status', async (_request, callNextHandler) => {
+  server.addRoute(STATUS_ROUTE, async (_request, callNextHandler) => {
     const { serverTime, system, ...status } = await callNextHandler();
     const exitDeadline = addHour(system.exitDeadline);
     return { ...status, serverTime: addHour(serverTime), system: { ...system, exitDeadline } };
@@ -79,3 +81,25 @@ test('counts down in server time when the clock of the phone is wrong', async ()
   await advanceTime(20.5);
   expect(screen.getByRole('timer')).toHaveTextContent('40');
 });
+
+test.each(['Dashboard', 'Devices', 'History'])(
+  'renders nothing on %s for an unchanged status',
+  async (route) => {
+    // Starts on a whole minute, so that no clock-driven label is due during the test.
+    jest.setSystemTime(new Date('2030-01-01T12:00:00Z'));
+    const onRender = jest.fn();
+    const wrapper = ({ children }) => (
+      <Profiler id="app" onRender={onRender}>
+        {children}
+      </Profiler>
+    );
+    await renderApp({ scenario: server.createScenario(), route, wrapper });
+    await advanceTime(1);
+    onRender.mockClear();
+    const requestCount = server.getRequests(STATUS_ROUTE).length;
+    await advanceTime(6);
+
+    expect(server.getRequests(STATUS_ROUTE)).toHaveLength(requestCount + 2);
+    expect(onRender).not.toHaveBeenCalled();
+  },
+);

@@ -7,7 +7,7 @@ const expectCardText = (pattern) =>
 test('follows the arm state, an alarm and the connection of the panel', async () => {
   const { members, panel, devices } = server.createScenario({ armMode: 'away' });
   await renderApp({ member: members.owner });
-  expectCardText(/Villa Ekbacken.*Away arm.*Online/);
+  expectCardText(/Villa Ekbacken.*Armed away.*Online/);
 
   panel.emitEvent({ zone: devices.frontDoor.zone, code: 'intrusion' });
   await advanceTime(4);

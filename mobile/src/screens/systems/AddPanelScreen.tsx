@@ -1,10 +1,11 @@
 import { claimPanelSchema, SITE_TYPES } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, FormOptionChips, FormTextField, Screen } from '../../components';
+import { Card, FormOptionChips, FormTextField, Screen } from '../../components';
 import { useClaimPanelMutation } from '../../api/panelClaimApi';
 import { useSchemaForm, useServices } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
 import { PanelSerialField } from '../shared/PanelSerialField';
+import { SubmitButton } from '../shared/SubmitButton';
 import { TimeZoneField } from '../shared/TimeZoneField';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 
@@ -12,37 +13,25 @@ export function AddPanelScreen({ navigation }: ScreenProps<'AddPanel'>) {
   const { t } = useTranslation();
   const { timeZone = '' } = useServices().device.getLocale();
   const [claimPanel] = useClaimPanelMutation();
-  const { control, submitForm, isSubmitting, formError, hasUnsavedChanges } = useSchemaForm(
-    claimPanelSchema,
-    {
-      defaultValues: { panelSerial: '', name: '', siteType: 'home', timeZone },
-      fieldByErrorCode: {
-        panel_not_found: 'panelSerial',
-        panel_claimed: 'panelSerial',
-        panel_offline: 'panelSerial',
-      },
-      async onSubmit(values) {
-        const system = await claimPanel(values).unwrap();
-        navigation.replace('System', { systemId: system.id });
-      },
+  const { control, hasUnsavedChanges, ...submission } = useSchemaForm(claimPanelSchema, {
+    defaultValues: { panelSerial: '', name: '', siteType: 'home', timeZone },
+    fieldByErrorCode: {
+      panel_not_found: 'panelSerial',
+      panel_claimed: 'panelSerial',
+      panel_offline: 'panelSerial',
     },
-  );
+    async onSubmit(values) {
+      const system = await claimPanel(values).unwrap();
+      navigation.replace('System', { systemId: system.id });
+    },
+  });
 
   return (
     <Screen
       title={t('systems.addPanel.title')}
       subtitle={t('systems.addPanel.subtitle')}
       onBack={navigation.goBack}
-      footer={
-        <>
-          {!!formError && <Banner tone="error" message={formError} />}
-          <Button
-            label={t('systems.addPanel.submit')}
-            isPending={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton label={t('systems.addPanel.submit')} submission={submission} />}
     >
       <Card>
         <PanelSerialField control={control} name="panelSerial" />

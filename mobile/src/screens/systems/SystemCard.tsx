@@ -10,23 +10,18 @@ import {
   Stack,
   Text,
   Touchable,
-  type IconName,
 } from '../../components';
 import { useFormatters } from '../../hooks';
-import { TONES, type Tone } from '../../theme';
+import { TONES } from '../../theme';
 
-function useArmStateAppearance({ armState, entryDeadline }: SystemSummary): {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-} {
-  const { t } = useTranslation();
-  if (armState === 'alarm') return { label: t('systems.list.alarm'), icon: 'bell', tone: 'error' };
-  if (entryDeadline) return { label: t('systems.list.entryDelay'), icon: 'clock', tone: 'warning' };
-  if (armState === 'arming') {
-    return { label: t('systems.list.arming'), icon: 'clock', tone: 'primary' };
+function getAppearance({ armState, entryDeadline }: SystemSummary) {
+  const labelKey = `dashboard.states.${armState}` as const;
+  if (armState === 'alarm') return { labelKey, icon: 'bell', tone: 'error' } as const;
+  if (entryDeadline) {
+    return { labelKey: 'systems.list.entryDelay', icon: 'clock', tone: 'warning' } as const;
   }
-  return { label: t(`names.armModes.${armState}`), ...ARM_MODE_APPEARANCE[armState] };
+  if (armState === 'arming') return { labelKey, icon: 'clock', tone: 'primary' } as const;
+  return { labelKey, ...ARM_MODE_APPEARANCE[armState] };
 }
 
 interface SystemCardProps {
@@ -38,19 +33,20 @@ interface SystemCardProps {
 export function SystemCard({ system, isLastKnown, onPress }: SystemCardProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const appearance = useArmStateAppearance(system);
+  const appearance = getAppearance(system);
   const { online, openAlarmCount, accessExpiresAt, timeZone } = system;
-  const tone = isLastKnown ? 'neutral' : appearance.tone;
+  const tone =
+    isLastKnown || (!online && system.armState !== 'alarm') ? 'neutral' : appearance.tone;
 
   return (
     <Touchable onPress={onPress} testID="system-card">
       <Card gap={12}>
         <Inline>
-          <IconBadge icon={appearance.icon} tone={tone} size={56} />
+          <IconBadge icon={appearance.icon} tone={tone} size={48} />
           <Stack gap={0} isFlexible>
-            <Text variant="heading">{system.name}</Text>
+            <Text variant="button">{system.name}</Text>
             <Text variant="bodyStrong" color={TONES[tone].foreground}>
-              {appearance.label}
+              {t(appearance.labelKey)}
             </Text>
           </Stack>
           <Icon name="chevron-right" color="textSecondary" />

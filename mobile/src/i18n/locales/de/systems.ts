@@ -10,8 +10,6 @@ export const systems: Translation<typeof source> = {
     emptyTitle: 'Noch keine Anlagen',
     emptyMessage: 'Schließe deine Vakta-Zentrale an und halte ihr Etikett bereit.',
     addFirst: 'Erste Anlage hinzufügen',
-    arming: 'Wird scharf geschaltet',
-    alarm: 'Alarm',
     entryDelay: 'Eingangsverzögerung läuft',
     lastKnown: 'Letzter Stand',
     openAlarms_one: '{{count}} offener Alarm',

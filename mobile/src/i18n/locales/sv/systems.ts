@@ -10,8 +10,6 @@ export const systems: Translation<typeof source> = {
     emptyTitle: 'Inga system än',
     emptyMessage: 'Koppla in din Vakta-centralenhet och ha dess etikett till hands.',
     addFirst: 'Lägg till ditt första system',
-    arming: 'Larmar på',
-    alarm: 'Larm',
     entryDelay: 'Inpasseringstid pågår',
     lastKnown: 'Senast känt',
     openAlarms_one: '{{count}} okvitterat larm',
