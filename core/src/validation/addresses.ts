@@ -10,7 +10,7 @@ const emailSyntax = string()
   .matches(/@.+\../);
 
 /** Returns the lower-case address, or null if `input` is not an email address. */
-export function normalizeEmail(input: string): string | null {
+function normalizeEmail(input: string): string | null {
   const address = normalizePastedText(input)
     .toLowerCase()
     .replace(/^mailto:/, '');
@@ -18,7 +18,7 @@ export function normalizeEmail(input: string): string | null {
 }
 
 /** Returns the E.164 number, or null. A national number needs `region` (ISO 3166-1 alpha-2). */
-export function normalizePhone(input: string, region?: unknown): string | null {
+function normalizePhone(input: string, region?: unknown): string | null {
   const defaultCountry =
     typeof region === 'string' && isSupportedCountry(region) ? region : undefined;
   const text = normalizePastedText(input).replace(/^tel:/i, '').replace(/^\(\+/, '+(');

@@ -2,19 +2,11 @@ import { signInSchema, type Language } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountsApi } from '../../api/accountsApi';
-import {
-  Button,
-  FormPasswordField,
-  FormTextField,
-  Logo,
-  Screen,
-  Stack,
-  Text,
-} from '../../components';
+import { Button, FormPasswordField, Logo, Screen, Stack, Text } from '../../components';
 import { useSchemaForm } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
 import { FormCard } from '../shared/FormCard';
-import { INPUT_PROPS } from './inputProps';
+import { EmailField } from './accountFields';
 import { LanguageChips } from './LanguageChips';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
@@ -41,11 +33,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         </Text>
       </Stack>
       <FormCard submitLabel={t('auth.signIn')} submission={submission}>
-        <FormTextField
+        <EmailField
           control={control}
           name="email"
-          label={t('auth.fields.email')}
-          {...INPUT_PROPS.email}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />

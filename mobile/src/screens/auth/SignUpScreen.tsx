@@ -1,12 +1,12 @@
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '@vakta/core';
+import { signUpSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { accountsApi } from '../../api/accountsApi';
-import { FormPasswordField, FormTextField, Screen } from '../../components';
+import { Screen } from '../../components';
 import { useAppDispatch, useLanguage, useSchemaForm } from '../../hooks';
 import { startSession } from '../../store/sessionThunks';
 import type { ScreenProps } from '../routeTypes';
 import { FormCard } from '../shared/FormCard';
-import { INPUT_PROPS } from './inputProps';
+import { EmailField, NameField, NewPasswordField } from './accountFields';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
@@ -27,29 +27,22 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
       onBack={navigation.goBack}
     >
       <FormCard submitLabel={t('auth.signUp.submit')} submission={submission}>
-        <FormTextField
+        <NameField
           control={control}
           name="name"
-          label={t('auth.fields.name')}
-          hint={t('auth.fields.nameHint')}
-          {...INPUT_PROPS.name}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('email')}
         />
-        <FormTextField
+        <EmailField
           control={control}
           name="email"
-          label={t('auth.fields.email')}
-          {...INPUT_PROPS.email}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormPasswordField
+        <NewPasswordField
           control={control}
           name="password"
           label={t('auth.fields.password')}
-          hint={t('auth.fields.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-          isNew
           enterKeyHint="go"
           onSubmitEditing={submission.submitForm}
         />

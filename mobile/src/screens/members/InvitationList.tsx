@@ -30,9 +30,9 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
   return (
     <Card testID="invitation-card">
       <Inline>
-        <IconBadge icon="mail" size={48} />
+        <IconBadge icon="mail" />
         <Stack gap={0} isFlexible>
-          <Text variant="heading">{systemName}</Text>
+          <Text variant="button">{systemName}</Text>
           <Text variant="secondary">
             {t('members.invitations.from', { name: inviterName ?? t('names.formerMember') })}
           </Text>

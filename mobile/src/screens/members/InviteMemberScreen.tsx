@@ -1,9 +1,9 @@
 import { INVITATION_LIFETIME_SEC, inviteMemberSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { membersApi } from '../../api/membersApi';
-import { Card, FormTextField, Screen } from '../../components';
+import { Card, Screen } from '../../components';
 import { useSchemaForm, useServices, useToast } from '../../hooks';
-import { INPUT_PROPS } from '../auth/inputProps';
+import { EmailField } from '../auth/accountFields';
 import type { ScreenProps } from '../routeTypes';
 import { SubmitButton } from '../shared/SubmitButton';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
@@ -31,12 +31,11 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
       footer={<SubmitButton label={t('members.invite.submit')} submission={submission} />}
     >
       <Card>
-        <FormTextField
+        <EmailField
           control={control}
           name="inviteTarget"
           label={t('members.invite.address')}
           hint={t('members.invite.hint', { dayCount: INVITATION_LIFETIME_SEC / 86_400 })}
-          {...INPUT_PROPS.email}
           autoComplete="off"
         />
       </Card>

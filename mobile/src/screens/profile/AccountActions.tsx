@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { accountsApi } from '../../api/accountsApi';
-import { isUnreachableError, toApiError } from '../../api/apiError';
+import { toApiError } from '../../api/apiError';
 import { RowGroup } from '../../components';
 import { useAppDispatch, useToast } from '../../hooks';
 import { endSession } from '../../store/sessionThunks';
@@ -25,7 +25,7 @@ export function AccountActions() {
           // The phone forgets the token even if the backend is unreachable.
           const { error } = await signOut();
           await dispatch(endSession());
-          if (isUnreachableError(toApiError(error)))
+          if (error && toApiError(error).code !== 'invalid_session')
             showToast(t('profile.signOut.offline'), 'warning');
         }}
       />

@@ -1,11 +1,11 @@
 import { updateUserSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { accountsApi } from '../../api/accountsApi';
-import { FormTextField, Screen } from '../../components';
+import { Screen } from '../../components';
 import { useAppDispatch, useAppSelector, useSchemaForm } from '../../hooks';
 import { selectUser, userUpdated } from '../../store/sessionSlice';
 import { FormCard } from '../shared/FormCard';
-import { INPUT_PROPS } from '../auth/inputProps';
+import { NameField } from '../auth/accountFields';
 import type { ScreenProps } from '../routeTypes';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 
@@ -25,12 +25,9 @@ export function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName'>) {
   return (
     <Screen title={t('profile.changeName')} onBack={navigation.goBack}>
       <FormCard submitLabel={t('common.save')} submission={submission}>
-        <FormTextField
+        <NameField
           control={control}
           name="name"
-          label={t('auth.fields.name')}
-          hint={t('auth.fields.nameHint')}
-          {...INPUT_PROPS.name}
           autoFocus
           onSubmitEditing={submission.submitForm}
         />

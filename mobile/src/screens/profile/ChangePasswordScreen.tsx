@@ -1,9 +1,10 @@
-import { changePasswordSchema, MIN_PASSWORD_LENGTH } from '@vakta/core';
+import { changePasswordSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { accountsApi } from '../../api/accountsApi';
 import { FormPasswordField, Screen } from '../../components';
 import { useAppDispatch, useAppSelector, useSchemaForm, useToast } from '../../hooks';
 import { selectUser, userUpdated } from '../../store/sessionSlice';
+import { NewPasswordField } from '../auth/accountFields';
 import { FormCard } from '../shared/FormCard';
 import type { ScreenProps } from '../routeTypes';
 
@@ -44,12 +45,9 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
             onSubmitEditing={() => form.setFocus('password')}
           />
         )}
-        <FormPasswordField
+        <NewPasswordField
           control={control}
           name="password"
-          label={t('auth.fields.newPassword')}
-          hint={t('auth.fields.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-          isNew
           onSubmitEditing={submission.submitForm}
         />
       </FormCard>

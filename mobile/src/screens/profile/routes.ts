@@ -1,4 +1,4 @@
-import type { AddressKind } from '../auth/inputProps';
+import type { AddressKind } from '../auth/accountFields';
 import type { ScreenRegistry } from '../routeTypes';
 import { ChangeNameScreen } from './ChangeNameScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';

@@ -8,7 +8,7 @@ export const auth: Translation<typeof source> = {
   forgotPassword: 'Glömt lösenordet?',
   fields: {
     name: 'Namn',
-    nameHint: 'Andra medlemmar ser det i aviseringar och historik.',
+    nameHint: 'Andra medlemmar ser det i notiser och historik.',
     email: 'E-post',
     phone: 'Telefonnummer',
     password: 'Lösenord',

@@ -10,7 +10,7 @@ export const profile: Translation<typeof source> = {
   lostPhoneAdvice:
     'Med en e-postadress och ett lösenord kan du logga in även om du blir av med telefonen.',
   language: 'Språk',
-  languageHint: 'Gäller även dina aviseringar.',
+  languageHint: 'Gäller även dina notiser.',
   account: 'Konto',
   password: {
     change: 'Byt lösenord',
@@ -46,7 +46,7 @@ export const profile: Translation<typeof source> = {
     action: 'Logga ut',
     question: 'Logga ut?',
     message: 'Den här telefonen får inga larm eller påminnelser förrän du loggar in igen.',
-    offline: 'Du loggades ut utan anslutning. Telefonen kan fortfarande få aviseringar.',
+    offline: 'Du loggades ut utan anslutning. Telefonen kan fortfarande få notiser.',
   },
   signOutOthers: {
     action: 'Logga ut andra telefoner',

@@ -1,9 +1,8 @@
 import { parseInput, passwordResetRequestSchema, smsRequestSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../../components';
 import { useSchemaForm, useServices } from '../../../hooks';
 import { FormCard } from '../../shared/FormCard';
-import { INPUT_PROPS, type AddressKind } from '../inputProps';
+import { EmailField, PhoneField, type AddressKind } from '../accountFields';
 
 const ADDRESS_PARSERS = {
   email: (input: unknown) => ({ address: parseInput(passwordResetRequestSchema, input).email }),
@@ -24,14 +23,13 @@ export function AddressForm({ kind, defaultAddress, onSubmit }: AddressFormProps
     defaultValues: { [kind]: defaultAddress, region },
     onSubmit: ({ address }) => onSubmit(address),
   });
+  const AddressField = kind === 'email' ? EmailField : PhoneField;
   return (
     <FormCard submitLabel={t('auth.code.send')} submission={submission}>
-      <FormTextField
+      <AddressField
         control={control}
         name={kind}
-        label={t(`auth.fields.${kind}`)}
         hint={t('auth.code.hint')}
-        {...INPUT_PROPS[kind]}
         enterKeyHint="send"
         onSubmitEditing={submission.submitForm}
       />

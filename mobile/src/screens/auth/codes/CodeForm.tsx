@@ -1,13 +1,13 @@
-import { CODE_LIFETIME_SEC, formatPhone, MIN_PASSWORD_LENGTH } from '@vakta/core';
+import { CODE_LIFETIME_SEC, formatPhone } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { toApiError } from '../../../api/apiError';
-import { Banner, FormCodeField, FormPasswordField, FormTextField, Text } from '../../../components';
+import { Banner, FormCodeField, Text } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import { PanelSerialField } from '../../shared/PanelSerialField';
 import { FormCard } from '../../shared/FormCard';
-import { INPUT_PROPS, type AddressKind } from '../inputProps';
+import { NameField, NewPasswordField, type AddressKind } from '../accountFields';
 
 export interface CodeFormProps<Schema extends AnyObjectSchema> {
   kind: AddressKind;
@@ -54,7 +54,9 @@ export function CodeForm<Schema extends AnyObjectSchema>({
       submission={submission}
     >
       <Text>
-        {t(hasPassword ? 'auth.reset.sent' : 'auth.code.sent', { address: formatPhone(address) })}
+        {t(hasPassword ? 'auth.reset.sent' : 'auth.code.sent', {
+          address: formatPhone(address).replaceAll(' ', '\u00a0'),
+        })}
       </Text>
       <FormCodeField
         control={control}
@@ -65,23 +67,17 @@ export function CodeForm<Schema extends AnyObjectSchema>({
         onSubmitEditing={submission.submitForm}
       />
       {hasPassword && (
-        <FormPasswordField
+        <NewPasswordField
           control={control}
           name="password"
-          label={t('auth.fields.newPassword')}
-          hint={t('auth.fields.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-          isNew
           onSubmitEditing={submission.submitForm}
         />
       )}
       {requirement && <Banner message={t(`auth.code.${requirement}`)} />}
       {requirement === 'name_required' && (
-        <FormTextField
+        <NameField
           control={control}
           name="name"
-          label={t('auth.fields.name')}
-          hint={t('auth.fields.nameHint')}
-          {...INPUT_PROPS.name}
           autoFocus
           onSubmitEditing={submission.submitForm}
         />
