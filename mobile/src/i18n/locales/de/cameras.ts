@@ -20,7 +20,6 @@ export const cameras: Translation<typeof source> = {
     title: 'Kamera hinzufügen',
     introduction: 'Schließe die Kamera an und starte ihren Einrichtungsmodus.',
     name: 'Name der Kamera',
-    wifi: 'WLAN für die Kamera',
     ssid: 'WLAN-Name',
     ssidHint: 'Achte auf Großbuchstaben und Leerzeichen.',
     password: 'WLAN-Passwort',

@@ -17,7 +17,6 @@ export const cameras = {
     title: 'Add camera',
     introduction: 'Plug in the camera and put it in setup mode.',
     name: 'Camera name',
-    wifi: 'Wi-Fi for the camera',
     ssid: 'Wi-Fi name',
     ssidHint: 'Capital letters and spaces matter.',
     password: 'Wi-Fi password',

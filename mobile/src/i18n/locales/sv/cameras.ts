@@ -20,7 +20,6 @@ export const cameras: Translation<typeof source> = {
     title: 'Lägg till kamera',
     introduction: 'Koppla in kameran och sätt den i installationsläge.',
     name: 'Kamerans namn',
-    wifi: 'Wifi för kameran',
     ssid: 'Wifi-namn',
     ssidHint: 'Stora bokstäver och mellanslag spelar roll.',
     password: 'Wifi-lösenord',

@@ -89,7 +89,7 @@ export function AddCameraScreen({ navigation }: ScreenProps<'AddCamera'>) {
         </>
       }
     >
-      <CameraFields control={control} onSubmit={submitForm} />
+      <CameraFields control={control} />
       <UnsavedChangesGuard isActive={hasUnsavedChanges} />
     </Screen>
   );

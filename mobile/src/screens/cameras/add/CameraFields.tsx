@@ -1,11 +1,10 @@
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormPasswordField, FormTextField, SectionLabel } from '../../../components';
+import { Card, FormPasswordField, FormTextField } from '../../../components';
 import { RoomField } from '../../devices/RoomField';
 
 interface CameraFieldsProps {
   control: Control<Record<'name' | 'room' | 'ssid' | 'password', string>, unknown, FieldValues>;
-  onSubmit: () => void;
 }
 
 /** A keyboard's word completion appends a space, which cannot be trimmed from Wi-Fi credentials. */
@@ -13,17 +12,12 @@ function hasSurroundingSpace(value: string): boolean {
   return value !== value.trim();
 }
 
-export function CameraFields({ control, onSubmit }: CameraFieldsProps) {
+export function CameraFields({ control }: CameraFieldsProps) {
   const { t } = useTranslation();
   const [ssid, password] = useWatch({ control, name: ['ssid', 'password'] });
   const spaceHint = t('cameras.add.surroundingSpace');
   return (
     <>
-      <Card gap={16}>
-        <FormTextField control={control} name="name" label={t('cameras.add.name')} />
-        <RoomField control={control} name="room" />
-      </Card>
-      <SectionLabel title={t('cameras.add.wifi')} />
       <Card gap={16}>
         <FormTextField
           control={control}
@@ -41,8 +35,11 @@ export function CameraFields({ control, onSubmit }: CameraFieldsProps) {
           label={t('cameras.add.password')}
           hint={hasSurroundingSpace(password) ? spaceHint : t('cameras.add.passwordHint')}
           autoComplete="off"
-          onSubmitEditing={onSubmit}
         />
+      </Card>
+      <Card gap={16}>
+        <FormTextField control={control} name="name" label={t('cameras.add.name')} />
+        <RoomField control={control} name="room" />
       </Card>
     </>
   );

@@ -1,8 +1,9 @@
 import { listCameras, selectCamera } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, OptionChips, Pill, Screen } from '../../../components';
+import { Button, EmptyState, Inline, OptionChips, Pill, Screen, Text } from '../../../components';
 import { usePermission, useSystemStatus } from '../../../hooks';
+import { joinDetails } from '../../incident/incidentText';
 import type { ScreenProps } from '../../routeTypes';
 import { useCameraStatus } from '../useCameraStatus';
 import { IncidentHeading, IncidentResponse } from './incidentSections';
@@ -23,11 +24,13 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   return (
     <Screen
       title={camera?.name ?? t('names.deviceKinds.camera')}
-      subtitle={[system.name, camera?.room].filter(Boolean).join(' · ')}
-      headerRight={camera && <Pill {...status} hasDot />}
       onBack={navigation.goBack}
       testID="camera-screen"
     >
+      <Inline gap={8} isWrapping>
+        {camera && <Pill {...status} hasDot />}
+        <Text variant="secondary">{joinDetails(system.name, camera?.room)}</Text>
+      </Inline>
       {incidentId && <IncidentHeading incidentId={incidentId} />}
       {camera ? (
         <LiveView camera={camera}>{incidentResponse}</LiveView>
