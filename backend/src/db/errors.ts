@@ -1,19 +1,10 @@
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator
-// intervention. Codes: read-only transaction (during a failover), idle transaction timeout.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
-const SOCKET_ERROR_CODES = [
-  'ECONNREFUSED',
-  'ECONNRESET',
-  'EPIPE',
-  'ETIMEDOUT',
-  'EHOSTUNREACH',
-  'ENETUNREACH',
-  'ENOTFOUND',
-  'EAI_AGAIN',
-];
+// SQLSTATE classes: connection exception, invalid authorization, invalid catalog name, transaction
+// rollback, insufficient resources, object not in prerequisite state, operator intervention, system
+// error. Codes: read-only transaction (during a failover), idle transaction timeout.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|28|3D|40|53|55|57|58|25006|25P03)/;
 // pg raises these as plain errors without a code.
 const CONNECTION_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout)|is not queryable$/;
@@ -29,9 +20,12 @@ export function isUniqueViolation(error: unknown, constraint: string): boolean {
 /** True if the same operation can succeed on a later attempt. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '');
+  // A host name with several addresses fails with one error per address.
+  if (error instanceof AggregateError) return error.errors.some(isTransientDatabaseError);
   if (!(error instanceof Error)) return false;
+  const { syscall, code } = error as NodeJS.ErrnoException;
+  // An interrupted TLS handshake sets `code` only.
   return (
-    SOCKET_ERROR_CODES.includes((error as NodeJS.ErrnoException).code ?? '') ||
-    CONNECTION_MESSAGE_PATTERN.test(error.message)
+    syscall !== undefined || code === 'ECONNRESET' || CONNECTION_MESSAGE_PATTERN.test(error.message)
   );
 }
