@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
 /** A loopback TCP proxy in front of the test database, whose connections a test can cut. */
 export async function startDatabaseProxy(databaseUrl) {
@@ -8,23 +8,38 @@ export async function startDatabaseProxy(databaseUrl) {
   const target = { host: url.hostname, port: Number(url.port || 5432), noDelay: true };
   const sockets = new Set();
   let isBlocked = false;
+  let blockingText;
 
   const proxy = createServer({ noDelay: true }, (socket) => {
     if (isBlocked) return socket.destroy();
     sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+    let isResponseDropped = false;
+    const responseFilter = new Transform({
+      transform: (chunk, _encoding, callback) =>
+        isResponseDropped ? blockConnections() : callback(null, chunk),
+    });
+    pipeline(socket, connect(target), responseFilter, socket, () => sockets.delete(socket));
+    socket.on('data', (chunk) => {
+      isResponseDropped ||= blockingText !== undefined && chunk.includes(blockingText);
+    });
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${proxy.address().port}`;
 
   function blockConnections() {
     isBlocked = true;
+    blockingText = undefined;
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     databaseUrl: url.href,
     blockConnections,
+    /** Lets the next statement that contains `text` run, and blocks before its response. */
+    blockAfterStatement(text) {
+      blockingText = text;
+    },
+    isBlocked: () => isBlocked,
     allowConnections() {
       isBlocked = false;
     },

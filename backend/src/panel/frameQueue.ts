@@ -24,6 +24,7 @@ export class FrameQueue {
   private queuedUnitCount = 0;
   /** The time at which the rate limit's token bucket is full again. */
   private refilledAtMs = 0;
+  private handlingLoop: Promise<void> | undefined;
 
   constructor(
     private readonly context: PanelContext,
@@ -37,7 +38,13 @@ export class FrameQueue {
     this.frames.push(frame);
     this.queuedUnitCount += getUnitCount(frame);
     if (this.queuedUnitCount >= MAX_QUEUED_UNIT_COUNT) this.socket.pause();
-    if (this.frames.length === 1) this.context.taskGroup.trackTask(this.handleFrames());
+    if (this.frames.length > 1) return;
+    this.handlingLoop = this.handleFrames();
+    this.context.taskGroup.trackTask(this.handlingLoop);
+  }
+
+  async waitUntilEmpty(): Promise<void> {
+    await this.handlingLoop;
   }
 
   private async handleFrames(): Promise<void> {

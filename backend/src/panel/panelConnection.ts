@@ -1,4 +1,10 @@
-import { parsePanelMessage, requiresWritePath, VaktaError, type PanelMessage } from '@vakta/core';
+import {
+  parsePanelMessage,
+  requiresWritePath,
+  VaktaError,
+  type PanelEventCode,
+  type PanelMessage,
+} from '@vakta/core';
 import type { WebSocket } from 'ws';
 import { isTransientDatabaseError } from '../db/errors';
 import type { ConnectionKey } from '../models/panelLink/connections';
@@ -27,8 +33,9 @@ function getMessageId(json: unknown): PanelMessage['id'] {
 export class PanelConnection {
   private readonly snapshotCache: SnapshotCache;
   private readonly sender: PanelSender;
-  /** True once a disarm was left for the panel to repeat on its next connection. */
-  private hasDeferredDisarm = false;
+  private readonly frameQueue: FrameQueue;
+  /** The events that were left for the panel to repeat on its next connection. */
+  private deferredCodes: Set<PanelEventCode> | undefined;
 
   constructor(
     private readonly context: PanelContext,
@@ -37,12 +44,17 @@ export class PanelConnection {
   ) {
     this.snapshotCache = new SnapshotCache(context, key.serial);
     this.sender = new PanelSender(context, socket, key, this.snapshotCache);
+    this.frameQueue = new FrameQueue(context, socket, (frame) => this.handleFrame(frame));
+  }
+
+  /** Resolves once every frame that has arrived is handled. */
+  waitForFrames(): Promise<void> {
+    return this.frameQueue.waitUntilEmpty();
   }
 
   /** Sends the configuration and any waiting commands, then starts reading. */
   async start(systemId: string | undefined): Promise<void> {
-    const { context, socket, key, snapshotCache } = this;
-    const frameQueue = new FrameQueue(context, socket, (frame) => this.handleFrame(frame));
+    const { context, socket, key, snapshotCache, frameQueue } = this;
     const unsubscribe = context.subscriptions.subscribe(`panel:${key.serial}`, (isReconnect) =>
       this.handleNotification(isReconnect),
     );
@@ -88,9 +100,9 @@ export class PanelConnection {
   }
 
   private async handleStatus(message: MessageOfType<'status'>, receivedAt: Date): Promise<void> {
-    const { clock, backgroundQueue, heartbeatBatch } = this.context;
+    const { backgroundQueue, heartbeatBatch } = this.context;
     const snapshot = await this.snapshotCache.getSnapshot();
-    if (snapshot && requiresWritePath(snapshot.state, message.body, clock.now())) {
+    if (snapshot && requiresWritePath(snapshot.state, message.body, receivedAt.getTime())) {
       // A regional power cut changes the status of every panel at once.
       await backgroundQueue.add(() => this.commitMessage(message, receivedAt), {
         priority: BACKGROUND_PRIORITY.status,
@@ -101,15 +113,18 @@ export class PanelConnection {
 
   private async handleEvent(message: MessageOfType<'event'>, receivedAt: Date): Promise<void> {
     const { id, body } = message;
+    const dependsOnMode = body.code === 'intrusion' || body.code === 'tamper';
     // The panel repeats this event too. Applied ahead of the disarm, it would be a false alarm.
-    if (this.hasDeferredDisarm && body.code === 'intrusion' && id !== undefined) return;
+    if (this.deferredCodes?.has('disarm') && dependsOnMode && id !== undefined) return;
     const { isStaleConnection } = await this.commitMessage(message, receivedAt);
-    if (isStaleConnection) this.hasDeferredDisarm ||= body.code === 'disarm';
+    if (isStaleConnection) (this.deferredCodes ??= new Set()).add(body.code);
     else if (id !== undefined) this.sender.sendMessage({ type: 'event_ack', id });
   }
 
   private async commitMessage(message: PanelMessage, receivedAt: Date) {
-    const result = await commitPanelMessage(this.context, this.key, message, receivedAt);
+    const { context, key } = this;
+    const isOutOfOrder = this.deferredCodes !== undefined;
+    const result = await commitPanelMessage(context, key, message, receivedAt, isOutOfOrder);
     this.snapshotCache.invalidateSnapshot();
     return result;
   }

@@ -15,6 +15,8 @@ import { createTaskGroup } from './taskGroup';
 
 const BACKGROUND_POOL_FRACTION = 0.4;
 const MAX_BACKGROUND_QUEUE_SIZE = 50_000;
+/** Each connection of a panel holds a frame queue, and a pool connection while a frame waits. */
+const MAX_CONNECTIONS_PER_PANEL = 3;
 const IDLE_TIMEOUT_MS = 2 * OFFLINE_TIMEOUT_SEC * 1000;
 const CLOSE_TIMEOUT_MS = 2000;
 const CLOSE_CODE_GOING_AWAY = 1001;
@@ -45,9 +47,15 @@ export function createPanelEndpoint(serverContext: ServerContext) {
   });
   const context: PanelContext = { ...serverContext, taskGroup, heartbeatBatch, backgroundQueue };
   const webSocketServer = new WebSocketServer(SERVER_OPTIONS);
+  /** A closed connection counts until its frames are handled. */
+  const connectionCountBySerial = new Map<string, number>();
   let isStopping = false;
 
-  const decrementPanelCount = () => metrics.panelsConnected.dec();
+  function adjustConnectionCount(serial: string, delta: number): void {
+    const connectionCount = (connectionCountBySerial.get(serial) ?? 0) + delta;
+    if (connectionCount > 0) connectionCountBySerial.set(serial, connectionCount);
+    else connectionCountBySerial.delete(serial);
+  }
 
   async function acceptPanel(
     request: IncomingMessage,
@@ -56,15 +64,24 @@ export function createPanelEndpoint(serverContext: ServerContext) {
     secret: string,
   ) {
     const { socket } = request;
-    if (isStopping || !socket.readable) return refuseUpgrade(socket, 503);
+    const isAtLimit = () => connectionCountBySerial.get(serial) === MAX_CONNECTIONS_PER_PANEL;
+    if (isStopping || !socket.readable || isAtLimit()) return refuseUpgrade(socket, 503);
     const panel = await startConnectionEpoch(pool, serial, hashSecret(secret));
     if (!panel) return refuseUpgrade(socket, 401);
+    // Concurrent handshakes all pass the first check.
+    if (isAtLimit()) return refuseUpgrade(socket, 503);
     let startup = Promise.resolve();
     webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
       socket.setTimeout(IDLE_TIMEOUT_MS, destroySocket);
       metrics.panelsConnected.inc();
-      webSocket.on('close', decrementPanelCount);
+      adjustConnectionCount(serial, 1);
       const connection = new PanelConnection(context, webSocket, { serial, epoch: panel.epoch });
+      webSocket.on('close', () => {
+        metrics.panelsConnected.dec();
+        taskGroup.trackTask(
+          connection.waitForFrames().then(() => adjustConnectionCount(serial, -1)),
+        );
+      });
       startup = connection.start(panel.systemId ?? undefined).catch((error: unknown) => {
         logger.error({ err: error }, 'sending the panel configuration failed');
         webSocket.terminate();

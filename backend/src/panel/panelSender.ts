@@ -48,7 +48,11 @@ export class PanelSender {
   // An entry is deleted before it is sent, so a crash loses a command but never repeats it.
   private async deliverEntries(): Promise<void> {
     if (this.socket.readyState !== WebSocket.OPEN) return;
-    let entries = await takeOutboxEntries(this.context.pool, this.key);
+    let entries = await takeOutboxEntries(this.context.pool, this.key).catch((error: unknown) => {
+      // The statement may have committed, and its lost response may have held a configuration.
+      this.isConfigSent = false;
+      throw error;
+    });
     if (!entries) return this.socket.close(CLOSE_CODE_REPLACED, 'replaced by a newer connection');
     if (!this.isConfigSent) {
       const snapshot = await this.snapshotCache.loadSnapshot();

@@ -8,10 +8,20 @@ export interface CommandInput extends IssuedCommand {
   undeliveredCommandIds?: string[];
 }
 
+export interface PanelMessageInput {
+  type: 'panel_message';
+  message: PanelMessage;
+  /** The arrival time, against which delays are evaluated. It precedes `nowMs` after an outage. */
+  receivedAtMs?: number;
+  /** The message is from a connection that a newer one has replaced. */
+  isStaleConnection?: boolean;
+  /** An earlier event of that connection takes effect only when the panel sends it again. */
+  isOutOfOrder?: boolean;
+}
+
 export type AlarmInput =
   | CommandInput
-  /** `isStaleConnection` marks a message from a connection that a newer one has replaced. */
-  | { type: 'panel_message'; message: PanelMessage; isStaleConnection?: boolean }
+  | PanelMessageInput
   /** Fires every deadline that is due. */
   | { type: 'deadline' }
   /** Opens the `panel_offline` fault if the panel has been silent for too long. */

@@ -51,7 +51,9 @@ export function raiseIncident(
     id,
     kind,
     senderId,
-    notifiedAt: shouldNotify ? transition.now : active.notifiedAt,
+    notifiedAt: shouldNotify
+      ? transition.getTimeAfter(transition.queueDelaySec)
+      : active.notifiedAt,
     zones: trigger.zone ? upsertZoneItem(zones, { zone: trigger.zone, isRestored: false }) : [],
   });
   if (!active) {

@@ -33,6 +33,8 @@ export class Transition {
     public state: AlarmState,
     readonly nowMs: number,
     readonly generateId: () => string,
+    /** How long after `nowMs` the effects are carried out. */
+    readonly queueDelaySec = 0,
   ) {
     this.now = new Date(nowMs).toISOString();
   }

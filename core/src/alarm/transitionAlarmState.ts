@@ -20,7 +20,7 @@ function applyInput(transition: Transition, input: AlarmInput): void {
     case 'command':
       return admitCommand(transition, input);
     case 'panel_message':
-      return handlePanelMessage(transition, input.message, input.isStaleConnection ?? false);
+      return handlePanelMessage(transition, input);
     case 'deadline':
       return fireDeadlines(transition);
     case 'availability_check':
@@ -50,7 +50,8 @@ export function transitionAlarmState(
   nowMs: number,
   generateId: () => string,
 ): AlarmTransition {
-  const transition = new Transition(state, nowMs, generateId);
+  const inputTimeMs = input.type === 'panel_message' ? (input.receivedAtMs ?? nowMs) : nowMs;
+  const transition = new Transition(state, inputTimeMs, generateId, (nowMs - inputTimeMs) / 1000);
   applyInput(transition, input);
 
   for (const previous of state.devices) {

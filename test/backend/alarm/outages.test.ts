@@ -1,47 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import { pino } from 'pino';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { dropDatabase, getDatabaseUrl } from '../../../dev/server/database';
+import { expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { createRawPanelScenario } from '../../support/alarmScenario';
 import { createApiClient } from '../../support/apiClient';
-import { startDatabaseProxy } from '../../support/databaseProxy';
+import { setUpOutageServer } from '../../support/outageServer';
 import { connectRawPanel } from '../../support/rawPanel';
-import { startTestServer } from '../../support/testServer';
-import { waitUntil } from '../../support/waitUntil';
 
-const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
-const logger = pino({ level: 'silent' });
-let proxy;
-let server;
-
-beforeAll(async () => {
-  proxy = await startDatabaseProxy(databaseUrl);
-  server = await startTestServer({ databaseUrl: proxy.databaseUrl, logger });
-});
-
-afterAll(async () => {
-  await server.stop();
-  await proxy.stop();
-  await dropDatabase(databaseUrl);
-});
-
-async function startOutage() {
-  await server.waitUntilIdle();
-  proxy.blockConnections();
-  await waitUntil(() => !server.context.subscriptions.isListening());
-}
-
-async function endOutage(durationSec = 0) {
-  server.clock.jumpToTime(server.clock.now() + durationSec * 1000);
-  proxy.allowConnections();
-  await waitUntil(() => server.context.subscriptions.isListening());
-  await server.waitUntilIdle();
-}
+const server = setUpOutageServer();
+const { startOutage, endOutage } = server;
 
 /** A second backend on the same database, which the proxy does not affect. */
 async function startSecondServer() {
-  const secondServer = await startDevServer({ databaseUrl, logger });
+  const { databaseUrl, context } = server;
+  const secondServer = await startDevServer({ databaseUrl, logger: context.logger });
   secondServer.clock.jumpToTime(server.clock.now());
   return secondServer;
 }

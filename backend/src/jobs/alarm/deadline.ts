@@ -1,9 +1,6 @@
-import { ALARM_DEADLINE_JOB } from '../../services/alarm/applyEffect';
+import { ALARM_DEADLINE_JOB, BUFFERED_EVENT_GRACE_MS } from '../../services/alarm/applyEffect';
 import { commitTimerInput } from '../../services/alarm/commitTimerInput';
 import { defineJobHandler } from '../jobHandler';
-
-/** After an outage, a panel has this long to deliver a buffered disarm before a deadline fires. */
-const BUFFERED_EVENT_GRACE_MS = 2000;
 
 export const deadlineHandler = defineJobHandler({
   type: ALARM_DEADLINE_JOB,

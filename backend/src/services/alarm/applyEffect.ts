@@ -15,6 +15,9 @@ import { queueEntryWarning, queueOutageSms } from '../notifications/warnings';
 export const ALARM_DEADLINE_JOB: JobType<{ systemId: string; deadlineMs: number }> =
   'alarm_deadline';
 
+/** After an outage, a panel has this long to deliver a buffered disarm before a deadline fires. */
+export const BUFFERED_EVENT_GRACE_MS = 2000;
+
 /** Queues the full configuration. A null `state` tells the panel that it is unclaimed. */
 export function queuePanelConfig(
   transaction: Transaction,
@@ -75,7 +78,10 @@ export async function applyEffect(
       return deleteDevice(transaction, effect.device.id);
     case 'schedule_deadline': {
       const { deadlineMs } = effect;
-      const job = createJob(ALARM_DEADLINE_JOB, { systemId, deadlineMs }, deadlineMs, systemId);
+      // An overdue deadline comes from a queued frame, and a disarm may be queued behind that.
+      const runAtMs =
+        deadlineMs < now.getTime() ? now.getTime() + BUFFERED_EVENT_GRACE_MS : deadlineMs;
+      const job = createJob(ALARM_DEADLINE_JOB, { systemId, deadlineMs }, runAtMs, systemId);
       return enqueueJobs(transaction, [job]);
     }
     default:

@@ -12,6 +12,7 @@ export function commitPanelMessage(
   key: ConnectionKey,
   message: PanelMessage,
   receivedAt: Date,
+  isOutOfOrder: boolean,
 ): Promise<{ isStaleConnection: boolean }> {
   return runInTransaction(context.pool, async (transaction) => {
     const [locked, isCurrent] = await Promise.all([
@@ -20,8 +21,13 @@ export function commitPanelMessage(
     ]);
     const isStaleConnection = !isCurrent;
     if (locked) {
-      const input = { type: 'panel_message' as const, message, isStaleConnection };
-      await applyInput(context, transaction, locked, input);
+      await applyInput(context, transaction, locked, {
+        type: 'panel_message',
+        message,
+        receivedAtMs: receivedAt.getTime(),
+        isStaleConnection,
+        isOutOfOrder,
+      });
     }
     // A fault and the reading that started or cleared it become visible together.
     if (message.type === 'status') {

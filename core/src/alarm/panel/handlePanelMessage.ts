@@ -1,6 +1,7 @@
 import { handleAck } from '../../commands/handleAck';
 import { getPendingCommands } from '../../commands/trackedCommands';
 import type { PanelEventBody, PanelEventCode, PanelMessage } from '../../schemas/panelProtocol';
+import type { PanelMessageInput } from '../alarmInput';
 import { pairSensor } from '../installation/learnMode';
 import { handleAlarmReport } from '../intrusion';
 import { applyArm, applyDisarm, type ModeChangeOrigin } from '../modeChanges';
@@ -17,12 +18,18 @@ const DUPLICATE_WINDOW_SEC = 5;
 const TRIGGER_CODES: PanelEventCode[] = ['intrusion', 'smoke', 'water', 'panic', 'tamper', 'alarm'];
 
 /** Remembers the event. Returns false if it is a duplicate. */
-function registerEvent(transition: Transition, { id, ts, body }: EventMessage): boolean {
+function registerEvent(
+  transition: Transition,
+  { id, ts, body }: EventMessage,
+  isOutOfOrder: boolean,
+): boolean {
   const key = [id, ts, body.code, body.zone].join(' ');
   const seenEvents = removeItems(transition.state.seenEvents, ({ expiresAt }) =>
     transition.isDue(expiresAt),
   );
   if (seenEvents.some((event) => event.key === key)) return false;
+  // The panel's repeat must apply too, after the event that this one overtook.
+  if (isOutOfOrder && id !== undefined) return true;
 
   const event =
     id === undefined ? { key, expiresAt: transition.getTimeAfter(DUPLICATE_WINDOW_SEC) } : { key };
@@ -79,13 +86,12 @@ function handleEvent(transition: Transition, body: PanelEventBody): void {
 /** On a stale connection only triggers count; its other messages may be older than the state. */
 export function handlePanelMessage(
   transition: Transition,
-  message: PanelMessage,
-  isStaleConnection: boolean,
+  { message, isStaleConnection, isOutOfOrder = false }: PanelMessageInput,
 ): void {
   const isTrigger = message.type === 'event' && TRIGGER_CODES.includes(message.body.code);
   if (isStaleConnection && !isTrigger) return;
 
   if (message.type === 'status') handleStatus(transition, message.body);
   else if (message.type === 'ack') handleAck(transition, message.body);
-  else if (registerEvent(transition, message)) handleEvent(transition, message.body);
+  else if (registerEvent(transition, message, isOutOfOrder)) handleEvent(transition, message.body);
 }

@@ -4,7 +4,7 @@ import type { Transition } from '../transition';
 function sendSirenCommand(transition: Transition, action: 'siren_start' | 'siren_stop') {
   const delivery = {
     commandId: transition.generateId(),
-    deadline: transition.getTimeAfter(COMMAND_TIMEOUT_SEC),
+    deadline: transition.getTimeAfter(transition.queueDelaySec + COMMAND_TIMEOUT_SEC),
   };
   transition.addEffect({ type: 'send_command', ...delivery, command: { action, payload: {} } });
   return delivery;
