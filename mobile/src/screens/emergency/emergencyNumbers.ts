@@ -28,6 +28,8 @@ const NUMBERS_BY_REGION: Record<string, [general: string, fire?: string]> = {
 
 /** The time zone follows the phone's location, whereas the region is only a formatting setting. */
 function findCurrentRegion({ region, timeZone }: DeviceLocale): string | undefined {
+  // The tz database also lists Scandinavia under this zone, but phones there report their own.
+  if (timeZone === 'Europe/Berlin') return 'DE';
   const zoneRegions = moment.tz.zone(timeZone ?? '')?.countries() ?? [];
   if (zoneRegions.length === 0 || zoneRegions.includes(region ?? '')) return region;
   return zoneRegions.length === 1 ? zoneRegions[0] : undefined;
