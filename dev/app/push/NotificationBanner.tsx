@@ -41,8 +41,12 @@ export function NotificationBanner({ push, notification, onOpen }: NotificationB
           <Inline gap={8}>
             <Logo size={32} />
             <Stack gap={0} isFlexible>
-              <Text variant="secondaryStrong">{title}</Text>
-              <Text variant="secondary">{body}</Text>
+              <Text variant="secondaryStrong" numberOfLines={1}>
+                {title}
+              </Text>
+              <Text variant="secondary" numberOfLines={2}>
+                {body}
+              </Text>
             </Stack>
           </Inline>
         </Touchable>

@@ -14,7 +14,7 @@ export interface RowProps {
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the badge of `icon`. */
+  /** Replaces the badge of `icon`. Decorative: large text takes its space. */
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
@@ -61,7 +61,8 @@ export function Row({
   );
   const content = (
     <Inline style={{ minHeight: 60, paddingVertical: 11 }}>
-      {leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'error' : tone} />)}
+      {!isLargeText &&
+        (leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'error' : tone} />))}
       <Stack gap={isLargeText ? 4 : 0} align="flex-start" isFlexible>
         <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
           {title}

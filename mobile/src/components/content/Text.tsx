@@ -15,6 +15,7 @@ interface TextStyle {
 
 const VARIANTS = {
   display: { size: 52, lineHeight: 60, font: 'extraBold', letterSpacing: -1, maxScale: 1 },
+  numeral: { size: 30, lineHeight: 36, font: 'extraBold', maxScale: 1 },
   title: { size: 24, lineHeight: 30, font: 'extraBold', letterSpacing: -0.4, maxScale: 1.4 },
   heading: { size: 20, lineHeight: 26, font: 'extraBold', letterSpacing: -0.2, maxScale: 1.6 },
   button: { size: 16, lineHeight: 22, font: 'bold' },

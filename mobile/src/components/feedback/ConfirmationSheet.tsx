@@ -4,6 +4,7 @@ import { IconBadge } from '../content/IconBadge';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Inline } from '../layout/Stack';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Banner } from './Banner';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -64,6 +65,7 @@ export function PermissionSheet({
   onContinue,
   ...sheetProps
 }: PermissionSheetProps) {
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   return (
     <ConfirmationSheet
@@ -73,7 +75,7 @@ export function PermissionSheet({
       onConfirm={onContinue}
     >
       <Inline gap={16} align="flex-start">
-        <IconBadge icon={icon} size={56} />
+        {!isLargeText && <IconBadge icon={icon} size={56} />}
         <Text color="textSecondary">{message}</Text>
       </Inline>
     </ConfirmationSheet>

@@ -47,12 +47,6 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
       aria-label={title}
     >
       <Portal.Host>
-        <Pressable
-          onPress={() => onClose()}
-          aria-hidden
-          tabIndex={-1}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top + 28 }]}
@@ -62,7 +56,7 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
               justify="space-between"
               style={{ paddingLeft: 20, paddingRight: 8, paddingTop: 12 }}
             >
-              <Text variant="heading" role="heading" aria-level={2}>
+              <Text variant="heading" role="heading" aria-level={2} style={{ paddingVertical: 8 }}>
                 {title}
               </Text>
               <IconButton icon="x" label={t('components.close')} onPress={onClose} />
@@ -82,11 +76,18 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
             )}
           </Panel>
         </KeyboardAvoidingView>
+        {/* Last in order, so that the initial focus goes to the panel. */}
+        <Pressable
+          onPress={() => onClose()}
+          aria-hidden
+          tabIndex={-1}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
       </Portal.Host>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, zIndex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

@@ -42,8 +42,7 @@ export function CountdownRing({
       />
       <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
         <Text
-          variant={size >= 140 ? 'display' : 'title'}
-          allowFontScaling={false}
+          variant={size >= 140 ? 'display' : 'numeral'}
           style={{ fontVariant: ['tabular-nums'] }}
         >
           {shownSec}

@@ -7,6 +7,7 @@ import {
   Stack,
   Text,
   useAnnouncement,
+  useIsLargeText,
 } from '../../components';
 import { useConnection, useFormatters, useServerNow, useSystemStatus } from '../../hooks';
 import { joinDetails } from '../incident/incidentText';
@@ -14,6 +15,7 @@ import { joinDetails } from '../incident/incidentText';
 /** The confirmed state, who set it, and the sensors that are open or bypassed. */
 export function ArmStateSummary({ pendingMode }: { pendingMode: ArmMode | null }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { system, devices } = useSystemStatus();
   const { isLastKnown } = useConnection();
   const { formatTimestamp } = useFormatters();
@@ -22,6 +24,7 @@ export function ArmStateSummary({ pendingMode }: { pendingMode: ArmMode | null }
   const isAlarm = armState === 'alarm';
   const isUnconfirmed = isLastKnown || !system.online;
   const { icon, tone } = ARM_MODE_APPEARANCE[armMode];
+  const modeTone = isUnconfirmed ? 'neutral' : tone;
   const title = t(`dashboard.states.${armState}`);
   const progressText = pendingMode && t('dashboard.waitingForPanel');
   useAnnouncement(progressText ?? title);
@@ -43,10 +46,8 @@ export function ArmStateSummary({ pendingMode }: { pendingMode: ArmMode | null }
 
   return (
     <Inline>
-      {isAlarm ? (
-        <IconBadge icon="bell" tone="error" size={56} />
-      ) : (
-        <IconBadge icon={icon} tone={isUnconfirmed ? 'neutral' : tone} size={56} />
+      {!isLargeText && (
+        <IconBadge icon={isAlarm ? 'bell' : icon} tone={isAlarm ? 'error' : modeTone} size={56} />
       )}
       <Stack gap={0} role="status" isFlexible>
         <Text

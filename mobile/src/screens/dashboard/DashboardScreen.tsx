@@ -20,6 +20,8 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const { system, activeIncidents } = useSystemStatus();
   const canSendEmergency = usePermission('emergency');
   const canManageSettings = usePermission('manageSettings');
+  // During an alarm the tiles move down, which keeps the emergency button on a small screen.
+  const hasIncident = activeIncidents.length > 0;
   const systemId = system.id;
   const openIncident = (incidentId: string) =>
     navigation.navigate('Incident', { systemId, incidentId });
@@ -43,10 +45,11 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
       ))}
       <ArmControl />
       <EndedIncidents onOpenIncident={openIncident} />
-      <HealthTiles />
+      {!hasIncident && <HealthTiles />}
       {canSendEmergency && (
         <EmergencyButton onTrigger={() => navigation.navigate('Emergency', { systemId })} />
       )}
+      {hasIncident && <HealthTiles />}
       <AttentionSummary />
       {canManageSettings ? <SetupChecklist /> : <PushNotice />}
       <NextScheduleCard />

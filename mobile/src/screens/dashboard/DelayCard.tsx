@@ -1,6 +1,13 @@
 import type { System } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { Card, CountdownRing, Stack, Text, useAnnouncement } from '../../components';
+import {
+  Card,
+  CountdownRing,
+  Stack,
+  Text,
+  useAnnouncement,
+  useIsLargeText,
+} from '../../components';
 import { usePermission } from '../../hooks';
 import { DisarmButton } from '../incident/actions/DisarmButton';
 
@@ -32,6 +39,7 @@ export function findRunningDelay({
 
 export function DelayCard({ delay, remainingSec }: { delay: Delay; remainingSec: number }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const canDisarm = usePermission('disarm');
   const isEntry = delay.kind === 'entry';
   const tone = isEntry ? 'warning' : 'primary';
@@ -42,7 +50,9 @@ export function DelayCard({ delay, remainingSec }: { delay: Delay; remainingSec:
   useAnnouncement(title);
   return (
     <Card tone={tone} testID={`${delay.kind}-delay`}>
-      <CountdownRing remainingSec={remainingSec} totalSec={delay.totalSec} tone={tone} />
+      {!isLargeText && (
+        <CountdownRing remainingSec={remainingSec} totalSec={delay.totalSec} tone={tone} />
+      )}
       <Stack gap={4}>
         <Text variant="heading" align="center" role="heading" aria-level={2} testID="arm-state">
           {title}

@@ -60,7 +60,7 @@ export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButton
             <ProgressRing progress={progress} size={RING_SIZE} strokeWidth={8} color="error" />
           </View>
           <Disc $size={isHolding ? BUTTON_SIZE - 4 : BUTTON_SIZE} $opacity={1}>
-            <Text variant="title" color="onAlarm" allowFontScaling={false} style={styles.symbol}>
+            <Text variant="numeral" color="onAlarm">
               {isHolding ? remainingSec : 'SOS'}
             </Text>
             <Text variant="label" color="onAlarm" allowFontScaling={false}>
@@ -99,5 +99,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   ring: { position: 'absolute' },
-  symbol: { fontSize: 30, lineHeight: 36 },
 });

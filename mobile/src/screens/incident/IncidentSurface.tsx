@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
   useAnnouncement,
+  useIsLargeText,
 } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectUser } from '../../store/sessionSlice';
@@ -41,6 +42,7 @@ export function IncidentSurface({
   onPress,
 }: IncidentSurfaceProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const userId = useAppSelector(selectUser)?.id;
   const isActive = !summary.resolvedAt;
   const color = isActive ? 'onAlarm' : undefined;
@@ -50,11 +52,13 @@ export function IncidentSurface({
 
   const surface = (
     <Surface $isActive={isActive} $isCompact={isCompact}>
-      <IconBadge
-        icon={INCIDENT_ICONS[summary.kind]}
-        tone={isActive ? 'onAlarm' : 'error'}
-        size={isCompact ? 38 : 52}
-      />
+      {!isLargeText && (
+        <IconBadge
+          icon={INCIDENT_ICONS[summary.kind]}
+          tone={isActive ? 'onAlarm' : 'error'}
+          size={isCompact ? 38 : 52}
+        />
+      )}
       <Stack gap={0} isFlexible>
         <Text
           variant={isCompact ? 'button' : 'heading'}

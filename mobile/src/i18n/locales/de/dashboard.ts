@@ -2,12 +2,12 @@ import type { Translation } from '@vakta/core';
 import type { dashboard as source } from '../en/dashboard';
 
 export const dashboard: Translation<typeof source> = {
-  switchSystem: '{{name}}, System wechseln',
+  switchSystem: '{{name}}, Anlage wechseln',
   armControl: 'Alarmmodus',
   states: {
     disarmed: 'Unscharf',
-    home: 'Scharf: zu Hause',
-    away: 'Scharf: abwesend',
+    home: 'Scharf (Zuhause)',
+    away: 'Scharf (Abwesend)',
     arming: 'Wird scharf geschaltet',
     alarm: 'Alarm',
   },

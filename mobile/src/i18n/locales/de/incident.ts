@@ -40,7 +40,7 @@ export const incident: Translation<typeof source> = {
   onTheWay_other: 'Unterwegs: {{names}}',
   nobodyOnTheWay: 'Noch ist niemand unterwegs',
   nobodyReached: 'Noch wurde niemand erreicht',
-  nobodyToAlert: 'Dieses System hat sonst niemanden zu alarmieren. Ruf selbst Hilfe.',
+  nobodyToAlert: 'Diese Anlage hat sonst niemanden zu alarmieren. Ruf selbst Hilfe.',
   alerted: 'Alarmiert: {{names}}',
   sensors: 'Sensoren',
   members: 'Mitglieder',

@@ -10,6 +10,7 @@ import {
   SectionLabel,
   Stack,
   Text,
+  useIsLargeText,
 } from '../../../components';
 import { useFormatters, useSystemStatus } from '../../../hooks';
 import type { Tone } from '../../../theme';
@@ -91,6 +92,7 @@ function AttemptLine({ attempt }: { attempt: Delivery }) {
 
 export function ContactList({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
+  const paddingLeft = useIsLargeText() ? 0 : 50;
   const contacts = listContactRecipients(incident);
   return (
     <>
@@ -106,7 +108,7 @@ export function ContactList({ incident }: { incident: Incident }) {
               title={name}
               trailing={<StatusPill status={status} />}
             />
-            <Stack gap={4} style={{ marginTop: -8, paddingLeft: 50, paddingBottom: 12 }}>
+            <Stack gap={4} style={{ marginTop: -8, paddingLeft, paddingBottom: 12 }}>
               {attempts.map((attempt) => (
                 <AttemptLine key={attempt.id} attempt={attempt} />
               ))}
