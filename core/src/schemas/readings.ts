@@ -23,7 +23,7 @@ export const readingQuerySchema = object({
 export type ReadingQuery = InferType<typeof readingQuerySchema>;
 
 /** The extremes of one metric in one time bucket. For `mains`, 1 is on and 0 is off. */
-export interface ReadingBucket {
+interface ReadingBucket {
   startedAt: string;
   min: number;
   max: number;

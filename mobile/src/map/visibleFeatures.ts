@@ -5,7 +5,7 @@ import type { MapPack } from './mapPack';
 import type { TileSetName } from './packFormat';
 
 /** dp from the viewport's top left corner. */
-export type ScreenPoint = [x: number, y: number];
+type ScreenPoint = [x: number, y: number];
 
 export interface ScreenFeature {
   properties: VectorTileFeature['properties'];

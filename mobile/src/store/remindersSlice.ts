@@ -16,7 +16,7 @@ export interface PhoneAccess extends LocationAccess {
 
 interface Reminder {
   isEnabled: boolean;
-  /** By the phone's clock. */
+  /** Server time. */
   presentedAtMs?: number;
 }
 

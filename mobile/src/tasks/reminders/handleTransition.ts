@@ -4,6 +4,7 @@ import type { GeofenceReport } from '../../platform/location/locationService';
 import { listAccessBlockers, selectLastKnownSystem } from '../../store/reminderSelectors';
 import { reminderUpdated } from '../../store/remindersSlice';
 import type { RootState } from '../../store/rootReducer';
+import { selectServerTimeOffsetMs } from '../../store/systemsSlice';
 import { fetchStatus } from '../../store/systemThunks';
 import { readPhoneAccess } from './phoneAccess';
 
@@ -20,16 +21,19 @@ export function getNotificationId(systemId: string): string {
   return `reminder:${systemId}`;
 }
 
-function isReminderDue(
-  { reminders }: RootState,
-  systemId: string,
-  report: GeofenceReport,
-): boolean {
+function getServerTimeMs(state: RootState): number {
+  return Date.now() + selectServerTimeOffsetMs(state);
+}
+
+function isReminderDue(state: RootState, systemId: string, report: GeofenceReport): boolean {
+  const { reminders } = state;
   const reminder = reminders.bySystemId[systemId]?.[RULE_BY_STATE[report.state].direction];
   if (!reminder?.isEnabled || reminders.regions[report.regionId]?.state !== report.state)
     return false;
   // The absolute value keeps a clock that was set back from suppressing reminders.
-  return Math.abs(Date.now() - (reminder.presentedAtMs ?? 0)) >= MIN_REMINDER_INTERVAL_MS;
+  return (
+    Math.abs(getServerTimeMs(state) - (reminder.presentedAtMs ?? 0)) >= MIN_REMINDER_INTERVAL_MS
+  );
 }
 
 /** Presents the reminder, if any, for a phone that has just entered or left the system's region. */
@@ -52,7 +56,9 @@ export async function handleTransition(
   // Another transition or a sign-out may have happened during the request.
   if (!isReminderDue(store.getState(), systemId, report)) return;
 
-  store.dispatch(reminderUpdated({ systemId, direction, presentedAtMs: Date.now() }));
+  store.dispatch(
+    reminderUpdated({ systemId, direction, presentedAtMs: getServerTimeMs(store.getState()) }),
+  );
   await services.push.presentNotification({
     id: getNotificationId(systemId),
     title: i18n.t(`reminders.${direction}.notificationTitle`, { name: system.name }),
