@@ -41,7 +41,6 @@ export function createFormatters(language: Language, t: TFunction) {
   return {
     toLocalizedTime,
     formatNumber,
-    formatOffset,
     formatDateTime,
     formatTime: formatSiteTime,
     formatPercent: (percent: number) =>

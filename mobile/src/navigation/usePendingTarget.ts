@@ -25,8 +25,7 @@ function findDetailRoute(target: NotificationData, devices: Device[]): Route | u
   if (type === 'alarm' && listCameras(devices).length > 0) {
     return { name: 'Camera', params: { systemId, deviceId, incidentId } };
   }
-  const isAboutIncident = type === 'alarm' || type === 'emergency' || type === 'resolved';
-  return isAboutIncident ? { name: 'Incident', params: { systemId, incidentId } } : undefined;
+  return { name: 'Incident', params: { systemId, incidentId } };
 }
 
 function openSystem(navigation: Navigation, systemId: string, detailRoute?: Route): void {

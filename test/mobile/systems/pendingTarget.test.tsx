@@ -75,3 +75,13 @@ test('explains a notification from a system that the user cannot access', async 
   await tapNotification(app, raiseAlarm(server.createScenario()));
   expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
 });
+
+test.each(['emergency', 'activity', 'resolved'])(
+  'opens the incident, not the camera, for a push of type %s',
+  async (type) => {
+    const scenario = server.createScenario({ hasCamera: true });
+    const app = await renderApp({ scenario });
+    await tapNotification(app, { ...raiseAlarm(scenario), type });
+    expect(screen.getByTestId('incident-screen')).toBeOnTheScreen();
+  },
+);

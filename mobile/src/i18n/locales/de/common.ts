@@ -10,7 +10,7 @@ export const common: Translation<typeof source> = {
   justNow: 'gerade eben',
   today: 'Heute',
   yesterday: 'Gestern',
-  updated: 'Aktualisiert {{age}}',
+  updated: 'Aktualisiert: {{age}}',
   lastKnown: 'Letzter Stand · {{age}}',
   online: 'Online',
   offline: 'Offline',
