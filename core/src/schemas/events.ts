@@ -7,7 +7,7 @@ import type { DeviceKind, DeviceParams, FaultKind, SensorKind } from './devices'
 import type { IncidentKind } from './incidents';
 import type { ArmedMode, ModeChangeSource, PanelSettings } from './systems';
 
-export const EVENT_TYPES = [
+const EVENT_TYPES = [
   'alarm',
   'emergency',
   'arm',

@@ -31,7 +31,7 @@ export interface IncidentSummary {
   resolvedByName: string | null;
 }
 
-export interface Acknowledgement {
+interface Acknowledgement {
   userId: string;
   userName: string;
   isResponding: boolean;

@@ -2,6 +2,7 @@ import {
   describeEvent,
   EVENT_TYPE_BY_CODE,
   getEventSource,
+  getEventSubtitle,
   getEventTitle,
   LANGUAGES,
 } from '@vakta/core';
@@ -126,4 +127,12 @@ test.each([
 test("formats a reading with the language's decimal separator", () => {
   const event = createEvent('fault_started', { fault: 'frost', value: 4.5 });
   expect(getDescription(event, 'sv')).toContain('4,5 °C');
+});
+
+test.each([
+  ['Erik\nBypassed: Garage.', createEvent('armed', { bypassedDeviceNames: ['Garage'] }, ERIK)],
+  ['Disarmed at the panel. It is not known by whom.', createEvent('disarmed', { source: 'panel' })],
+  ['Erik removed Maja.', createEvent('member_removed', {}, ERIK)],
+])('omits from a subtitle only what the title states: %j', (expected, event) => {
+  expect(getEventSubtitle(event, 'en', 'Europe/Stockholm')).toBe(expected);
 });

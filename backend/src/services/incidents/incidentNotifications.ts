@@ -5,7 +5,7 @@ import { createPushJob } from '../notifications/pushJobs';
 import type { IncidentKey } from './incidentAccess';
 
 export type AlertPurpose = Exclude<Delivery['purpose'], 'resolved'>;
-export type EscalationJob = IncidentKey & { purpose: AlertPurpose };
+type EscalationJob = IncidentKey & { purpose: AlertPurpose };
 
 type Alert = Pick<
   IncidentRecord,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeEvent, formatSiteTime, type SystemEvent } from '@vakta/core';
+import { getEventSubtitle, formatSiteTime, type SystemEvent } from '@vakta/core';
 import { memo } from 'react';
 import { EventRow } from '../../components';
 import { useLanguage } from '../../hooks';
@@ -22,8 +22,7 @@ export const HistoryRow = memo(function HistoryRow({ event, timeZone }: HistoryR
       <EventRow
         event={event}
         time={formatSiteTime(event.createdAt, timeZone)}
-        // A cached `event.detail` would keep its language after the user changes it.
-        subtitle={describeEvent(event, language, timeZone)}
+        subtitle={getEventSubtitle(event, language, timeZone)}
         onPress={isAlarm ? openIncident : undefined}
       />
       {isAlarm && <AlarmActions event={event} />}

@@ -1,9 +1,10 @@
 import { MAX_CONTACT_COUNT } from '@vakta/core';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, FormOptionChips, FormTextField, RowGroup } from '../../components';
+import { Banner, Card, FormOptionChips, FormTextField, RowGroup } from '../../components';
 import { useConnection } from '../../hooks';
 import { ConfirmedActionRow } from '../shared/ConfirmedActionRow';
+import { SubmitButton } from '../shared/SubmitButton';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { ChannelSwitches } from './ChannelSwitches';
 import { ContactTestRow } from './ContactTestRow';
@@ -12,7 +13,7 @@ import { useContactForm, type ContactFormOptions } from './useContactForm';
 export function ContactForm(options: ContactFormOptions) {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
-  const { control, storedContact, positionCount, formError, hasUnsavedChanges, ...form } =
+  const { control, storedContact, positionCount, hasUnsavedChanges, ...form } =
     useContactForm(options);
   const isListFull = positionCount > MAX_CONTACT_COUNT && !form.isSubmitting;
 
@@ -57,13 +58,9 @@ export function ContactForm(options: ContactFormOptions) {
           title={t('panelSettings.contacts.listFull', { max: MAX_CONTACT_COUNT })}
         />
       )}
-      {!!formError && (
-        <Banner tone="error" title={t('panelSettings.notSaved')} message={formError} />
-      )}
-      <Button
+      <SubmitButton
         label={t('common.save')}
-        onPress={form.submitForm}
-        isPending={form.isSubmitting}
+        submission={form}
         isDisabled={isOffline || isListFull}
       />
       {storedContact && (

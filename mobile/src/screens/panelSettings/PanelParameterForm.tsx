@@ -7,17 +7,11 @@ import {
 } from '@vakta/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Card,
-  FormNumberField,
-  FormOptionChips,
-  SectionLabel,
-} from '../../components';
+import { FormNumberField, FormOptionChips, SectionLabel } from '../../components';
 import { useSystemStatus } from '../../hooks';
 import { useParameterForm } from '../../hooks/useParameterForm';
 import { DisarmRequiredBanner, useCanConfigurePanel } from '../devices/DisarmRequiredBanner';
+import { FormCard } from '../shared/FormCard';
 
 const DURATION_FIELDS = [
   ['entryDelaySec', ENTRY_DELAY_SEC],
@@ -36,9 +30,7 @@ export function usePanelParameterForm() {
 
 export function PanelParameterForm({
   control,
-  submitForm,
-  isSubmitting,
-  formError,
+  ...submission
 }: ReturnType<typeof usePanelParameterForm>) {
   const { t } = useTranslation();
   const isDisabled = !useCanConfigurePanel();
@@ -46,7 +38,7 @@ export function PanelParameterForm({
     <>
       <SectionLabel title={t('panelSettings.delaysAndSiren')} />
       <DisarmRequiredBanner message={t('panelSettings.disarmFirst')} />
-      <Card gap={16}>
+      <FormCard submitLabel={t('common.save')} submission={submission} isDisabled={isDisabled}>
         {DURATION_FIELDS.map(([name, { min, max }]) => (
           <FormNumberField
             key={name}
@@ -65,16 +57,7 @@ export function PanelParameterForm({
           options={SIREN_VOLUMES.map((value) => ({ value, label: t(`names.levels.${value}`) }))}
           isDisabled={isDisabled}
         />
-        {!!formError && (
-          <Banner tone="error" title={t('panelSettings.notSaved')} message={formError} />
-        )}
-        <Button
-          label={t('common.save')}
-          onPress={submitForm}
-          isPending={isSubmitting}
-          isDisabled={isDisabled}
-        />
-      </Card>
+      </FormCard>
     </>
   );
 }

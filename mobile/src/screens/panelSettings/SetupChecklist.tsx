@@ -45,12 +45,13 @@ export function SetupChecklist() {
     },
   ] as const;
   const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const progress = t('common.countOfMax', { current: doneCount, max: steps.length });
 
   return (
     <>
       <SectionLabel
         title={t('panelSettings.setup.title')}
-        detail={t('common.countOfMax', { current: doneCount, max: steps.length })}
+        detail={isDismissible ? undefined : progress}
         actionLabel={isDismissible ? t('panelSettings.setup.hide') : undefined}
         onAction={() => dispatch(checklistDismissed(systemId))}
       />

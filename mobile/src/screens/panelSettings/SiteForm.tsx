@@ -2,17 +2,10 @@ import { LANGUAGES, SITE_TYPES, updateSystemSchema } from '@vakta/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateSystemMutation } from '../../api/systemSettingsApi';
-import {
-  Banner,
-  Button,
-  Card,
-  FormDropdown,
-  FormOptionChips,
-  FormTextField,
-  SectionLabel,
-} from '../../components';
+import { FormDropdown, FormOptionChips, FormTextField, SectionLabel } from '../../components';
 import { useConnection, useSystemStatus } from '../../hooks';
 import { usePatchForm } from '../../hooks/usePatchForm';
+import { FormCard } from '../shared/FormCard';
 import { TimeZoneField } from '../shared/TimeZoneField';
 
 export function useSiteForm() {
@@ -27,18 +20,17 @@ export function useSiteForm() {
   );
 }
 
-export function SiteForm({
-  control,
-  submitForm,
-  isSubmitting,
-  formError,
-}: ReturnType<typeof useSiteForm>) {
+export function SiteForm({ control, ...submission }: ReturnType<typeof useSiteForm>) {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
   return (
     <>
       <SectionLabel title={t('panelSettings.site')} />
-      <Card gap={16}>
+      <FormCard
+        submitLabel={t('panelSettings.saveSite')}
+        submission={submission}
+        isDisabled={isOffline}
+      >
         <FormTextField
           control={control}
           name="name"
@@ -59,16 +51,7 @@ export function SiteForm({
           options={LANGUAGES.map((value) => ({ value, label: t(`names.languages.${value}`) }))}
         />
         <TimeZoneField control={control} name="timeZone" />
-        {!!formError && (
-          <Banner tone="error" title={t('panelSettings.notSaved')} message={formError} />
-        )}
-        <Button
-          label={t('panelSettings.saveSite')}
-          onPress={submitForm}
-          isPending={isSubmitting}
-          isDisabled={isOffline}
-        />
-      </Card>
+      </FormCard>
     </>
   );
 }

@@ -8,13 +8,13 @@ export const panelSettings: Translation<typeof source> = {
   disarmFirst: 'Schalte es unscharf, um Verzögerungen oder Sirene zu ändern.',
   seconds: 'Sekunden',
   hints: {
-    entryDelaySec: 'Zeit zum Unscharfschalten, nachdem eine Tür geöffnet wurde ({{min}}–{{max}}).',
-    exitDelaySec: 'Zeit zum Verlassen im Modus Abwesend ({{min}}–{{max}}).',
-    sirenSec: 'Wie lange die Sirene bei Alarm ertönt ({{min}}–{{max}}).',
+    entryDelaySec:
+      'Zeit zum Unscharfschalten, nachdem eine Tür geöffnet wurde ({{min}}–\u2060{{max}}).',
+    exitDelaySec: 'Zeit zum Verlassen im Modus Abwesend ({{min}}–\u2060{{max}}).',
+    sirenSec: 'Wie lange die Sirene bei Alarm ertönt ({{min}}–\u2060{{max}}).',
     name: 'Jeder Alarm nennt diesen Namen. Wähle einen, an dem andere den Ort erkennen.',
     language: 'Für SMS und Anrufe an Alarmkontakte.',
   },
-  notSaved: 'Speichern nicht möglich',
   site: 'Standort',
   siteName: 'Name des Standorts',
   saveSite: 'Standort aktualisieren',

@@ -8,13 +8,12 @@ export const panelSettings: Translation<typeof source> = {
   disarmFirst: 'Larma av för att ändra tiderna eller sirenen.',
   seconds: 'sekunder',
   hints: {
-    entryDelaySec: 'Tid att larma av när en dörr har öppnats ({{min}}–{{max}}).',
-    exitDelaySec: 'Tid att gå ut när du har valt Borta ({{min}}–{{max}}).',
-    sirenSec: 'Hur länge sirenen ljuder vid larm ({{min}}–{{max}}).',
+    entryDelaySec: 'Tid att larma av när en dörr har öppnats ({{min}}–\u2060{{max}}).',
+    exitDelaySec: 'Tid att gå ut när du har valt Borta ({{min}}–\u2060{{max}}).',
+    sirenSec: 'Hur länge sirenen ljuder vid larm ({{min}}–\u2060{{max}}).',
     name: 'Namnet står i varje larm, så välj ett som visar vart man ska åka.',
     language: 'För sms och samtal till larmkontakter.',
   },
-  notSaved: 'Det gick inte att spara',
   site: 'Plats',
   siteName: 'Platsens namn',
   saveSite: 'Uppdatera platsen',
@@ -44,7 +43,7 @@ export const panelSettings: Translation<typeof source> = {
     removeMessage: 'Numret får inga sms eller samtal vid kommande larm.',
   },
   setup: {
-    title: 'Slutför installationen',
+    title: 'Kom igång',
     hide: 'Dölj',
     sensor: {
       title: 'Lägg till en sensor',
