@@ -7,10 +7,11 @@ import { fileURLToPath } from 'node:url';
 import { listenOnLoopback } from './listenOnLoopback';
 import { waitUntil } from './waitUntil';
 
-const resolveProjectPath = (path) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+const resolveProjectPath = (path: string) =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
 /** Every required setting but DATABASE_URL, with each gateway at `gatewayHost`. */
-export function createTestEnvironment(gatewayHost) {
+export function createTestEnvironment(gatewayHost: string) {
   return {
     PORT: '0',
     METRICS_PORT: '0',
@@ -35,12 +36,19 @@ export function createTestEnvironment(gatewayHost) {
 }
 
 /** Runs the output of `npm run build` with exactly `environment`, and without a .env file. */
-export function spawnBackendProcess(environment) {
-  const child = spawn(process.execPath, [resolveProjectPath('backend/dist/main.js')], {
-    cwd: tmpdir(),
-    env: environment,
-  });
-  const outputLines = [];
+export function spawnBackendProcess(
+  environment: Record<string, string>,
+  nodeArguments: string[] = [],
+) {
+  const child = spawn(
+    process.execPath,
+    [...nodeArguments, resolveProjectPath('backend/dist/main.js')],
+    {
+      cwd: tmpdir(),
+      env: environment,
+    },
+  );
+  const outputLines: string[] = [];
   for (const stream of [child.stdout, child.stderr]) {
     createInterface(stream).on('line', (line) => outputLines.push(line));
   }
@@ -51,10 +59,16 @@ export function spawnBackendProcess(environment) {
  * Resolves once the backend listens. Each gateway that `environment` does not set resets its
  * connections. `stop` resolves with the exit code.
  */
-export async function startBackendProcess(environment) {
+export async function startBackendProcess(
+  environment: Record<string, string>,
+  nodeArguments: string[] = [],
+) {
   const failingGateway = createServer((socket) => socket.resetAndDestroy());
   const gatewayHost = await listenOnLoopback(failingGateway);
-  const backend = spawnBackendProcess({ ...createTestEnvironment(gatewayHost), ...environment });
+  const backend = spawnBackendProcess(
+    { ...createTestEnvironment(gatewayHost), ...environment },
+    nodeArguments,
+  );
   backend.child.once('close', () => failingGateway.close());
   const line = await waitUntil(() => {
     if (backend.child.exitCode !== null) throw new Error(backend.outputLines.join('\n'));
@@ -65,7 +79,7 @@ export async function startBackendProcess(environment) {
     ...backend,
     url: `http://127.0.0.1:${port}`,
     metricsUrl: `http://127.0.0.1:${metricsPort}/metrics`,
-    stop(signal = 'SIGTERM') {
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
       backend.child.kill(signal);
       return backend.exitCode;
     },
