@@ -51,7 +51,7 @@ function getTemperatureOffsetC(timeMs: number): number {
 
 /** Stores 30 days of history for `systemId`, ending at its panel's `current` readings. */
 export async function seedReadings(
-  context: ServerContext,
+  context: Pick<ServerContext, 'pool' | 'clock'>,
   systemId: string,
   current: PanelReadings,
 ): Promise<void> {
