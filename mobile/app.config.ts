@@ -14,7 +14,6 @@ const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i;
 const settingErrors: string[] = [];
 
 function readSetting(name: string, pattern: RegExp, requirement: string, defaultValue = '') {
-  // eslint-disable-next-line expo/no-dynamic-env-var -- This file runs in Node and is not bundled.
   const value = process.env[name]?.trim() || defaultValue;
   if (!pattern.test(value))
     settingErrors.push(`${name} must be ${requirement}; received "${value}"`);
