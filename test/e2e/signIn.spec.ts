@@ -1,3 +1,4 @@
+import { generateLogin } from '../../dev/server/scenarios/members';
 import {
   claimPanel,
   createVerifiedUser,
@@ -49,13 +50,12 @@ test('creates an account by SMS code, then adds an email address and a password'
   server,
   openApp,
 }) => {
-  const email = 'sara@example.com';
-  const password = 'first password';
+  const { email, phone, password } = generateLogin('owner');
   const page = await openApp();
   await pressButton(page, 'Use an SMS code');
-  await fillFields(page, { 'Phone number': '070-174 06 05' });
+  await fillFields(page, { 'Phone number': phone.replace('+4670', '070-') });
   await inspectScreen(page, 'sms-number');
-  const code = await requestCode(page, server, '+46701740605');
+  const code = await requestCode(page, server, phone);
   await fillFields(page, { 'Six-digit code': getIncorrectCode(code) });
   await pressButton(page, 'Sign in');
   await expectText(page, 'The code is wrong');
