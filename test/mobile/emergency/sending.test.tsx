@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { VaktaError } from '@vakta/core';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { positionSharingChanged } from '../../../mobile/src/store/emergencySlice';
 import { advanceTime, pressButton, renderApp, server } from '../support';
 import { COMMAND_ROUTE, completeHold, getCommandRequests } from './holdGesture';
@@ -29,10 +29,12 @@ test('shows "Not sent" with the dialler, and retries with one idempotency key', 
   expect(countIdempotencyKeys()).toBe(1);
 });
 
-test('changes from "Sending" to "Not sent" while a request hangs', async () => {
+test('ignores Back while "Sending", and shows "Not sent" when the request hangs', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderDashboard();
   server.addRoute(COMMAND_ROUTE, () => new Promise(() => {}));
   await completeHold();
+  act(() => void addBackListener.mock.lastCall[1]());
   expect(screen.getByText('Sending…')).toBeVisible();
   await advanceTime(3);
   expect(screen.getByText('Not sent')).toBeVisible();

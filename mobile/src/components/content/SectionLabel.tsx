@@ -13,11 +13,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLabelProps) {
   return (
-    <Inline
-      justify="space-between"
-      // The action's touch target overlaps the surrounding gaps, which keeps the spacing equal.
-      style={[{ paddingHorizontal: 4 }, actionLabel ? { marginVertical: -12 } : { marginTop: 4 }]}
-    >
+    <Inline justify="space-between" style={{ paddingHorizontal: 4, marginTop: 4, zIndex: 1 }}>
       <Text variant="label" role="heading" aria-level={2}>
         {title}
       </Text>
@@ -28,6 +24,8 @@ export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLa
           style={{
             minHeight: LAYOUT.minTargetSize,
             minWidth: LAYOUT.minTargetSize,
+            // The touch target overlaps the surrounding gaps, which keeps the spacing equal.
+            marginVertical: -14,
             alignItems: 'flex-end',
             justifyContent: 'center',
           }}

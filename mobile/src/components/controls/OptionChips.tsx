@@ -21,121 +21,86 @@ const Capsule = styled.View<{ $isSelected: boolean }>`
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'surface']};
 `;
 
-interface ChipContent {
-  label: string;
-  icon?: IconName;
-  accessibilityLabel?: string;
-}
-
-interface ChipProps extends ChipContent {
-  role: 'radio' | 'checkbox';
-  isSelected: boolean;
+interface ChipListProps<Value> extends FieldFrameProps {
+  options: readonly { value: Value; label: string; icon?: IconName; accessibilityLabel?: string }[];
   isDisabled?: boolean;
-  onPress: () => void;
 }
 
-function Chip({
-  label,
-  icon,
-  accessibilityLabel,
+interface ChipSelection<Value> {
+  role: 'radio' | 'checkbox';
+  selectedValues: (Value | undefined)[];
+  onPress: (value: Value) => void;
+}
+
+function ChipList<Value>({
+  options,
   role,
-  isSelected,
-  isDisabled,
+  selectedValues,
   onPress,
-}: ChipProps) {
-  const color = isSelected ? 'onPrimary' : 'text';
+  isDisabled,
+  ...frameProps
+}: ChipListProps<Value> & ChipSelection<Value>) {
   return (
-    <Touchable
-      role={role}
-      aria-checked={isSelected}
-      aria-label={accessibilityLabel ?? label}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={{ maxWidth: '100%' }}
-    >
-      <Capsule $isSelected={isSelected}>
-        {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="secondaryStrong" color={color}>
-          {label}
-        </Text>
-      </Capsule>
-    </Touchable>
+    <FieldFrame {...frameProps}>
+      <Inline
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={frameProps.label}
+        gap={0}
+        style={{ columnGap: 8 }}
+        isWrapping
+      >
+        {options.map(({ value, label, icon, accessibilityLabel = label }) => {
+          const isSelected = selectedValues.includes(value);
+          const color = isSelected ? 'onPrimary' : 'text';
+          return (
+            <Touchable
+              key={String(value)}
+              role={role}
+              aria-checked={isSelected}
+              aria-label={accessibilityLabel}
+              disabled={isDisabled}
+              onPress={() => onPress(value)}
+              style={{ maxWidth: '100%' }}
+            >
+              <Capsule $isSelected={isSelected}>
+                {icon && <Icon name={icon} size={16} color={color} />}
+                <Text variant="secondaryStrong" color={color}>
+                  {label}
+                </Text>
+              </Capsule>
+            </Touchable>
+          );
+        })}
+      </Inline>
+    </FieldFrame>
   );
 }
 
-export interface ChipGroupProps<Value, Selection> extends FieldFrameProps {
-  options: readonly (ChipContent & { value: Value })[];
+export interface ChipGroupProps<Value, Selection> extends ChipListProps<Value> {
   value: Selection | undefined;
   onChange: (value: Selection) => void;
-  isDisabled?: boolean;
 }
 
 /** Selects one of a few options. */
 export function OptionChips<Value>({
-  options,
   value,
   onChange,
-  isDisabled,
-  ...frameProps
+  ...listProps
 }: ChipGroupProps<Value, Value>) {
-  return (
-    <FieldFrame {...frameProps}>
-      <Inline
-        role="radiogroup"
-        aria-label={frameProps.label}
-        gap={0}
-        style={{ columnGap: 8 }}
-        isWrapping
-      >
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            {...option}
-            role="radio"
-            isSelected={option.value === value}
-            isDisabled={isDisabled}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Inline>
-    </FieldFrame>
-  );
+  return <ChipList {...listProps} role="radio" selectedValues={[value]} onPress={onChange} />;
 }
 
 /** Selects any number of options. `onChange` receives them in the order of `options`. */
 export function MultiOptionChips<Value>({
-  options,
   value = [],
   onChange,
-  isDisabled,
-  ...frameProps
+  ...listProps
 }: ChipGroupProps<Value, Value[]>) {
   const toggleOption = (toggledValue: Value) =>
     onChange(
-      options
+      listProps.options
         .map((option) => option.value)
         .filter((optionValue) => value.includes(optionValue) !== (optionValue === toggledValue)),
     );
-  return (
-    <FieldFrame {...frameProps}>
-      <Inline
-        role="group"
-        aria-label={frameProps.label}
-        gap={0}
-        style={{ columnGap: 8 }}
-        isWrapping
-      >
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            {...option}
-            role="checkbox"
-            isSelected={value.includes(option.value)}
-            isDisabled={isDisabled}
-            onPress={() => toggleOption(option.value)}
-          />
-        ))}
-      </Inline>
-    </FieldFrame>
-  );
+  return <ChipList {...listProps} role="checkbox" selectedValues={value} onPress={toggleOption} />;
 }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -26,6 +27,11 @@ export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>)
   const isStopped = state.status === 'stopped';
   const phase = isStopped || state.status === 'retrying' ? 'notSent' : 'sending';
   useAnnouncement(t(`emergency.${phase}.title`));
+
+  // Going back during the first attempt would hide its failure.
+  usePreventRemove(state.status === 'sending', ({ data: { action } }) => {
+    if (action.type !== 'GO_BACK' && action.type !== 'POP') navigation.dispatch(action);
+  });
 
   useEffect(() => {
     if (!incidentId) return;
