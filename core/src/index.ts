@@ -5,6 +5,7 @@ export * from './errors';
 export * from './i18n';
 export * from './limits';
 export * from './permissions';
+export * from './redactEvent';
 export * from './schedules';
 export * from './schemas/accounts';
 export * from './schemas/commandRequests';

@@ -3,6 +3,7 @@ import {
   getInstallationView,
   hasPermission,
   localizeEvent,
+  redactEvent,
   type AlarmState,
   type EventRecord,
   type Role,
@@ -126,7 +127,7 @@ export async function findSystemStatus(
     activeIncidents: row.activeIncidents,
     unacknowledgedIncidents: row.unacknowledgedIncidents,
     recentEvents: row.recentEvents.map((event) =>
-      localizeEvent(event, language, row.details.timeZone),
+      localizeEvent(redactEvent(event, role), language, row.details.timeZone),
     ),
     contactCount: row.contactCount,
     ...getInstallationView(state),

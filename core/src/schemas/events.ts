@@ -37,10 +37,11 @@ export interface SettingChange {
 type NoParams = Record<string, never>;
 export type ContactSnapshot = Pick<AlarmContact, 'label' | 'phone' | 'channels'>;
 
-/** `memberName` is the invitation's address before acceptance, and null after account deletion. */
+/** `memberName` is an address if `isInvitation` is set, and null after account deletion. */
 interface MemberParams {
   memberName: string | null;
   role: Role;
+  isInvitation?: true;
 }
 
 interface ScheduleParams {

@@ -6,7 +6,7 @@ import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
 export const createEventRouter: RouterFactory = (context) =>
   Router().get(`${SYSTEM_PATH}/events`, async (request, response) => {
-    const { systemId, language } = await requirePermission(context, request, 'view');
+    const requester = await requirePermission(context, request, 'view');
     const query = parseInput(eventQuerySchema, { ...request.query });
-    response.json(await getHistoryPage(context.pool, systemId, query, language));
+    response.json(await getHistoryPage(context.pool, requester, query));
   });

@@ -1,5 +1,7 @@
 import {
+  getPermittedRoles,
   PERMISSION_BY_ACTION,
+  redactEvent,
   type EventCode,
   type EventRecord,
   type FaultKind,
@@ -78,9 +80,11 @@ export function findEventPush(event: EventRecord): Push | undefined {
   const rule = findPushRule(event);
   if (!rule) return undefined;
   const { type, ...routing } = rule;
+  // Every recipient gets the same text.
+  const lowestRole = getPermittedRoles(rule.audience?.permission ?? 'view').at(-1)!;
   return {
     ...routing,
-    content: { type: 'event', event },
+    content: { type: 'event', event: redactEvent(event, lowestRole) },
     data: { type, systemId: event.systemId, deviceId: event.deviceId ?? undefined },
   };
 }

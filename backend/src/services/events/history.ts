@@ -1,13 +1,14 @@
 import {
   createValidationError,
   localizeEvent,
+  redactEvent,
   type EventQuery,
-  type Language,
   type ListResponse,
   type SystemEvent,
 } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
 import type { Transaction } from '../../db/transaction';
+import type { Requester } from '../../models/access';
 import { findSequenceNumber, listEvents } from '../../models/events';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
 
@@ -17,9 +18,8 @@ export const HISTORY_REMOVAL_JOB: JobType<{ systemId: string }> = 'history_remov
 
 export async function getHistoryPage(
   database: Queryable,
-  systemId: string,
+  { systemId, role, language }: Requester,
   { type: types, cursor, limit }: EventQuery,
-  language: Language,
 ): Promise<ListResponse<SystemEvent>> {
   const beforeSequenceNumber = cursor ? await findSequenceNumber(database, systemId, cursor) : null;
   if (cursor && !beforeSequenceNumber) {
@@ -34,7 +34,7 @@ export async function getHistoryPage(
   });
   const items = rows
     .slice(0, limit)
-    .map(({ timeZone, ...record }) => localizeEvent(record, language, timeZone));
+    .map(({ timeZone, ...record }) => localizeEvent(redactEvent(record, role), language, timeZone));
   return { items, nextCursor: rows.length > limit ? items.at(-1)?.id : undefined };
 }
 
