@@ -113,15 +113,3 @@ export async function updateAlarmState(
     ],
   });
 }
-
-/** The systems whose state names the user, in locking order. */
-export async function listSystemIdsWithActor(
-  database: Queryable,
-  userId: string,
-): Promise<string[]> {
-  const { rows } = await database.query<{ id: string }>(
-    'SELECT id FROM systems WHERE strpos(machine_state::text, $1) > 0 ORDER BY id',
-    [userId],
-  );
-  return rows.map(({ id }) => id);
-}

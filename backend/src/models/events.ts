@@ -115,17 +115,38 @@ export async function clearAcknowledgement(
   );
 }
 
+/** Matches the index `events_invited_address`. `$2` is an array of addresses. */
+const INVITED_ADDRESS_SQL = `type = 'member' AND member_user_id IS NULL AND params ->> 'memberName' = ANY ($2)`;
+
+/** Attributes a system's invitation events to the user, who may change `addresses` later. */
+export async function linkInvitationEvents(
+  transaction: Transaction,
+  systemId: string,
+  userId: string,
+  addresses: string[],
+): Promise<void> {
+  await transaction.query(
+    `UPDATE events SET member_user_id = $1 WHERE system_id = $3 AND ${INVITED_ADDRESS_SQL}`,
+    [userId, addresses, systemId],
+  );
+}
+
 /** Removes a user's name, and the `addresses` that the user was invited by, from all history. */
 export async function eraseUserFromEvents(
   transaction: Transaction,
   userId: string,
   addresses: string[],
 ): Promise<void> {
+  // An event can name two users, whose deletions must lock their common rows in the same order.
+  await transaction.query(
+    `SELECT FROM events WHERE actor_user_id = $1 OR member_user_id = $1 OR (${INVITED_ADDRESS_SQL})
+     ORDER BY id FOR UPDATE`,
+    [userId, addresses],
+  );
   await transaction.query('UPDATE events SET actor_name = NULL WHERE actor_user_id = $1', [userId]);
   await transaction.query(
     `UPDATE events SET params = params || '{"memberName": null}'
-     WHERE member_user_id = $1
-        OR (type = 'member' AND member_user_id IS NULL AND params ->> 'memberName' = ANY ($2))`,
+     WHERE member_user_id = $1 OR (${INVITED_ADDRESS_SQL})`,
     [userId, addresses],
   );
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
 import {
@@ -5,6 +6,7 @@ import {
   createVerifiedUser,
   dumpDatabase,
   listEvents,
+  verifyAddress,
 } from '../../support/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
@@ -63,4 +65,34 @@ test("history keeps a deleted user's events, and no table keeps the name or addr
   expect(
     rows.filter((row) => [user.name, user.phone, user.email].some((text) => row.includes(text))),
   ).toEqual([]);
+});
+
+test.each(['accept', 'decline'])(
+  'erases an invited address that the user replaced after answering with %s',
+  async (answer) => {
+    const { clients } = await server.createScenario();
+    const { client, phone } = await createVerifiedUser(server);
+    const { body } = await clients.owner.post('/members', { inviteTarget: phone, role: 'arm' });
+    await client.post(`/invitations/${body.id}/${answer}`);
+    await clients.owner.delete(`/members/${body.id}`);
+    await server.waitUntilIdle();
+    await verifyAddress(server, client, { phone: generatePhone() });
+
+    expect((await client.delete('/me')).status).toBe(204);
+    await server.waitUntilIdle();
+    expect((await dumpDatabase(server)).includes(phone)).toBe(false);
+  },
+);
+
+test("deletes two accounts concurrently that are named in each other's events", async () => {
+  const users = [await createVerifiedUser(server), await createVerifiedUser(server)];
+  for (const [actor, member] of [users, users.toReversed()]) {
+    await server.context.pool.query(
+      `INSERT INTO events (system_id, type, code, params, actor_user_id, member_user_id, created_at)
+       SELECT $1, 'member', 'member_removed', '{}', $2, $3, now() FROM generate_series(1, 2000)`,
+      [randomUUID(), actor.userId, member.userId],
+    );
+  }
+  const responses = await Promise.all(users.map(({ client }) => client.delete('/me')));
+  expect(responses.map(({ status }) => status)).toEqual([204, 204]);
 });

@@ -48,11 +48,10 @@ export function listMemberships(database: Queryable, systemId: string, now: Date
   );
 }
 
-/** Ordered by system, which is the order in which a caller must lock several systems. */
 export function listUserMemberships(database: Queryable, userId: string) {
   return queryMemberships(
     database,
-    `SELECT ${MEMBERSHIP_COLUMNS_SQL} FROM memberships WHERE user_id = $1 ORDER BY system_id`,
+    `SELECT ${MEMBERSHIP_COLUMNS_SQL} FROM memberships WHERE user_id = $1`,
     [userId],
   );
 }

@@ -100,6 +100,17 @@ export async function updateAccount(
   );
 }
 
+/** Returns the systems that the user belongs to or has acted in, in locking order. */
+export async function listUserSystemIds(database: Queryable, userId: string): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT system_id AS id FROM memberships WHERE user_id = $1
+     UNION SELECT system_id FROM events WHERE actor_user_id = $1 OR member_user_id = $1
+     ORDER BY id`,
+    [userId],
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function deleteUser(database: Queryable, userId: string): Promise<void> {
   await database.query('DELETE FROM users WHERE id = $1', [userId]);
 }

@@ -3,10 +3,10 @@ import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
 import type { Session } from '../../models/access';
 import { listUserMemberships } from '../../models/accounts/memberships';
-import { deleteUser } from '../../models/accounts/users';
+import { deleteUser, listUserSystemIds } from '../../models/accounts/users';
 import { eraseUserFromEvents } from '../../models/events';
 import { lockSystem } from '../../models/systemLock';
-import { eraseUserFromAlarmState } from '../alarm/eraseUserFromAlarmState';
+import { applySystemChange } from '../alarm/applySystemChange';
 import { endMembership } from '../members/removeMember';
 import { lockSessionAccount } from './sessions';
 
@@ -15,8 +15,13 @@ export function deleteAccount({ pool, clock }: ServerContext, session: Session):
   const { userId } = session;
   return runInTransaction(pool, async (transaction) => {
     const account = await lockSessionAccount(transaction, session);
-    for (const { systemId } of await listUserMemberships(transaction, userId)) {
-      await lockSystem(transaction, systemId);
+    // One ordered pass over current and former systems, so that concurrent deletions cannot deadlock.
+    for (const systemId of await listUserSystemIds(transaction, userId)) {
+      if (!(await lockSystem(transaction, systemId))) continue;
+      await applySystemChange({ pool, clock }, transaction, systemId, {
+        type: 'user_erased',
+        userId,
+      });
     }
     // Read again under the locks, since a transfer may have made the user an owner meanwhile.
     const memberships = await listUserMemberships(transaction, userId);
@@ -43,7 +48,6 @@ export function deleteAccount({ pool, clock }: ServerContext, session: Session):
       userId,
       addresses.filter((address) => address !== null),
     );
-    await eraseUserFromAlarmState({ pool, clock }, transaction, userId);
     await deleteUser(transaction, userId);
   });
 }

@@ -4,6 +4,7 @@ import { runInTransaction, type Transaction } from '../../db/transaction';
 import type { Session } from '../../models/access';
 import { listInvitations } from '../../models/accounts/invitations';
 import { deleteMembership, updateMembership } from '../../models/accounts/memberships';
+import { linkInvitationEvents } from '../../models/events';
 import { lockSystem } from '../../models/systemLock';
 import { lockSessionAccount } from '../accounts/sessions';
 import { recordEvents } from '../events/recordEvents';
@@ -38,7 +39,10 @@ async function lockInvitation(
   const { invitation } = await getInvitation(transaction, session.userId, invitationId, now);
   await lockSystem(transaction, invitation.systemId);
   await endExpiredMemberships(transaction, invitation.systemId, now);
-  return getInvitation(transaction, session.userId, invitationId, now);
+  const locked = await getInvitation(transaction, session.userId, invitationId, now);
+  const addresses = [invitation, ...locked.duplicates].map(({ inviteTarget }) => inviteTarget);
+  await linkInvitationEvents(transaction, invitation.systemId, session.userId, addresses);
+  return locked;
 }
 
 export function acceptInvitation(
@@ -82,7 +86,7 @@ export function declineInvitation(
     await recordEvents(
       transaction,
       invitation.systemId,
-      [{ code: 'invitation_declined', ...eventFields }],
+      [{ code: 'invitation_declined', ...eventFields, memberUserId: session.userId }],
       now,
     );
   });
