@@ -21,6 +21,7 @@ export function createDependencies(environment: Environment): ServerDependencies
       push: createGorushGateway({
         url: environment.GORUSH_URL,
         iosBundleId: environment.IOS_BUNDLE_ID,
+        hasCriticalAlerts: environment.IOS_CRITICAL_ALERTS === 'true',
       }),
       sms: createKannelGateway({
         url: environment.KANNEL_URL,

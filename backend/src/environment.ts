@@ -58,6 +58,7 @@ const environmentSchema = object({
   LOG_LEVEL: createEnumField(['debug', 'info', 'warn', 'error']).default('info'),
   GORUSH_URL: createUrlField(HTTP_SCHEMES).required(),
   IOS_BUNDLE_ID: createStringField().required(),
+  IOS_CRITICAL_ALERTS: createEnumField(['true', 'false']).default('false'),
   KANNEL_URL: createUrlField(HTTP_SCHEMES).required(),
   KANNEL_USERNAME: createStringField().required(),
   KANNEL_PASSWORD: createStringField().required(),

@@ -10,17 +10,21 @@ function createMessage(token, platform, channel = 'alarm') {
   return { id, token, platform, channel, title: 'Inbrottslarm', body: 'Ytterdörr', data };
 }
 
-async function startGateway() {
+async function startGateway(hasCriticalAlerts = false) {
   const gorush = await startGorushStandIn();
   onTestFinished(gorush.stop);
-  const gateway = createGorushGateway({ url: gorush.url, iosBundleId: 'com.example.vakta' });
+  const gateway = createGorushGateway({
+    url: gorush.url,
+    iosBundleId: 'com.example.vakta',
+    hasCriticalAlerts,
+  });
   async function sendMessages(messages, signal = new AbortController().signal) {
     return (await gateway.sendPush(messages, signal)).map(({ outcome }) => outcome);
   }
-  return { gorush, sendMessages };
+  return { gorush, gateway, sendMessages };
 }
 
-test('sends iOS an alert that is time-sensitive unless it reports activity', async () => {
+test('sends iOS an alert that is time-sensitive and audible unless it reports activity', async () => {
   const { gorush, sendMessages } = await startGateway();
   const alarm = createMessage('a', 'ios');
   expect(await sendMessages([alarm, createMessage('b', 'ios', 'activity')])).toEqual([
@@ -42,8 +46,26 @@ test('sends iOS an alert that is time-sensitive unless it reports activity', asy
       message: 'Ytterdörr',
       data: { body: data },
     },
-    expect.objectContaining({ interruption_level: 'active', sound: 'default' }),
+    expect.objectContaining({ interruption_level: 'active' }),
   ]);
+  expect(gorush.notifications[1]).not.toHaveProperty('sound');
+});
+
+test('marks only an alarm as critical for an app with that entitlement', async () => {
+  const { gorush, sendMessages } = await startGateway(true);
+  await sendMessages([createMessage('a', 'ios'), createMessage('b', 'ios', 'warning')]);
+  expect(gorush.notifications).toMatchObject([
+    { interruption_level: 'critical', sound: { critical: 1, name: 'alarm.wav', volume: 1 } },
+    { interruption_level: 'time-sensitive', sound: 'default' },
+  ]);
+});
+
+test('omits the token from the reason of a failure', async () => {
+  const { gorush, gateway } = await startGateway();
+  gorush.errorByToken.set('f00d', 'Post "https://api.push.apple.com/3/device/f00d": EOF');
+  const messages = [createMessage('f00d', 'ios')];
+  const [{ reason }] = await gateway.sendPush(messages, new AbortController().signal);
+  expect(reason).toBe('Post "https://api.push.apple.com/3/device/[token]": EOF');
 });
 
 test('sends Android a data message without a topic', async () => {

@@ -21,6 +21,8 @@ async function startSmtpServer(listenAddress = undefined) {
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, callback) =>
       password === PASSWORD ? callback(null, { user: username }) : callback(new Error('refused')),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(address.startsWith('unknown') ? new Error(`<${address}> is unknown`) : null),
     async onData(stream, { envelope }, callback) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       emails.push({ recipients, source: await readText(stream) });
@@ -61,6 +63,13 @@ test('keeps a line break in the subject from adding a header', async () => {
 test('rejects when the server refuses the credentials', async () => {
   const { host } = await startSmtpServer();
   await expect(sendEmail(host, { password: 'wrong' })).rejects.toMatchObject({ code: 'EAUTH' });
+});
+
+test('omits the recipient from the error of a refusal', async () => {
+  const { host } = await startSmtpServer();
+  await expect(sendEmail(host, { address: 'unknown@example.com' })).rejects.toThrow(
+    '<[address]> is unknown',
+  );
 });
 
 test('requires TLS from any host but localhost', async () => {

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { ALARM_SOUND_FILE_NAME } from '@vakta/core';
+import { ALARM_SOUND_FILE_NAME, type PushChannel } from '@vakta/core';
 import { Pool } from 'undici';
 import type { PushGateway, PushMessage, PushResult } from './interfaces';
 
@@ -13,6 +13,8 @@ const INVALID_TOKEN_PATTERN =
 interface GorushOptions {
   url: string;
   iosBundleId: string;
+  /** The iOS app has Apple's critical alerts entitlement. */
+  hasCriticalAlerts: boolean;
 }
 
 interface GorushResponse {
@@ -21,7 +23,17 @@ interface GorushResponse {
   logs: { notif_id: string; error: string }[];
 }
 
-function buildNotification(message: PushMessage, iosBundleId: string) {
+/** iOS has no notification channels, so each push states its own level and sound. */
+function getIosPresentation(channel: PushChannel, hasCriticalAlerts: boolean) {
+  if (channel === 'activity') return { interruption_level: 'active' };
+  if (channel === 'warning') return { interruption_level: 'time-sensitive', sound: 'default' };
+  const name = ALARM_SOUND_FILE_NAME;
+  return hasCriticalAlerts
+    ? { interruption_level: 'critical', sound: { critical: 1, name, volume: 1 } }
+    : { interruption_level: 'time-sensitive', sound: name };
+}
+
+function buildNotification(message: PushMessage, options: GorushOptions) {
   const { id, token, title, body, channel, data } = message;
   const notification = { notif_id: id, tokens: [token], priority: 'high' };
   // expo-notifications reads custom data from `body`. The tag and the collapse id (at most
@@ -37,11 +49,10 @@ function buildNotification(message: PushMessage, iosBundleId: string) {
   return {
     ...notification,
     platform: 1,
-    topic: iosBundleId,
+    topic: options.iosBundleId,
     collapse_id: hash('sha256', id, 'base64url'),
     push_type: 'alert',
-    interruption_level: channel === 'activity' ? 'active' : 'time-sensitive',
-    sound: channel === 'alarm' ? ALARM_SOUND_FILE_NAME : 'default',
+    ...getIosPresentation(channel, options.hasCriticalAlerts),
     title,
     message: body,
     data: { body: data },
@@ -58,14 +69,16 @@ function splitIntoBatches(messages: PushMessage[]): PushMessage[][] {
   });
 }
 
-function createResult(id: string, reason: string | undefined): PushResult {
-  if (reason === undefined) return { id, outcome: 'sent' };
+function createResult({ id, token }: PushMessage, error: string | undefined): PushResult {
+  if (error === undefined) return { id, outcome: 'sent' };
+  // `reason` is logged, and a network error quotes the APNs URL, whose path ends with the token.
+  const reason = error.replaceAll(`/${token}`, '/[token]');
   return { id, outcome: INVALID_TOKEN_PATTERN.test(reason) ? 'invalid_token' : 'failed', reason };
 }
 
 /** Requires `core.sync: true`, without which gorush reports no failure. */
-export function createGorushGateway({ url, iosBundleId }: GorushOptions): PushGateway {
-  const { origin, pathname } = new URL(`${url}/api/push`);
+export function createGorushGateway(options: GorushOptions): PushGateway {
+  const { origin, pathname } = new URL(`${options.url}/api/push`);
   // The connection count is unlimited, so that an alarm never queues behind another push.
   const pool = new Pool(origin, { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
 
@@ -75,7 +88,7 @@ export function createGorushGateway({ url, iosBundleId }: GorushOptions): PushGa
       path: pathname,
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify({
-        notifications: batch.map((message) => buildNotification(message, iosBundleId)),
+        notifications: batch.map((message) => buildNotification(message, options)),
       }),
       signal,
     });
@@ -107,7 +120,7 @@ export function createGorushGateway({ url, iosBundleId }: GorushOptions): PushGa
         }),
       );
       if (errors.length > 0 && errors.length === batches.length) throw errors[0];
-      return messages.map(({ id }) => createResult(id, reasonById.get(id)));
+      return messages.map((message) => createResult(message, reasonById.get(message.id)));
     },
   };
 }

@@ -30,7 +30,11 @@ export function createSmtpGateway({ url, senderAddress }: SmtpOptions): EmailGat
           subject,
           text,
         }),
-      ]);
+      ]).catch((error: Error) => {
+        // The message is logged, and a server's refusal quotes the recipient.
+        error.message = error.message.replaceAll(address, '[address]');
+        throw error;
+      });
     },
   };
 }

@@ -51,7 +51,7 @@ test("pushes an alarm to every phone of every member, in the member's language a
 
 test("names the sender of an emergency to everyone, without sound on the sender's phone", async () => {
   const site = await createIncidentScenario(server);
-  await site.openIncident('emergency', null, site.members.arm);
+  const incidentId = await site.openIncident('emergency', null, site.members.arm);
   await server.waitUntilIdle();
 
   expect(site.getPushes('viewer')).toMatchObject([
@@ -63,6 +63,11 @@ test("names the sender of an emergency to everyone, without sound on the sender'
   ]);
   expect(site.getPushes('arm')).toMatchObject([{ pushChannel: 'activity' }]);
   expect(server.getMessages(site.contacts[0].phone)[0].text).toContain('Maja needs help');
+
+  await site.resolveIncident(incidentId);
+  await server.waitUntilIdle();
+  expect(site.getPushes('viewer')[1].pushChannel).toBe('warning');
+  expect(site.getPushes('arm')[1].pushChannel).toBe('activity');
 });
 
 test('retries a failed push for that phone only, and logs each attempt', async () => {

@@ -40,7 +40,7 @@ export function createAlertPushJob(alert: Alert, purpose: AlertPurpose, now: Dat
       },
       channel: 'alarm',
       // An alarm sound would reveal a sender who is hiding.
-      quietUserId: alert.senderId,
+      quietUserIds: [alert.senderId],
     },
     now,
   );
@@ -73,7 +73,7 @@ export function createResolvedPushJob(
       content: createIncidentContent(incident, 'resolved'),
       data: { type: 'resolved', systemId: incident.systemId, eventId: incident.id },
       channel: 'warning',
-      quietUserId: incident.resolvedByUserId,
+      quietUserIds: [incident.senderId, incident.resolvedByUserId],
       audience: { userIds },
     },
     now,

@@ -16,8 +16,8 @@ export interface Push {
   channel: PushChannel;
   /** Replaces `channel` while the system is armed. */
   armedChannel?: PushChannel;
-  /** The user who caused the push, whose phones get it without sound. */
-  quietUserId?: string | null;
+  /** The users whose phones get the push without sound. */
+  quietUserIds?: (string | null)[];
   audience?: PushAudience;
   /** The push is dropped once this time has passed. */
   expiresAtMs?: number;

@@ -29,7 +29,7 @@ async function listRecipients(
 }
 
 function selectChannel(push: PushJob, recipient: PushRecipient): PushChannel {
-  if (recipient.userId === push.quietUserId) return 'activity';
+  if (push.quietUserIds?.includes(recipient.userId)) return 'activity';
   return recipient.armMode === 'disarmed' ? push.channel : (push.armedChannel ?? push.channel);
 }
 
