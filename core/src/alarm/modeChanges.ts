@@ -71,8 +71,8 @@ export function applyArm(
   });
 }
 
-/** Records that the panel disarmed. */
-export function applyDisarm(transition: Transition, origin: ModeChangeOrigin): void {
+/** Disarms without ending the entry delay or an incident. */
+export function recordDisarm(transition: Transition, origin: ModeChangeOrigin): void {
   const { armMode, devices, hasRestoreReports } = transition.state;
   if (!hasRestoreReports) {
     // Otherwise the door that the user came in by would block the next arming.
@@ -87,6 +87,11 @@ export function applyDisarm(transition: Transition, origin: ModeChangeOrigin): v
     params: { source: origin.source },
     actor: origin.actor,
   });
+}
+
+/** Records that the panel disarmed. */
+export function applyDisarm(transition: Transition, origin: ModeChangeOrigin): void {
+  recordDisarm(transition, origin);
   // A status proves no authority: an intruder may have power-cycled the panel.
   if (origin.source === 'panel') return;
   transition.updateState({ entryDelay: null });

@@ -7,7 +7,12 @@ import { runWithSystemLock } from '@vakta/backend/services/systemTransaction';
 import { onTestFinished, vi } from 'vitest';
 import { waitUntil } from '../../support/waitUntil';
 
-const METHOD_BY_CHANNEL = { push: 'sendPush', sms: 'sendSms', voice: 'placeCall' };
+const METHOD_BY_CHANNEL = {
+  push: 'sendPush',
+  sms: 'sendSms',
+  voice: 'placeCall',
+  email: 'sendEmail',
+};
 
 /** A scenario without a panel, whose events and incidents the test writes through the services. */
 export async function createIncidentScenario(server, options = {}) {

@@ -1,7 +1,14 @@
 import type { ServerContext } from '../../context';
 import type { ClaimedJob } from '../../models/jobs';
+import { findSystem } from '../../models/systemViews';
 import { getRetryTimeMs } from '../../services/notifications/callGateway';
 import { sendMessage, type MessageJob } from '../../services/notifications/messages';
+
+async function isMessageObsolete({ pool, clock }: ServerContext, { offlineSystemId }: MessageJob) {
+  if (!offlineSystemId) return false;
+  const system = await findSystem(pool, offlineSystemId, 'viewer', new Date(clock.now()));
+  return !system || system.online;
+}
 
 /** Sends an SMS, call or email that belongs to no incident. */
 export async function deliverMessage(
@@ -10,6 +17,7 @@ export async function deliverMessage(
   signal: AbortSignal,
 ) {
   const { channel, retryCount } = payload;
+  if (await isMessageObsolete(context, payload)) return;
   const outcome = await sendMessage(context, { ...payload, id }, signal);
   context.logger.info({ messageId: id, channel, retryCount, outcome }, 'message attempt ended');
   const runAtMs = getRetryTimeMs(retryCount, context.clock.now());

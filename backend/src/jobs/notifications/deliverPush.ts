@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context';
 import { findIncidentRecord } from '../../models/incidents';
 import type { ClaimedJob } from '../../models/jobs';
 import { insertDeliveries } from '../../models/notifications/deliveries';
+import { findSystem } from '../../models/systemViews';
 import { needsRepeat } from '../../services/incidents/escalateIncident';
 import { queueFollowUps } from '../../services/incidents/followUps';
 import { changeIncident } from '../../services/incidents/incidentAccess';
@@ -12,8 +13,12 @@ import { sendPush, type PushAttempt } from '../../services/notifications/sendPus
 
 async function isPushObsolete(
   { pool, clock }: ServerContext,
-  { content, data, expiresAtMs }: PushJob,
+  { content, data, expiresAtMs, retry }: PushJob,
 ) {
+  if (content.type === 'entry_delay' && retry) {
+    const system = await findSystem(pool, data.systemId, 'viewer', new Date(clock.now()));
+    if (system?.entryDeadline !== content.deadline) return true;
+  }
   if (content.type !== 'repeat') return clock.now() >= (expiresAtMs ?? Infinity);
   const incident = await findIncidentRecord(pool, data.systemId, data.eventId!);
   return !incident || !needsRepeat(incident);

@@ -1,7 +1,10 @@
 import { renderContactMessage } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { deleteClaimedJob, type ClaimedJob } from '../../models/jobs';
-import { updateDeliveryStatus } from '../../models/notifications/deliveries';
+import {
+  cancelUnlistedContactAlert,
+  updateDeliveryStatus,
+} from '../../models/notifications/deliveries';
 import {
   cancelObsoleteCalls,
   continueSequence,
@@ -24,6 +27,7 @@ function startAttempt(context: ServerContext, { payload, attemptCount }: Job) {
       await updateDeliveryStatus(transaction, payload.deliveryId, ['pending'], 'queued', now);
       await cancelObsoleteCalls(scope);
     }
+    await cancelUnlistedContactAlert(transaction, payload.deliveryId, now);
     const delivery = await updateDeliveryStatus(
       transaction,
       payload.deliveryId,

@@ -101,6 +101,23 @@ export async function cancelQueuedCalls(
   );
 }
 
+/** Cancels a queued alert whose contact was removed or no longer has its channel. */
+export async function cancelUnlistedContactAlert(
+  transaction: Transaction,
+  deliveryId: string,
+  now: Date,
+): Promise<void> {
+  await transaction.query({
+    name: 'cancelUnlistedContactAlert',
+    text: `UPDATE deliveries SET status = 'cancelled', updated_at = $2
+           WHERE id = $1 AND status = 'queued' AND purpose <> 'resolved' AND NOT EXISTS (
+             SELECT FROM alarm_contacts JOIN incidents USING (system_id)
+             WHERE incidents.id = incident_id AND alarm_contacts.phone = deliveries.phone
+               AND channel = ANY (channels))`,
+    values: [deliveryId, now],
+  });
+}
+
 export async function cancelSmsRetries(
   transaction: Transaction,
   messageId: string,

@@ -12,6 +12,8 @@ interface Message {
   subject?: string;
   text: string;
   language: Language;
+  /** A queued message is dropped once this system's panel is online. */
+  offlineSystemId?: string;
 }
 
 export type MessageJob = Message & { retryCount: number };

@@ -1,4 +1,4 @@
-import { renderContactMessage } from '@vakta/core';
+import { renderContactMessage, type NotificationContent } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
 import { listContacts } from '../../models/contacts';
 import { enqueueJobs } from '../../models/jobs';
@@ -27,25 +27,52 @@ export function queueEntryWarning(
   return enqueueJobs(transaction, [createPushJob(push, now)]);
 }
 
-/** Tells the contacts with the SMS channel that an armed panel is still offline. */
-export async function queueOutageSms(
+async function queueContactSms(
   transaction: Transaction,
-  system: Pick<LockedSystem, 'id' | 'name' | 'timeZone' | 'language'>,
-  lastSeen: Date,
+  system: LockedSystem,
+  content: NotificationContent,
   now: Date,
 ): Promise<void> {
   const { language } = system;
-  const text = renderContactMessage(
-    { type: 'outage', lastSeen: lastSeen.toISOString() },
-    system,
+  const message = {
+    channel: 'sms' as const,
+    text: renderContactMessage(content, system, language),
     language,
-  );
+    offlineSystemId: content.type === 'outage' ? system.id : undefined,
+  };
   const contacts = await listContacts(transaction, system.id);
   await queueMessages(
     transaction,
     contacts
       .filter((contact) => contact.channels.includes('sms'))
-      .map((contact) => ({ channel: 'sms', recipient: contact.phone, text, language })),
+      .map((contact) => ({ ...message, recipient: contact.phone })),
     now,
   );
+}
+
+/** Tells the contacts with the SMS channel that an armed panel is still offline. */
+export function queueOutageSms(
+  transaction: Transaction,
+  system: LockedSystem,
+  lastSeen: Date,
+  now: Date,
+): Promise<void> {
+  const content = { type: 'outage', lastSeen: lastSeen.toISOString() } as const;
+  return queueContactSms(transaction, system, content, now);
+}
+
+export function queueRecoverySms(
+  transaction: Transaction,
+  system: LockedSystem,
+  now: Date,
+): Promise<void> {
+  const event = {
+    code: 'fault_cleared',
+    params: { fault: 'panel_offline', value: null },
+    actorUserId: null,
+    actorName: null,
+    deviceName: null,
+    createdAt: now.toISOString(),
+  } as const;
+  return queueContactSms(transaction, system, { type: 'event', event }, now);
 }

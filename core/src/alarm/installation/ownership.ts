@@ -1,7 +1,8 @@
 import { failCommand, getPendingCommands } from '../../commands/trackedCommands';
+import { getTranslator } from '../../i18n/translator';
 import type { Actor } from '../../schemas/events';
 import { createAlarmState, getMachineState } from '../alarmState';
-import { applyDisarm } from '../modeChanges';
+import { recordDisarm } from '../modeChanges';
 import type { Transition } from '../transition';
 import { finishSensorTest } from './sensorTest';
 
@@ -12,7 +13,8 @@ export function detachPanel(transition: Transition): void {
   }
   finishSensorTest(transition);
   if (transition.state.armMode !== 'disarmed') {
-    applyDisarm(transition, { source: 'panel', actor: null });
+    const name = getTranslator(transition.state.language)('eventSources.system');
+    recordDisarm(transition, { source: 'app', actor: { userId: null, name } });
   }
   const { devices, incidents, entryDelay, lastModeChange } = transition.state;
   for (const { id, zone } of devices) {
