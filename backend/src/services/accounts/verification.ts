@@ -1,4 +1,5 @@
 import {
+  getTranslator,
   VaktaError,
   type User,
   type VerificationConfirmRequest,
@@ -6,8 +7,10 @@ import {
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { isUniqueViolation } from '../../db/errors';
+import type { Transaction } from '../../db/transaction';
 import type { Session } from '../../models/access';
-import { updateAccount } from '../../models/accounts/users';
+import { updateAccount, type Account } from '../../models/accounts/users';
+import { queueMessages } from '../notifications/messages';
 import { consumeRateLimit } from '../rateLimits';
 import { redeemCode, sendCode, type CodeScope } from './codes';
 import { getSessionUser, lockSessionAccount } from './sessions';
@@ -25,6 +28,22 @@ export async function requestVerification(
   await sendCode(context, getCodeScope(session, input), session.language);
 }
 
+/** An unverified address may be a stranger's, so only a verified one is told of its replacement. */
+async function notifyReplacedAddress(
+  transaction: Transaction,
+  { email, isEmailVerified, phone, language }: Account,
+  input: VerificationRequest,
+  now: Date,
+): Promise<void> {
+  const recipient = input.email ? isEmailVerified && email : phone;
+  if (!recipient || recipient === (input.email ?? input.phone)) return;
+  const channel = input.email ? 'email' : 'sms';
+  const t = getTranslator(language);
+  const subject = t('messages.addressReplacedSubject');
+  const text = t('messages.addressReplaced', { address: recipient });
+  await queueMessages(transaction, [{ channel, recipient, subject, text, language }], now);
+}
+
 /** Sets the email address or phone number. Only its holder learns that another account has it. */
 export async function confirmVerification(
   context: ServerContext,
@@ -37,7 +56,8 @@ export async function confirmVerification(
       getCodeScope(session, input),
       input.code,
       async (transaction) => {
-        await lockSessionAccount(transaction, session);
+        const account = await lockSessionAccount(transaction, session);
+        await notifyReplacedAddress(transaction, account, input, new Date(context.clock.now()));
         await updateAccount(transaction, session.userId, {
           verifiedEmail: input.email,
           phone: input.phone,

@@ -232,6 +232,9 @@ export const de: Translation<typeof en> = {
     invitation: '{{actor}} hat dich zum Alarmsystem {{site}} in Vakta eingeladen.',
     invitationSteps:
       'Deine Rolle: {{role}}. Melde dich zum Annehmen in der Vakta-App an und bestätige {{address}}.',
+    addressReplacedSubject: 'Deine Anmeldedaten für Vakta wurden geändert',
+    addressReplaced:
+      '{{address}} wurde in deinem Vakta-Konto ersetzt und gilt nicht mehr für die Anmeldung. Falls du das nicht warst, öffne sofort dein Profil in der App, melde andere Handys ab und stelle deine Angaben wieder her.',
     codeSubjects: {
       sign_in: 'Dein Anmeldecode für Vakta',
       verification: 'Dein Bestätigungscode für Vakta',

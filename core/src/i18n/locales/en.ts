@@ -225,6 +225,9 @@ export const en = {
     invitation: '{{actor}} invited you to the alarm system {{site}} in Vakta.',
     invitationSteps:
       'Your role: {{role}}. To accept, sign in to the Vakta app and verify {{address}}.',
+    addressReplacedSubject: 'Your Vakta sign-in details changed',
+    addressReplaced:
+      '{{address}} has been replaced in your Vakta account and can no longer be used to sign in. If you did not do this, open Profile in the app at once, sign out other phones and restore your details.',
     codeSubjects: {
       sign_in: 'Your Vakta sign-in code',
       verification: 'Your Vakta verification code',

@@ -233,6 +233,9 @@ export const sv: Translation<typeof en> = {
     invitation: '{{actor}} har bjudit in dig till larmsystemet {{site}} i Vakta.',
     invitationSteps:
       'Din roll: {{role}}. Logga in i appen Vakta och verifiera {{address}} för att tacka ja.',
+    addressReplacedSubject: 'Dina inloggningsuppgifter för Vakta har ändrats',
+    addressReplaced:
+      '{{address}} har bytts ut i ditt Vakta-konto och kan inte längre användas för att logga in. Om det inte var du: öppna genast Profil i appen, logga ut andra telefoner och återställ dina uppgifter.',
     codeSubjects: {
       sign_in: 'Din inloggningskod för Vakta',
       verification: 'Din verifieringskod för Vakta',
