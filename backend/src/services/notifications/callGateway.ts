@@ -26,13 +26,14 @@ export async function callGateway<Result>(
   stopSignal?.throwIfAborted();
   const timeoutMs = TIMEOUT_MS_BY_CHANNEL[channel];
   const controller = new AbortController();
-  const abortRequest = () => controller.abort();
+  const abortRequest = () => controller.abort(new Error(`no response within ${timeoutMs} ms`));
   const cancelTimer = clock.setTimer(abortRequest, timeoutMs);
   stopSignal?.addEventListener('abort', abortRequest);
   try {
-    // Settles on abort even if the adapter ignores its signal.
+    // Settles on abort even if the adapter ignores its signal. The adapter first gets one turn of
+    // the event loop to return a partial result, as when only one push platform hangs.
     return await new Promise<Result>((resolve, reject) => {
-      controller.signal.onabort = () => reject(new Error(`no response within ${timeoutMs} ms`));
+      controller.signal.onabort = () => setImmediate(reject, controller.signal.reason);
       sendRequest(controller.signal).then(resolve, reject);
     });
   } catch (error) {
