@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   parsePanelMessage,
   requiresWritePath,
@@ -8,6 +9,7 @@ import {
 import type { WebSocket } from 'ws';
 import { isTransientDatabaseError } from '../db/errors';
 import type { ConnectionKey } from '../models/panelLink/connections';
+import { BUFFERED_EVENT_GRACE_MS } from '../services/alarm/applyEffect';
 import { commitPanelMessage } from '../services/panels/commitPanelMessage';
 import { FrameQueue, type Frame } from './frameQueue';
 import { BACKGROUND_PRIORITY, type PanelContext } from './panelContext';
@@ -113,9 +115,13 @@ export class PanelConnection {
 
   private async handleEvent(message: MessageOfType<'event'>, receivedAt: Date): Promise<void> {
     const { id, body } = message;
-    const dependsOnMode = body.code === 'intrusion' || body.code === 'tamper';
-    // The panel repeats this event too. Applied ahead of the disarm, it would be a false alarm.
-    if (this.deferredCodes?.has('disarm') && dependsOnMode && id !== undefined) return;
+    if (this.deferredCodes?.has('disarm') && id !== undefined) {
+      // The panel repeats this event too. Applied ahead of the disarm, it would be a false alarm.
+      if (body.code === 'intrusion' || body.code === 'tamper') return;
+      // The repeated disarm would resolve this alarm, so the repeats get time to commit first.
+      if (body.code === 'alarm' && !this.deferredCodes.has('alarm'))
+        await sleep(BUFFERED_EVENT_GRACE_MS);
+    }
     const { isStaleConnection } = await this.commitMessage(message, receivedAt);
     if (isStaleConnection) (this.deferredCodes ??= new Set()).add(body.code);
     else if (id !== undefined) this.sender.sendMessage({ type: 'event_ack', id });

@@ -38,6 +38,8 @@ export interface TrackedCommand extends IssuedCommand {
 /** The fields that only the state machine writes. Times are ISO 8601. */
 export interface MachineState {
   exitDeadline: string | null;
+  /** The last `exitDeadline` that fired. A queued message may have arrived before it. */
+  exitEndedAt: string | null;
   /** The first of `triggers` started the delay. */
   entryDelay: { deadline: string; triggers: ZoneTrigger[] } | null;
   lastModeChange: (NonNullable<System['lastModeChange']> & { actorUserId: string | null }) | null;
@@ -92,6 +94,7 @@ export function createAlarmState(fields: Partial<AlarmState> = {}): AlarmState {
     lastSeen: null,
     language: 'en',
     exitDeadline: null,
+    exitEndedAt: null,
     entryDelay: null,
     lastModeChange: null,
     incidents: [],

@@ -71,8 +71,9 @@ function handleMotion(transition: Transition, sensor: AlarmDevice, trigger: Zone
 
 /** Whether the mode is armed, its exit delay is over, and `sensor` is not bypassed. */
 export function isZoneArmed(transition: Transition, sensor: AlarmDevice | undefined): boolean {
-  const { armMode, exitDeadline } = transition.state;
-  const isExiting = exitDeadline !== null && !transition.isDue(exitDeadline);
+  const { armMode, exitDeadline, exitEndedAt } = transition.state;
+  const exitEndTime = exitDeadline ?? exitEndedAt;
+  const isExiting = exitEndTime !== null && !transition.isDue(exitEndTime);
   return armMode !== 'disarmed' && !isExiting && !sensor?.bypassed;
 }
 
@@ -91,7 +92,7 @@ export function handleIntrusion(transition: Transition, zone: string): void {
 
 /** A door that is still open counts as opened now. */
 export function endExitDelay(transition: Transition): void {
-  transition.updateState({ exitDeadline: null });
+  transition.updateState({ exitDeadline: null, exitEndedAt: transition.state.exitDeadline });
   for (const { kind, open, zone, params } of transition.state.devices) {
     if (kind === 'door' && open && zone && !params.is24Hour) handleIntrusion(transition, zone);
   }

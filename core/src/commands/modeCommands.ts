@@ -1,5 +1,5 @@
 import type { CommandInput } from '../alarm/alarmInput';
-import type { IssuedCommand } from '../alarm/alarmState';
+import type { IssuedCommand, TrackedCommand } from '../alarm/alarmState';
 import { findArmFaults, isMonitoredInMode } from '../alarm/armFaults';
 import { isIntrusionInProgress } from '../alarm/incidents';
 import { raiseIntrusion } from '../alarm/intrusion';
@@ -92,7 +92,7 @@ export function admitDisarm(transition: Transition, input: CommandInput): void {
 /** Applies a mode command that the panel has executed. */
 export function applyModeCommand(
   transition: Transition,
-  command: IssuedCommand,
+  command: TrackedCommand,
   mode: ArmMode,
 ): void {
   const origin: ModeChangeOrigin = {
@@ -101,8 +101,11 @@ export function applyModeCommand(
   };
   if (mode === 'disarmed') return applyDisarm(transition, origin);
   if (mode === transition.state.armMode) return recordModeConfirmed(transition, command, mode);
+  // Only an outage leaves a command pending past its deadline, while the panel's exit delay runs.
+  const overdueSec =
+    command.status === 'pending' ? (transition.nowMs - Date.parse(command.deadline)) / 1000 : 0;
   applyArm(transition, mode, origin, {
-    hasExitDelay: true,
+    hasExitDelay: overdueSec < transition.state.settings.exitDelaySec,
     bypassedDeviceIds: getBypassedDeviceIds(command),
   });
 }

@@ -5,8 +5,8 @@ import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
 
-/** Sends `events` on a connection that has just been replaced, then again on a new one. */
-async function sendOnBothConnections({ panel, rawPanel }, ...events) {
+/** Sends `events` on a connection that has just been replaced, and returns their frames. */
+async function sendOnReplacedConnection({ panel, rawPanel }, events) {
   const frames = events.map(([zone, code], id) =>
     rawPanel.createFrame('event', { zone, code }, { id }),
   );
@@ -14,8 +14,15 @@ async function sendOnBothConnections({ panel, rawPanel }, ...events) {
     'UPDATE panels SET connection_epoch = connection_epoch + 1 WHERE serial = $1',
     [panel.serial],
   );
-  await rawPanel.sendFrames(...frames);
-  await (await connectRawPanel(server, panel)).sendFrames(...frames);
+  for (const frame of frames) rawPanel.socket.send(frame);
+  return frames;
+}
+
+/** Repeats `events` on a new connection once the replaced one has handled them. */
+async function sendOnBothConnections(scenario, ...events) {
+  const frames = await sendOnReplacedConnection(scenario, events);
+  await scenario.rawPanel.flushFrames();
+  await (await connectRawPanel(server, scenario.panel)).sendFrames(...frames);
 }
 
 test('starts the entry delay for a door that opened after a deferred arming', async () => {
@@ -45,4 +52,16 @@ test('keeps an alarm active that followed a deferred disarm and arming', async (
   await scenario.rawPanel.sendStatus({ arm: 'away' });
   await sendOnBothConnections(scenario, ['d-8', 'disarm'], ['d-8', 'arm_home'], ['d-3', 'alarm']);
   expect((await scenario.getStatus()).activeIncidents).toMatchObject([{ kind: 'intrusion' }]);
+});
+
+test('opens one incident for an alarm behind a deferred disarm that is repeated at once', async () => {
+  const scenario = await createRawPanelScenario(server);
+  await scenario.rawPanel.sendStatus({ arm: 'away' });
+  const frames = await sendOnReplacedConnection(scenario, [
+    ['d-8', 'disarm'],
+    ['d-8', 'arm_home'],
+    ['d-3', 'alarm'],
+  ]);
+  await (await connectRawPanel(server, scenario.panel)).sendFrames(...frames);
+  expect(await scenario.getEvents('alarm_raised', 'incident_resolved')).toHaveLength(1);
 });
