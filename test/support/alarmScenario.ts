@@ -1,6 +1,6 @@
 import { connectRawPanel } from './rawPanel';
 
-function addSystemQueries(server, scenario) {
+export function addSystemQueries(server, scenario) {
   const { owner } = scenario.clients;
   const getStatus = async () => (await owner.get('/status')).body;
   return {
