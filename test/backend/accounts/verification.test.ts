@@ -8,6 +8,7 @@ import {
   verifyAddress,
 } from '../../support/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
+import { blockGateway } from '../notifications/incidentScenario';
 
 const server = setUpTestServer();
 const postAnonymously = (path, body) => server.createClient().post(path, body);
@@ -95,3 +96,33 @@ test('an SMS account that adds an email address and a password can sign in with 
   expect((await client.put('/me/password', credentials)).body.hasPassword).toBe(true);
   expect((await postAnonymously('/auth/sign-in', credentials)).body.user.id).toBe(body.user.id);
 });
+
+test('tells a verified address that it was replaced, and an unverified or unchanged one nothing', async () => {
+  const verified = await createVerifiedUser(server);
+  const unverified = await signUpUser(server);
+  await verifyAddress(server, verified.client, { email: verified.email });
+  await verifyAddress(server, verified.client, { email: 'replacement@example.com' });
+  await verifyAddress(server, verified.client, { phone: generatePhone() });
+  await verifyAddress(server, unverified.client, { email: 'corrected@example.com' });
+  await server.waitUntilIdle();
+
+  const countNotices = (address) =>
+    server.getMessages(address).filter(({ text }) => text.includes('has been replaced')).length;
+  expect([verified.email, verified.phone, unverified.email].map(countNotices)).toEqual([1, 1, 0]);
+});
+
+test.each([
+  ['email', { email: 'hanging@example.com' }],
+  ['sms', { phone: generatePhone() }],
+])(
+  "reports a hanging %s gateway within 10 s, before the app's timeout",
+  async (channel, address) => {
+    const { client } = await signUpUser(server);
+    const gateway = blockGateway(server, channel);
+    const response = client.post('/me/verifications', address);
+    await gateway.waitForCalls();
+    server.clock.jumpToTime(server.clock.now() + 10_000);
+    expect(gateway.calls[0].signal.aborted).toBe(true);
+    expect(await response).toMatchObject(createErrorMatcher(503, 'code_not_sent'));
+  },
+);

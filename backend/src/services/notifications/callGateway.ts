@@ -4,7 +4,8 @@ import type { Gateways } from '../../gateways/interfaces';
 const TIMEOUT_MS_BY_CHANNEL: Record<keyof Gateways, number> = {
   push: 5000,
   sms: 5000,
-  email: 15_000,
+  // A code is sent within a request, which the app abandons after 12 s.
+  email: 10_000,
   voice: 90_000,
 };
 
