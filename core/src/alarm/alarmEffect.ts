@@ -20,6 +20,7 @@ export type AlarmEffect =
   | { type: 'resolve_incident'; incident: { id: string; actor: Actor | null } }
   | { type: 'warn_entry_delay'; device: { id: string; name: string } | null; deadline: string }
   | { type: 'send_outage_sms' }
+  | { type: 'send_recovery_sms' }
   /** Deliver at most once, and never at or after `deadline`. */
   | { type: 'send_command'; commandId: string; command: PanelCommand; deadline: string }
   | {

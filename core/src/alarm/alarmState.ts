@@ -48,6 +48,8 @@ export interface MachineState {
   /** The panel's own open fault episodes. */
   faults: FaultKind[];
   outageSmsDeadline: string | null;
+  /** The contacts were told of the current outage. */
+  isOutageSmsSent: boolean;
   learnMode: (LearnMode & { actor: Actor | null }) | null;
   sensorTest: (SensorTest & { actor: Actor | null }) | null;
   /** Detectors that had not restored when their incident ended. */
@@ -101,6 +103,7 @@ export function createAlarmState(fields: Partial<AlarmState> = {}): AlarmState {
     commands: [],
     faults: [],
     outageSmsDeadline: null,
+    isOutageSmsSent: false,
     learnMode: null,
     sensorTest: null,
     silencedZones: [],

@@ -28,7 +28,8 @@ export function fireDeadlines(transition: Transition): void {
   expireSensorTest(transition);
   applyAssumedRestores(transition);
   if (transition.isDue(state.outageSmsDeadline)) {
-    transition.updateState({ outageSmsDeadline: null });
-    if (state.armMode !== 'disarmed') transition.addEffect({ type: 'send_outage_sms' });
+    const isArmed = state.armMode !== 'disarmed';
+    transition.updateState({ outageSmsDeadline: null, isOutageSmsSent: isArmed });
+    if (isArmed) transition.addEffect({ type: 'send_outage_sms' });
   }
 }

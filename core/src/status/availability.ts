@@ -19,5 +19,6 @@ export function checkAvailability(transition: Transition): void {
 
 export function markPanelOnline(transition: Transition): void {
   setFault(transition, null, 'panel_offline', false);
-  transition.updateState({ outageSmsDeadline: null });
+  if (transition.state.isOutageSmsSent) transition.addEffect({ type: 'send_recovery_sms' });
+  transition.updateState({ outageSmsDeadline: null, isOutageSmsSent: false });
 }

@@ -39,6 +39,24 @@ test('stops retrying the outage SMS once the panel is online', async () => {
   expect(contacts.map(countOutageSms)).toEqual([0, 1]);
 });
 
+test.each([
+  { outageSec: 200, expectedTexts: [] },
+  { outageSec: 320, expectedTexts: ['cannot report alarms', 'online again'] },
+])(
+  'announces a recovery only to contacts who were told of the outage ($outageSec s)',
+  async ({ outageSec, expectedTexts }) => {
+    const { contacts, simulator, runCommand } = await createSimulatorScenario(server);
+    await runCommand('arm', { mode: 'home' });
+    await simulator.disconnect();
+    await server.advanceClock(outageSec);
+    await simulator.connect();
+    await server.advanceClock(60);
+    expect(server.getMessages(contacts[0].phone).map(({ text }) => text)).toEqual(
+      expectedTexts.map((text) => expect.stringContaining(text)),
+    );
+  },
+);
+
 test('stops retrying alerts to a removed contact and on a removed channel', async () => {
   const site = await createIncidentScenario(server);
   const setBehavior = (behavior) => {

@@ -9,7 +9,7 @@ import { recordEvents } from '../events/recordEvents';
 import { joinIncident } from '../incidents/joinIncident';
 import { openIncident } from '../incidents/openIncident';
 import { resolveIncident } from '../incidents/resolveIncident';
-import { queueEntryWarning, queueOutageSms } from '../notifications/warnings';
+import { queueEntryWarning, queueOutageSms, queueRecoverySms } from '../notifications/warnings';
 
 /** One job per system, due at the earliest of its deadlines. */
 export const ALARM_DEADLINE_JOB: JobType<{ systemId: string; deadlineMs: number }> =
@@ -54,6 +54,8 @@ export async function applyEffect(
     }
     case 'send_outage_sms':
       return queueOutageSms(transaction, system, new Date(state.lastSeen ?? now), now);
+    case 'send_recovery_sms':
+      return queueRecoverySms(transaction, system, now);
     case 'send_command': {
       if (!panelSerial) return;
       const { commandId, command, deadline } = effect;
