@@ -17,7 +17,7 @@ import {
 
 async function requestCode(page, server, recipient) {
   await pressButton(page, 'Send code');
-  await expectText(page, 'It works for 10 minutes');
+  await expectText(page, 'It is valid for 10 minutes');
   return getLatestCode(server, recipient);
 }
 

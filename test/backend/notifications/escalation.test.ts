@@ -15,7 +15,7 @@ test("sends every SMS in order, then every call in order, in the system's langua
   expect(site.getContactSequence()).toEqual(FULL_SEQUENCE);
   for (const { text } of server.getMessages(site.contacts[0].phone)) {
     expect(text).toMatch(
-      /^Vakta\. Brandlarm: Villa Ekbacken\. Smoke detector \(Kitchen\) löste ut klockan \d\d:\d\d\.$/,
+      /^Vakta\. Brandlarm: Villa Ekbacken\. Smoke detector \(Kitchen\) utlöstes klockan \d\d:\d\d\.$/,
     );
   }
   const { deliveries } = await site.getIncident(incidentId);

@@ -92,7 +92,7 @@ test.each([
     createEvent('member_role_changed', {}, ERIK),
   ],
   [
-    'The schedule Away arm at 22:00 did not arm the system. The panel did not answer.',
+    'The schedule Away arm at 22:00 did not arm the system. The panel did not respond.',
     createEvent('schedule_failed'),
   ],
   [

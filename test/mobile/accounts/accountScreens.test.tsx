@@ -99,7 +99,7 @@ test('a refused account deletion says what to do first', async () => {
     ...interceptRequests(/^DELETE .*\/me$/, respond),
   });
   await confirmAction('Delete account', 'Delete your account?');
-  expect(screen.getByText(/First transfer or delete the systems/)).toBeOnTheScreen();
+  expect(screen.getByText(/You still own a system/)).toBeOnTheScreen();
 });
 
 test('Members offers a retry when the list fails to load', async () => {

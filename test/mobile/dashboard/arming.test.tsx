@@ -119,7 +119,7 @@ test('arms with a tampered smoke detector and warns about it', async () => {
   await renderApp({ scenario });
   await emitZoneEvent(scenario, 'smokeDetector', 'tamper');
   await pressButton('Home arm', 'radio');
-  expect(await screen.findByText(/Needs a check: Smoke detector/)).toBeVisible();
+  expect(await screen.findByText(/Please check: Smoke detector/)).toBeVisible();
   expect(getArmState()).toHaveTextContent('Armed home');
 });
 

@@ -19,7 +19,7 @@ function getActionLabels() {
 test.each([
   ['livingRoomMotion', 'intrusion', 'Burglar alarm', 'Disarm'],
   ['smokeDetector', 'smoke', 'Fire alarm', 'Call 112'],
-  ['waterDetector', 'water', 'Water leak', 'I’m on my way'],
+  ['waterDetector', 'water', 'Water alarm', 'I’m on my way'],
   ['panicButton', 'panic', 'Panic alarm', 'Call 112'],
 ])(
   'opens %s %s from its banner as "%s" with the main action "%s"',

@@ -46,10 +46,10 @@ test("while armed, disables the panel's parameters and saves only the changed si
   const scenario = await renderSettings({ armMode: 'away' });
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 
-  await fillField('Site name', ' Ekbacken  4 ');
+  await fillField('System name', ' Ekbacken  4 ');
   scenario.updateSystem((system) => (system.fields.timeZone = 'Europe/Helsinki'));
   await waitUntilSettled();
-  await pressButton('Update site');
+  await pressButton('Update details');
   expect(server.getRequests(UPDATE_SYSTEM_ROUTE).map(({ body }) => body)).toEqual([
     { name: 'Ekbacken 4' },
   ]);

@@ -10,7 +10,7 @@ export function LanguageChips({ onChange }: { onChange: (language: Language) => 
   const dispatch = useAppDispatch();
   return (
     <OptionChips
-      label={t('profile.language')}
+      label={t('names.settings.language')}
       isLabelHidden
       options={LANGUAGES.map((value) => ({ value, label: t(`names.languages.${value}`) }))}
       value={useLanguage()}

@@ -71,7 +71,7 @@ export function HealthDetailScreen({ navigation, route }: ScreenProps<'HealthDet
                 subtitle={[
                   device.room,
                   reading.isWarning && warningLabel,
-                  !device.online && t('health.lastKnown'),
+                  !device.online && t('common.lastKnownLabel'),
                 ]
                   .filter(Boolean)
                   .join(' · ')}

@@ -37,7 +37,7 @@ export function HealthTile({ reading, isLastKnown, onPress }: HealthTileProps) {
   const spokenLabel = clsx(
     `${t(`health.metrics.${metric}.title`)}: ${value === null ? t('health.unknown') : spokenValue}.`,
     isWarning && metric !== 'mains' && `${caption}.`,
-    isLastKnown && value !== null && `${t('health.lastKnown')}.`,
+    isLastKnown && value !== null && `${t('common.lastKnownLabel')}.`,
   );
   const normalColor = isLastKnown || value === null ? 'textSecondary' : 'text';
 

@@ -39,7 +39,7 @@ export function AlarmActions({ event }: { event: SystemEvent }) {
       )}
       {!isAcknowledged && canAcknowledge && (
         <Button
-          label={t('history.acknowledge')}
+          label={t('incident.actions.acknowledge')}
           variant="tinted"
           isCompact
           isPending={acknowledgement.isLoading}

@@ -30,7 +30,7 @@ export function ContactForm(options: ContactFormOptions) {
         <FormTextField
           control={control}
           name="phone"
-          label={t('panelSettings.contacts.phone')}
+          label={t('auth.fields.phone')}
           autoComplete="off"
           inputMode="tel"
         />

@@ -34,8 +34,8 @@ export function SiteForm({ control, ...submission }: ReturnType<typeof useSiteFo
         <FormTextField
           control={control}
           name="name"
-          label={t('panelSettings.siteName')}
-          hint={t('panelSettings.hints.name')}
+          label={t('systems.addPanel.name')}
+          hint={t('systems.addPanel.nameHint')}
         />
         <FormOptionChips
           control={control}

@@ -67,7 +67,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         )}
       </RowGroup>
 
-      <SectionLabel title={t('profile.language')} />
+      <SectionLabel title={t('names.settings.language')} />
       <Stack gap={4}>
         <LanguageChips onChange={saveLanguage} />
         <Text variant="secondary">{t('profile.languageHint')}</Text>

@@ -45,7 +45,7 @@ export function BlockerList({ blockers, onAllow }: BlockerListProps) {
       )}
       {needsSettings && (
         <Button
-          label={t('reminders.status.openSettings')}
+          label={t('common.openSettings')}
           variant="outline"
           onPress={location.openSettings}
         />

@@ -43,7 +43,7 @@ export function CurrentLocationButton({ onLocate }: { onLocate: (position: Coord
         <Banner
           tone="warning"
           message={t('reminders.home.positionBlocked')}
-          actionLabel={t('reminders.status.openSettings')}
+          actionLabel={t('common.openSettings')}
           onAction={() => {
             setStep('idle');
             void location.openSettings();

@@ -96,7 +96,7 @@ export function PanelSerialField<Values extends FieldValues>(binding: FieldBindi
         <Banner
           tone="warning"
           message={t('systems.serial.permissionDenied')}
-          actionLabel={t('systems.serial.openSettings')}
+          actionLabel={t('common.openSettings')}
           onAction={() => {
             setStep('idle');
             void scanner.openSettings();

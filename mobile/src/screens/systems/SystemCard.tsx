@@ -53,7 +53,7 @@ export function SystemCard({ system, isLastKnown, onPress }: SystemCardProps) {
         </Inline>
         <Inline gap={8} isWrapping>
           {isLastKnown ? (
-            <Pill label={t('systems.list.lastKnown')} icon="clock" />
+            <Pill label={t('common.lastKnownLabel')} icon="clock" />
           ) : (
             <Pill
               label={t(online ? 'common.online' : 'common.offline')}

@@ -8,7 +8,7 @@ export const auth: Translation<typeof source> = {
   forgotPassword: 'Passwort vergessen?',
   fields: {
     name: 'Name',
-    nameHint: 'Andere Mitglieder sehen ihn in Meldungen und im Verlauf.',
+    nameHint: 'Andere Mitglieder sehen ihn in Mitteilungen und im Verlauf.',
     email: 'E-Mail',
     phone: 'Telefonnummer',
     password: 'Passwort',
@@ -17,19 +17,19 @@ export const auth: Translation<typeof source> = {
     code: 'Sechsstelliger Code',
   },
   signUp: {
-    action: 'Neues Konto anlegen',
-    title: 'Dein Konto anlegen',
+    action: 'Neues Konto erstellen',
+    title: 'Dein Konto erstellen',
     subtitle: 'Füge danach deine Zentrale hinzu oder nimm eine Einladung an.',
-    submit: 'Konto anlegen',
+    submit: 'Konto erstellen',
   },
   sms: {
     action: 'SMS-Code verwenden',
     title: 'Per SMS anmelden',
-    subtitle: 'Ganz ohne Passwort. Wenn du neu bist, legen wir dein Konto an.',
+    subtitle: 'Ganz ohne Passwort. Wenn du neu bist, erstellen wir dein Konto.',
   },
   reset: {
     title: 'Passwort zurücksetzen',
-    subtitle: 'Ein neues Passwort meldet dich auf deinen anderen Telefonen ab.',
+    subtitle: 'Mit einem neuen Passwort wirst du auf deinen anderen Handys abgemeldet.',
     sent: 'Wenn es zu {{address}} ein Konto gibt, haben wir einen Code dorthin gesendet.',
     submit: 'Speichern und anmelden',
   },

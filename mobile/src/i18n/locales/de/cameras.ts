@@ -14,7 +14,7 @@ export const cameras: Translation<typeof source> = {
     unmute: 'Ton einschalten',
     mute: 'Ton ausschalten',
     removedTitle: 'Diese Kamera wurde entfernt',
-    removedMessage: 'Der Eigentümer oder ein Admin kann sie unter Geräte wieder hinzufügen.',
+    removedMessage: 'Der Eigentümer oder ein Admin kann sie unter „Geräte“ wieder hinzufügen.',
   },
   add: {
     title: 'Kamera hinzufügen',
@@ -34,10 +34,10 @@ export const cameras: Translation<typeof source> = {
     editWifi: 'WLAN-Daten ändern',
     timeoutTitle: 'Die Kamera hat sich nicht verbunden',
     timeoutMessage:
-      'Prüfe WLAN-Name und Passwort und stelle die Kamera näher an den Router. Gehört sie zu einem anderen System, entferne sie zuerst dort.',
-    retry: 'Erneut versuchen',
+      'Prüfe WLAN-Name und Passwort und stelle die Kamera näher an den Router. Gehört sie zu einer anderen Anlage, entferne sie zuerst dort.',
     successTitle: '{{name}} ist verbunden',
-    successMessage: 'Alle Mitglieder können sie jetzt ansehen, und Alarmmitteilungen öffnen sie.',
+    successMessage:
+      'Alle Mitglieder können jetzt ihr Livebild sehen, auch direkt aus einem Alarm heraus.',
     watch: 'Livebild ansehen',
   },
 };

@@ -18,13 +18,13 @@ export const common: Translation<typeof source> = {
     Dashboard: 'Übersicht',
     Devices: 'Geräte',
     History: 'Verlauf',
-    Settings: 'Optionen',
+    Settings: 'Einstellungen',
   },
   connection: {
     updating: 'Wird aktualisiert…',
     unreachable: 'Keine Verbindung zu Vakta',
     panelOffline: 'Zentrale ist offline',
-    lastSeen: 'Zuletzt gesehen: {{time}}. Prüfe Strom und Verbindung.',
+    lastSeen: 'Letzter Kontakt: {{time}}. Prüfe Strom und Verbindung.',
     neverSeen: 'Prüfe Strom und Verbindung.',
   },
   unsaved: {
@@ -39,4 +39,6 @@ export const common: Translation<typeof source> = {
       'In der App ist ein Fehler aufgetreten. Deine Alarmanlage arbeitet unabhängig von der App.',
     restart: 'Vakta neu starten',
   },
+  lastKnownLabel: 'Letzter Stand',
+  openSettings: 'Einstellungen öffnen',
 };

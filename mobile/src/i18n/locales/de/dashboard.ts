@@ -21,8 +21,8 @@ export const dashboard: Translation<typeof source> = {
   armedWithWarnings: 'Scharfschaltung bestätigt. Bitte prüfen: {{names}}',
   doorOpened: '{{name}} geöffnet',
   delays: {
-    exit_one: 'Geh hinaus und schließe die Tür in {{count}} Sekunde',
-    exit_other: 'Geh hinaus und schließe die Tür in {{count}} Sekunden',
+    exit_one: 'Noch {{count}} Sekunde, um hinauszugehen und die Tür zu schließen',
+    exit_other: 'Noch {{count}} Sekunden, um hinauszugehen und die Tür zu schließen',
     entry_one: 'Jetzt unscharf schalten, sonst Alarm in {{count}} Sekunde',
     entry_other: 'Jetzt unscharf schalten, sonst Alarm in {{count}} Sekunden',
     entryForViewer_one: 'Alarm in {{count}} Sekunde, wenn niemand unscharf schaltet',
@@ -47,7 +47,7 @@ export const dashboard: Translation<typeof source> = {
   },
   endedIncidents: 'Beendet, nicht bestätigt',
   recentActivity: 'Letzte Ereignisse',
-  seeAll: 'Alle zeigen',
+  seeAll: 'Alle anzeigen',
   noEvents: 'Noch ist nichts passiert',
   noEventsHint: 'Scharfschaltungen, Alarme und Änderungen erscheinen hier.',
 };

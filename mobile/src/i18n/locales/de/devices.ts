@@ -2,13 +2,12 @@ import type { Translation } from '@vakta/core';
 import type { devices as source } from '../en/devices';
 
 export const devices: Translation<typeof source> = {
-  attention_one: '{{count}} braucht Aufmerksamkeit',
-  attention_other: '{{count}} brauchen Aufmerksamkeit',
+  attention_one: '{{count}} zu prüfen',
+  attention_other: '{{count}} zu prüfen',
   noRoom: 'Kein Raum',
   existingRooms: 'Vorhandene Räume',
   cameraSettings: 'Kameraeinstellungen',
-  systemArmed: 'Das System ist scharf',
-  lastKnown: 'Zuletzt bekannt',
+  systemArmed: 'Die Anlage ist scharf',
   closed: 'Geschlossen',
   bypassed: 'Überbrückt',
   batteryLevel: 'Batterie {{percent}}',
@@ -32,7 +31,6 @@ export const devices: Translation<typeof source> = {
     title: 'Gerät hinzufügen',
     sensor: 'Sensor hinzufügen',
     sensorHint: 'Tür, Bewegung, Rauch, Wasser und mehr',
-    camera: 'Kamera hinzufügen',
     cameraHint: 'Verbindet sich mit deinem WLAN',
   },
   remove: {
@@ -48,7 +46,7 @@ export const devices: Translation<typeof source> = {
     smoke: 'Warnt rund um die Uhr vor Feuer',
     water: 'Warnt vor Lecks und Überschwemmung',
     remote: 'Schaltet ohne Handy scharf und unscharf',
-    panic: 'Ruft mit einem Druck Hilfe',
+    panic: 'Löst per Tastendruck Alarm aus',
     siren: 'Macht den Alarm auch anderswo hörbar',
   },
   triggerHints: {
@@ -62,14 +60,14 @@ export const devices: Translation<typeof source> = {
   },
   learn: {
     chooseKind: 'Was möchtest du hinzufügen?',
-    disarmRequired: 'Schalte es unscharf, um einen Sensor hinzuzufügen.',
+    disarmRequired: 'Schalte sie unscharf, um einen Sensor hinzuzufügen.',
     starting: 'Zentrale wird vorbereitet…',
     waiting: 'Löse den Sensor jetzt aus',
     changeKind: 'Anderen Typ wählen',
     timeoutTitle: 'Kein Sensor gefunden',
     timeoutMessage:
       'Die Zentrale hat in {{seconds}} Sekunden nichts empfangen. Prüfe die Batterie des Sensors und bring ihn näher heran.',
-    interrupted: 'Das Anlernen wurde beendet, weil das System scharf geschaltet wurde.',
+    interrupted: 'Das Anlernen wurde beendet, weil die Anlage scharf geschaltet wurde.',
     retry: 'Erneut versuchen',
     paired: 'Sensor angelernt',
     nameHint: 'Wähle einen Namen, den bei einem Alarm alle erkennen.',
@@ -83,7 +81,7 @@ export const devices: Translation<typeof source> = {
     signal: 'Signal',
     temperature: 'Temperatur',
     openCamera: 'Livebild öffnen',
-    disarmRequired: 'Schalte es unscharf, um diese Einstellungen zu ändern.',
+    disarmRequired: 'Schalte sie unscharf, um diese Einstellungen zu ändern.',
     defaultDelay: 'Ohne Eingabe gelten die {{seconds}} s der Zentrale.',
     defaultDelayPlaceholder: 'Wie die Zentrale',
     on: 'Ein',
@@ -93,9 +91,9 @@ export const devices: Translation<typeof source> = {
   parameters: {
     entryDelaySec: 'Zeit zum Unscharfschalten, nachdem diese Tür aufgeht.',
     chime: 'Die Zentrale gibt einen Ton aus, wenn diese Tür aufgeht.',
-    sensitivity: 'Wähle Niedrig, wenn Haustiere den Melder auslösen.',
-    is24Hour: 'Löst sofort Alarm aus, auch wenn unscharf.',
-    supervised: 'Meldet, wenn das Gerät 30 Minuten lang schweigt.',
+    sensitivity: 'Wähle „Niedrig“, wenn Haustiere den Melder auslösen.',
+    is24Hour: 'Löst sofort Alarm aus, auch wenn die Anlage unscharf ist.',
+    supervised: 'Meldet, wenn das Gerät 30 Minuten lang nicht antwortet.',
     activeInHomeMode: 'Überwacht den Raum auch, wenn du zu Hause bist.',
     followsEntryDelay: 'Lässt dich während der Eingangsverzögerung vorbeigehen.',
   },

@@ -8,10 +8,11 @@ export const emergency: Translation<typeof source> = {
     holdHint: 'Nichts gesendet. Halte die Taste 3 Sekunden gedrückt.',
   },
   live: {
-    buttonLabel: 'SOS, Notruf senden',
-    confirmTitle: 'Notruf senden?',
-    confirmMessage: 'Alle Mitglieder und Alarmkontakte erfahren sofort, dass du Hilfe brauchst.',
-    confirm: 'Notruf senden',
+    buttonLabel: 'SOS, Hilferuf senden',
+    confirmTitle: 'Hilferuf senden?',
+    confirmMessage:
+      'Vakta meldet allen Mitgliedern und Alarmkontakten, dass du Hilfe brauchst, wählt aber nicht den Notruf.',
+    confirm: 'Hilferuf senden',
   },
   sending: {
     title: 'Wird gesendet…',
@@ -19,10 +20,11 @@ export const emergency: Translation<typeof source> = {
   },
   notSent: {
     title: 'Nicht gesendet',
-    message: 'Vakta hat deinen Notruf nicht bestätigt. Bei Gefahr ruf jetzt an.',
+    message:
+      'Vakta hat deinen Hilferuf nicht bestätigt. Wenn du in Gefahr bist, wähle jetzt den Notruf.',
   },
   retrying: 'Neue Versuche, solange diese Ansicht offen ist',
-  paused: 'Vakta hat aufgehört, als du diese Ansicht verlassen hast.',
+  paused: 'Vakta versucht es nicht mehr, seit du diese Ansicht verlassen hast.',
   sendNow: 'Jetzt senden',
   stopTrying: 'Nicht weiter versuchen',
   call: '{{number}} anrufen',
@@ -30,28 +32,28 @@ export const emergency: Translation<typeof source> = {
   position: {
     share: 'Meinen Standort teilen',
     update: 'Standort aktualisieren',
-    settingSection: 'Bei einem echten Notruf',
-    settingHint: 'Mitglieder sehen bis zum Ende des Notrufs, wo du bist.',
+    settingSection: 'Bei einem echten Hilferuf',
+    settingHint: 'Mitglieder sehen bis zum Ende des Hilferufs, wo du bist.',
     permissionTitle: 'Hilf anderen, dich zu finden',
     prompt:
-      'Mitglieder sehen deinen Standort nur während deines Notrufs. Danach wird er gelöscht. Dein Handy fragt gleich nach dem Standortzugriff.',
+      'Mitglieder sehen deinen Standort nur während deines Hilferufs. Danach wird er gelöscht. Dein Handy fragt gleich nach dem Standortzugriff.',
     settings:
-      'Der Standortzugriff ist für Vakta blockiert. Erlaube ihn in den Handy-Einstellungen und versuch es erneut.',
+      'Der Standortzugriff ist für Vakta blockiert. Erlaube ihn in den Handy-Einstellungen und versuche es erneut.',
     denied: 'Ohne Standortzugriff wird dein Standort nicht geteilt.',
     failed: 'Dein Standort wurde nicht geteilt. Prüfe Ortungsdienste und Verbindung.',
   },
   practice: {
     title: 'Üben',
-    subtitle: 'Wissen, was zu tun ist, bevor es zählt',
+    subtitle: 'Damit du im Ernstfall weißt, was zu tun ist',
     badge: 'Nur Übung: Niemand wird alarmiert',
-    instruction: 'Halte die Taste, bis der Ring voll ist. Früher loslassen bricht ab.',
+    instruction: 'Halte die Taste, bis der Ring voll ist. Lässt du früher los, wird abgebrochen.',
     buttonLabel: 'SOS, Übung',
-    confirmTitle: 'Notruf üben?',
+    confirmTitle: 'Hilferuf üben?',
     confirmMessage: 'Die echte Taste fragt genauso nach. Jetzt wird nichts gesendet.',
     confirm: 'Übung abschließen',
     completedTitle: 'Mehr braucht es nicht',
     completedMessage:
-      'Niemand wurde alarmiert. In der Übersicht alarmiert dasselbe Halten alle Mitglieder und Alarmkontakte.',
+      'Niemand wurde alarmiert. Hältst du die Taste in der Übersicht, werden alle Mitglieder und Alarmkontakte alarmiert.',
   },
   testAlarm: {
     title: 'Testalarm',

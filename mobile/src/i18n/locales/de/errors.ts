@@ -19,7 +19,8 @@ export const errors: Translation<typeof source> = {
   email_taken: 'Für diese E-Mail-Adresse gibt es schon ein Konto.',
   phone_taken: 'Diese Telefonnummer gehört zu einem anderen Konto.',
   sms_sign_in_required: 'Melde dich per SMS-Code an und ändere dann dein Passwort im Profil.',
-  owns_systems: 'Übertrage oder lösche zuerst deine eigenen Anlagen.',
+  owns_systems:
+    'Dir gehört noch eine Anlage. Übertrage oder lösche sie zuerst in ihren Einstellungen.',
   already_member: 'Diese Person ist schon Mitglied oder eingeladen.',
   member_not_active: 'Diese Person hat die Einladung noch nicht angenommen.',
   member_limit_reached:
@@ -38,7 +39,7 @@ export const errors: Translation<typeof source> = {
   idempotency_key_reused: 'Das wurde mit einer früheren Anfrage verwechselt. Versuche es erneut.',
   camera_bound: 'Diese Kamera gehört zu einer anderen Anlage. Entferne sie zuerst dort.',
   camera_offline: 'Die Kamera ist offline. Prüfe Strom und WLAN.',
-  push_not_registered: 'Dieses Telefon empfängt keine Mitteilungen. Schalte sie im Profil ein.',
+  push_not_registered: 'Dieses Handy empfängt keine Mitteilungen. Schalte sie im Profil ein.',
   conflict: 'Inzwischen hat sich etwas geändert. Prüfe es und versuche es erneut.',
   payload_too_large: 'Das ist zu viel zum Senden. Kürze es und versuche es erneut.',
   rate_limited: 'Zu viele Versuche. Versuche es {{delay}} erneut.',

@@ -45,11 +45,10 @@ export const health: Translation<typeof source> = {
   unknownAdvice: 'Die Zentrale hat diesen Wert nicht gemeldet. Manche Modelle messen ihn nicht.',
   lastKnownAdvice:
     'Die Werte können sich geändert haben. Sie werden aktualisiert, sobald die Verbindung wieder steht.',
-  mainsOn: 'An',
+  mainsOn: 'Ein',
   mainsOff: 'Ausfall',
   spokenSignal: '{{level}} von {{max}} Balken',
   unknown: 'Kein Messwert',
-  lastKnown: 'Zuletzt bekannt',
   devices: 'Geräte, niedrigster Wert zuerst',
   chart: {
     period: 'Zeitraum',

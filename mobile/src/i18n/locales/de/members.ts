@@ -15,7 +15,7 @@ export const members: Translation<typeof source> = {
     owner: 'Darf alles, auch die Anlage übertragen oder löschen.',
     admin:
       'Darf scharf und unscharf schalten sowie Geräte, Einstellungen und Mitglieder verwalten.',
-    arm: 'Darf scharf und unscharf schalten und Hilfe rufen. Erhält Alarme und sieht Kameras.',
+    arm: 'Darf scharf und unscharf schalten und Hilferufe senden. Erhält Alarme und sieht Kameras.',
     viewer: 'Erhält Alarme und sieht Status und Kameras. Kann nichts ändern.',
   },
   endDate: {
@@ -37,7 +37,7 @@ export const members: Translation<typeof source> = {
       action: 'Mitglied entfernen',
       question: 'Mitglied entfernen?',
       message:
-        '{{name}} verliert sofort den Zugriff und erhält keine Alarme mehr. Hat die Person eine Fernbedienung, entferne sie unter Geräte.',
+        '{{name}} verliert sofort den Zugriff und erhält keine Alarme mehr. Hat die Person eine Fernbedienung, entferne sie unter „Geräte“.',
       done: 'Mitglied entfernt',
     },
     invited: {
@@ -77,7 +77,7 @@ export const members: Translation<typeof source> = {
     done: '{{systemName}} wurde gelöscht',
   },
   transfer: {
-    title: 'Eigentum übertragen',
+    title: 'Anlage übertragen',
     subtitle: 'Wähle das Mitglied, das übernimmt.',
     emptyTitle: 'Noch keine anderen Mitglieder',
     emptyMessage:

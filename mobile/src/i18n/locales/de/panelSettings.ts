@@ -5,19 +5,17 @@ export const panelSettings: Translation<typeof source> = {
   title: 'Zentrale',
   refused: 'Nur Eigentümer und Admins können diese Einstellungen ändern',
   delaysAndSiren: 'Verzögerungen und Sirene',
-  disarmFirst: 'Schalte es unscharf, um Verzögerungen oder Sirene zu ändern.',
+  disarmFirst: 'Schalte sie unscharf, um Verzögerungen oder Sirene zu ändern.',
   seconds: 'Sekunden',
   hints: {
     entryDelaySec:
       'Zeit zum Unscharfschalten, nachdem eine Tür geöffnet wurde ({{min}}–\u2060{{max}}).',
     exitDelaySec: 'Zeit zum Verlassen im Modus Abwesend ({{min}}–\u2060{{max}}).',
     sirenSec: 'Wie lange die Sirene bei Alarm ertönt ({{min}}–\u2060{{max}}).',
-    name: 'Jeder Alarm nennt diesen Namen. Wähle einen, an dem andere den Ort erkennen.',
     language: 'Für SMS und Anrufe an Alarmkontakte.',
   },
-  site: 'Standort',
-  siteName: 'Name des Standorts',
-  saveSite: 'Standort aktualisieren',
+  site: 'Über diese Anlage',
+  saveSite: 'Angaben aktualisieren',
   contacts: {
     title: 'Alarmkontakte',
     explanation:
@@ -25,7 +23,6 @@ export const panelSettings: Translation<typeof source> = {
     add: 'Kontakt hinzufügen',
     edit: 'Alarmkontakt',
     label: 'Person oder Firma',
-    phone: 'Telefonnummer',
     order: 'Reihenfolge',
     orderHint: 'Nummer 1 wird zuerst kontaktiert.',
     channelHints: {
@@ -38,7 +35,7 @@ export const panelSettings: Translation<typeof source> = {
     testQuestion: 'Test an {{label}} senden?',
     testMessage:
       '{{phone}} wird wie bei einem Alarm kontaktiert. Die Nachricht sagt, dass es nur ein Test ist.',
-    testQueued: 'Der Test ist unterwegs. Frag {{label}}, ob er ankommt.',
+    testQueued: 'Der Test ist unterwegs. Frage {{label}}, ob er ankommt.',
     remove: 'Kontakt entfernen',
     removeQuestion: '{{label}} entfernen?',
     removeMessage: 'Diese Nummer erhält bei künftigen Alarmen weder SMS noch Anruf.',
@@ -52,7 +49,7 @@ export const panelSettings: Translation<typeof source> = {
     },
     notifications: {
       title: 'Mitteilungen einschalten',
-      hint: 'Damit Alarme dieses Telefon erreichen',
+      hint: 'Damit Alarme dieses Handy erreichen',
     },
     contact: {
       title: 'Alarmkontakt hinzufügen',

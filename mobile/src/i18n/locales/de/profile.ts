@@ -8,8 +8,7 @@ export const profile: Translation<typeof source> = {
   notSet: 'Nicht festgelegt',
   unverifiedEmail: 'E-Mail, nicht bestätigt',
   lostPhoneAdvice:
-    'Mit E-Mail-Adresse und Passwort kannst du dich auch anmelden, wenn du dein Telefon verlierst.',
-  language: 'Sprache',
+    'Mit E-Mail-Adresse und Passwort kannst du dich auch anmelden, wenn du dein Handy verlierst.',
   languageHint: 'Gilt auch für deine Mitteilungen.',
   account: 'Konto',
   password: {
@@ -45,15 +44,15 @@ export const profile: Translation<typeof source> = {
   signOut: {
     action: 'Abmelden',
     question: 'Abmelden?',
-    message: 'Dieses Telefon erhält keine Alarme oder Erinnerungen, bis du dich wieder anmeldest.',
-    offline: 'Ohne Verbindung abgemeldet. Dieses Telefon erhält eventuell weiter Mitteilungen.',
+    message: 'Dieses Handy erhält keine Alarme oder Erinnerungen, bis du dich wieder anmeldest.',
+    offline: 'Ohne Verbindung abgemeldet. Dieses Handy erhält eventuell weiter Mitteilungen.',
   },
   signOutOthers: {
-    action: 'Andere Telefone abmelden',
-    question: 'Andere Telefone abmelden?',
+    action: 'Andere Handys abmelden',
+    question: 'Andere Handys abmelden?',
     message:
-      'Sie verlieren den Zugriff und erhalten keine Alarme mehr. Dieses Telefon bleibt angemeldet.',
-    done: 'Deine anderen Telefone sind abgemeldet',
+      'Sie verlieren den Zugriff und erhalten keine Alarme mehr. Dieses Handy bleibt angemeldet.',
+    done: 'Deine anderen Handys sind abgemeldet',
   },
   deleteAccount: {
     action: 'Konto löschen',

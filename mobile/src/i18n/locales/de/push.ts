@@ -3,7 +3,7 @@ import type { push as source } from '../en/push';
 
 export const push: Translation<typeof source> = {
   channels: {
-    alarm: 'Alarme und Notrufe',
+    alarm: 'Alarme und Hilferufe',
     warning: 'Warnungen und Erinnerungen',
     activity: 'Aktivität',
   },
@@ -12,12 +12,12 @@ export const push: Translation<typeof source> = {
   permission: {
     title: 'Alarme auf diesem Handy erhalten',
     message:
-      'Vakta meldet dir Einbruch, Feuer, Wasser oder einen Notruf sofort per Mitteilung, auch wenn die App geschlossen ist. Dein Handy fragt gleich nach der Erlaubnis.',
+      'Vakta meldet dir Einbruch, Feuer, Wasser oder einen Hilferuf per Mitteilung, auch wenn die App geschlossen ist. Dein Handy fragt gleich nach der Erlaubnis.',
   },
   notices: {
     off: {
       title: 'Mitteilungen sind aus',
-      message: 'Dieses Handy meldet dir keinen Alarm und keinen Notruf.',
+      message: 'Dieses Handy meldet dir keinen Alarm und keinen Hilferuf.',
       action: 'Einschalten',
     },
     needs_permission: {

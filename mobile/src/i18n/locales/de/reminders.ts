@@ -16,7 +16,7 @@ export const reminders: Translation<typeof source> = {
     positionFailed:
       'Dein Standort wurde nicht gefunden. Versuche es am Fenster erneut oder verschiebe die Karte.',
     positionBlocked:
-      'Vakta kann deinen genauen Standort nicht lesen. Erlaube es in den Einstellungen oder verschiebe die Karte.',
+      'Vakta kann deinen genauen Standort nicht abrufen. Erlaube es in den Handy-Einstellungen oder verschiebe die Karte.',
   },
   leave: {
     title: 'Wenn ich gehe',
@@ -43,7 +43,6 @@ export const reminders: Translation<typeof source> = {
     offDetail:
       'Schalte oben eine ein. Vakta schaltet nie anhand deines Standorts scharf oder unscharf.',
     allow: 'Erlauben',
-    openSettings: 'Einstellungen öffnen',
   },
   blockers: {
     homeLocation: 'Für diese Anlage ist noch kein Ort gespeichert.',

@@ -5,7 +5,7 @@ export const sensorTest: Translation<typeof source> = {
   title: 'Sensortest',
   subtitle: 'Prüfe, ob jeder Sensor die Zentrale erreicht',
   empty: 'Noch keine Sensoren zum Testen',
-  disarmRequired: 'Schalte es unscharf, um einen Test zu starten.',
+  disarmRequired: 'Schalte sie unscharf, um einen Test zu starten.',
   walkTitle: 'Geh durch alle Räume',
   walkMessage:
     'Öffne jede Tür und geh an jedem Bewegungsmelder vorbei. Sie werden abgehakt, sobald sie antworten.',

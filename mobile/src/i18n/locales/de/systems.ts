@@ -11,7 +11,6 @@ export const systems: Translation<typeof source> = {
     emptyMessage: 'Schließe deine Vakta-Zentrale an und halte ihr Etikett bereit.',
     addFirst: 'Erste Anlage hinzufügen',
     entryDelay: 'Eingangsverzögerung läuft',
-    lastKnown: 'Letzter Stand',
     openAlarms_one: '{{count}} offener Alarm',
     openAlarms_other: '{{count}} offene Alarme',
     accessUntil: 'Dein Zugriff endet am {{time}}',
@@ -20,7 +19,8 @@ export const systems: Translation<typeof source> = {
     title: 'Zentrale hinzufügen',
     subtitle: 'Die Zentrale muss eingeschaltet und online sein.',
     name: 'Name der Anlage',
-    nameHint: 'Erscheint in Mitteilungen und wird bei Alarmanrufen vorgelesen.',
+    nameHint:
+      'Jede Mitteilung, jede SMS und jeder Anruf nennt diesen Namen. Wähle einen, an dem andere den Ort erkennen.',
     submit: 'Anlage hinzufügen',
   },
   serial: {
@@ -33,8 +33,7 @@ export const systems: Translation<typeof source> = {
     permissionMessage:
       'Vakta verwendet die Kamera nur, um den Code auf dem Etikett deiner Zentrale zu lesen.',
     permissionDenied:
-      'Vakta darf die Kamera nicht verwenden. Erlaube es in den Einstellungen oder tippe die Seriennummer ein.',
-    openSettings: 'Einstellungen öffnen',
+      'Vakta darf die Kamera nicht verwenden. Erlaube es in den Handy-Einstellungen oder tippe die Seriennummer ein.',
   },
   timeZone: {
     search: 'Stadt suchen',
@@ -50,7 +49,7 @@ export const systems: Translation<typeof source> = {
     },
     Members: {
       title: 'Mitglieder',
-      subtitle: 'Personen einladen und Rechte vergeben',
+      subtitle: 'Personen einladen und Rollen vergeben',
     },
     Schedules: {
       title: 'Zeitpläne',

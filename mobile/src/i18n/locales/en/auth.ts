@@ -5,7 +5,7 @@ export const auth = {
   forgotPassword: 'Forgot password?',
   fields: {
     name: 'Name',
-    nameHint: 'Other members see it in alerts and history.',
+    nameHint: 'Other members see it in notifications and history.',
     email: 'Email',
     phone: 'Phone number',
     password: 'Password',
@@ -34,7 +34,7 @@ export const auth = {
     hint: 'We will send you a six-digit code.',
     send: 'Send code',
     sent: 'We sent a code to {{address}}.',
-    validity: 'It works for {{minutes}} minutes.',
+    validity: 'It is valid for {{minutes}} minutes.',
     resend: 'Send a new code',
     resendIn: 'New code in {{remainingSec}} s',
     resent: 'New code sent',

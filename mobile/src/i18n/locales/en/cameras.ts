@@ -31,9 +31,8 @@ export const cameras = {
     timeoutTitle: 'The camera did not connect',
     timeoutMessage:
       'Check the Wi-Fi name and password, and move the camera closer to the router. If it belongs to another system, remove it there first.',
-    retry: 'Retry',
     successTitle: '{{name}} is connected',
-    successMessage: 'Every member can now watch it, and it opens from alarm notifications.',
+    successMessage: 'Every member can now watch it, including straight from an alarm.',
     watch: 'Watch live',
   },
 } as const;

@@ -36,4 +36,6 @@ export const common = {
       'The app ran into a problem. Your alarm system does not depend on the app to keep running.',
     restart: 'Restart Vakta',
   },
+  lastKnownLabel: 'Last known',
+  openSettings: 'Open Settings',
 } as const;

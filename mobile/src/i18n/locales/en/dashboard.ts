@@ -15,7 +15,7 @@ export const dashboard = {
   openSensors_other: '{{count}} sensors open',
   bypassedSensors_one: '{{count}} sensor bypassed',
   bypassedSensors_other: '{{count}} sensors bypassed',
-  armedWithWarnings: 'Arming confirmed. Needs a check: {{names}}',
+  armedWithWarnings: 'Arming confirmed. Please check: {{names}}',
   doorOpened: '{{name}} opened',
   delays: {
     exit_one: 'Leave and close the door within {{count}} second',

@@ -7,7 +7,8 @@ export const emergency = {
   live: {
     buttonLabel: 'SOS, send emergency',
     confirmTitle: 'Send an emergency?',
-    confirmMessage: 'All members and alarm contacts are told at once that you need help.',
+    confirmMessage:
+      'Vakta alerts all members and alarm contacts that you need help. It does not call the emergency services.',
     confirm: 'Send emergency',
   },
   sending: {

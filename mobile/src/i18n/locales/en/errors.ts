@@ -15,7 +15,7 @@ export const errors = {
   email_taken: 'This email address already has an account.',
   phone_taken: 'This phone number belongs to another account.',
   sms_sign_in_required: 'Sign in with an SMS code, then change your password in Profile.',
-  owns_systems: 'First transfer or delete the systems that you own.',
+  owns_systems: 'You still own a system. Transfer or delete it first, on its Settings tab.',
   already_member: 'This person is already a member or invited.',
   member_not_active: 'This person has not accepted the invitation yet.',
   member_limit_reached:

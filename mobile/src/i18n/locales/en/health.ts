@@ -42,7 +42,6 @@ export const health = {
   mainsOff: 'Off',
   spokenSignal: '{{level}} of {{max}} bars',
   unknown: 'No reading',
-  lastKnown: 'Last known',
   devices: 'Devices, lowest first',
   chart: {
     period: 'Period',

@@ -21,7 +21,6 @@ export const history = {
     member: 'Invitations and changes to access are listed here.',
   },
   incomplete: 'This list may be incomplete',
-  acknowledge: 'Acknowledge',
   acknowledged: 'Acknowledged',
   unacknowledged: 'Not acknowledged',
   openCamera: 'Open camera',

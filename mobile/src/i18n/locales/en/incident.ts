@@ -24,7 +24,7 @@ export const incident = {
     action: 'End alarm',
     title: 'End this alarm?',
     message:
-      'Further calls stop, and everyone who was alerted is told that you ended it. The alarm mode stays as it is.',
+      'Further calls stop, and so does the siren unless another alarm is active. Everyone who was alerted is told that you ended it. The alarm mode stays as it is.',
   },
   safe: {
     action: 'I’m safe',
@@ -40,19 +40,12 @@ export const incident = {
   nobodyToAlert: 'This system has nobody else to alert. Call for help yourself.',
   alerted: 'Alerted: {{names}}',
   sensors: 'Sensors',
-  members: 'Members',
-  contacts: 'Alarm contacts',
   noContacts: 'No SMS or call has gone out',
-  attempts: {
-    sms: 'SMS',
-    voice: 'Call',
-    followUp: 'All-clear SMS',
-  },
   statuses: {
     responding: 'On the way',
     acknowledged: 'Has seen it',
     push_sent: 'Alert sent',
-    push_off: 'Alerts off',
+    push_off: 'Notifications off',
     not_notified: 'Not alerted',
     queued: 'Waiting',
     pending: 'Sending…',
@@ -70,4 +63,5 @@ export const incident = {
     shared: 'Members can see your position',
     noMapsApp: 'No maps app could open the position.',
   },
+  followUpSms: 'Follow-up SMS',
 } as const;

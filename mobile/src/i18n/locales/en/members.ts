@@ -9,10 +9,10 @@ export const members = {
   roleUntil: '{{role}} · until {{date}}',
   roleGuide: 'What each role can do',
   roleDescriptions: {
-    owner: 'Can do everything, also transfer or delete the system.',
+    owner: 'Can do everything, including transferring or deleting the system.',
     admin: 'Can arm and disarm, and manage devices, settings and members.',
-    arm: 'Can arm, disarm and call for help. Gets alerts and sees cameras.',
-    viewer: 'Gets alerts and sees status and cameras. Cannot change anything.',
+    arm: 'Can arm, disarm and send an emergency. Gets alarms and sees cameras.',
+    viewer: 'Gets alarms and sees status and cameras. Cannot change anything.',
   },
   endDate: {
     title: 'End date',
@@ -24,7 +24,7 @@ export const members = {
   invite: {
     title: 'Invite someone',
     address: 'Email or phone number',
-    hint: 'They get a message and have {{dayCount}} days to accept. They need no account yet.',
+    hint: 'They get a message and have {{dayCount}} days to accept. They do not need an account beforehand.',
     submit: 'Send invitation',
     done: 'The invitation is on its way',
   },
@@ -33,7 +33,7 @@ export const members = {
       action: 'Remove member',
       question: 'Remove this member?',
       message:
-        '{{name}} loses access and stops getting alarms at once. If they have a remote, remove it under Devices.',
+        '{{name}} loses access and stops getting alarms at once. If they have a remote control, remove it under Devices.',
       done: 'Member removed',
     },
     invited: {
@@ -69,7 +69,7 @@ export const members = {
     question: 'Delete {{systemName}}?',
     message:
       'The panel disarms and forgets its sensors, so nobody is alerted to a burglary, fire or leak. All members, cameras and contacts are removed. This cannot be undone.',
-    done: '{{systemName}} is deleted',
+    done: '{{systemName}} was deleted',
   },
   transfer: {
     title: 'Transfer ownership',

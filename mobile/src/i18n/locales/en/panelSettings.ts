@@ -8,12 +8,10 @@ export const panelSettings = {
     entryDelaySec: 'Time to disarm after a door opens ({{min}}–\u2060{{max}}).',
     exitDelaySec: 'Time to leave after Away arm ({{min}}–\u2060{{max}}).',
     sirenSec: 'How long the siren sounds in an alarm ({{min}}–\u2060{{max}}).',
-    name: 'Every alert gives this name, so choose one that tells people where to go.',
     language: 'For SMS and calls to alarm contacts.',
   },
-  site: 'Site',
-  siteName: 'Site name',
-  saveSite: 'Update site',
+  site: 'About this system',
+  saveSite: 'Update details',
   contacts: {
     title: 'Alarm contacts',
     explanation:
@@ -21,7 +19,6 @@ export const panelSettings = {
     add: 'Add contact',
     edit: 'Alarm contact',
     label: 'Person or company',
-    phone: 'Phone number',
     order: 'Order',
     orderHint: 'Number 1 is contacted first.',
     channelHints: {

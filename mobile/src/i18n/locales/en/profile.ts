@@ -6,7 +6,6 @@ export const profile = {
   unverifiedEmail: 'Email, not verified',
   lostPhoneAdvice:
     'With an email address and a password, you can sign in even if you lose your phone.',
-  language: 'Language',
   languageHint: 'Your notifications use it too.',
   account: 'Account',
   password: {
@@ -56,6 +55,6 @@ export const profile = {
     question: 'Delete your account?',
     message:
       'You leave every system, and your name is removed from its history. This cannot be undone.',
-    done: 'Your account is deleted',
+    done: 'Your account was deleted',
   },
 } as const;

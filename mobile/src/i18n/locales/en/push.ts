@@ -9,7 +9,7 @@ export const push = {
   permission: {
     title: 'Get alarms on this phone',
     message:
-      'Vakta uses notifications to tell you at once about a break-in, fire, leak or emergency, even when the app is closed. Your phone will now ask you to allow them.',
+      'Vakta uses notifications to tell you about a burglary, fire, leak or emergency, even when the app is closed. Your phone will now ask you to allow them.',
   },
   notices: {
     off: {

@@ -11,24 +11,24 @@ export const reminders = {
     readOnlyHint: 'The owner or an admin sets the location and radius.',
     positionFailed: 'Your position could not be found. Try again near a window, or drag the map.',
     positionBlocked:
-      'Vakta cannot read your precise location. Allow it in Settings, or drag the map.',
+      'Vakta cannot read your precise location. Allow it in the phone’s settings, or drag the map.',
   },
   leave: {
     title: 'When I leave',
     subtitle: 'Remind me to arm',
     notificationTitle: 'Arm {{name}}?',
-    body: 'You have left and the alarm is disarmed.',
+    body: 'You have left and the system is disarmed.',
     lastKnownBody:
-      'You have left. Vakta could not check the alarm; its last known state is disarmed.',
+      'You have left. Vakta could not check the system; its last known state is disarmed.',
     action: 'Open to arm',
   },
   return: {
     title: 'When I return',
     subtitle: 'Remind me to disarm',
     notificationTitle: 'Disarm {{name}}?',
-    body: 'The alarm is armed. Disarm before you go in.',
+    body: 'The system is armed. Disarm before you go in.',
     lastKnownBody:
-      'Vakta could not check the alarm; its last known state is armed. Disarm before you go in.',
+      'Vakta could not check the system; its last known state is armed. Disarm before you go in.',
     action: 'Open to disarm',
   },
   status: {
@@ -37,7 +37,6 @@ export const reminders = {
     off: 'Reminders are off',
     offDetail: 'Turn one on above. Vakta never arms or disarms by location.',
     allow: 'Allow',
-    openSettings: 'Open Settings',
   },
   blockers: {
     homeLocation: 'No location is saved for this system yet.',

@@ -8,7 +8,6 @@ export const systems = {
     emptyMessage: 'Plug in your Vakta panel, then add it with the serial on its label.',
     addFirst: 'Add your first system',
     entryDelay: 'Entry delay running',
-    lastKnown: 'Last known',
     openAlarms_one: '{{count}} open alarm',
     openAlarms_other: '{{count}} open alarms',
     accessUntil: 'Your access ends {{time}}',
@@ -17,7 +16,8 @@ export const systems = {
     title: 'Add panel',
     subtitle: 'The panel must be switched on and online.',
     name: 'System name',
-    nameHint: 'Shown in alerts and read out in alarm calls.',
+    nameHint:
+      'Every notification, SMS and call gives this name, so choose one that tells people where to go.',
     submit: 'Add system',
   },
   serial: {
@@ -28,8 +28,8 @@ export const systems = {
     wrongCode: 'That is not the code of a Vakta panel.',
     permissionTitle: 'Use the camera?',
     permissionMessage: 'Vakta uses the camera only to read the code on your panel’s label.',
-    permissionDenied: 'Vakta may not use the camera. Allow it in Settings, or type the serial.',
-    openSettings: 'Open Settings',
+    permissionDenied:
+      'Vakta is not allowed to use the camera. Allow it in the phone’s settings, or type the serial.',
   },
   timeZone: {
     search: 'Search for a city',
@@ -45,7 +45,7 @@ export const systems = {
     },
     Members: {
       title: 'Members',
-      subtitle: 'Invite people and choose their rights',
+      subtitle: 'Invite people and choose their roles',
     },
     Schedules: {
       title: 'Schedules',

@@ -29,7 +29,7 @@ export const auth: Translation<typeof source> = {
   },
   reset: {
     title: 'Återställ lösenordet',
-    subtitle: 'Ett nytt lösenord loggar ut dig på dina andra telefoner.',
+    subtitle: 'När du byter lösenord loggas du ut på dina andra telefoner.',
     sent: 'Om {{address}} har ett konto har vi skickat en kod dit.',
     submit: 'Spara och logga in',
   },

@@ -6,8 +6,8 @@ export const cameras: Translation<typeof source> = {
   open: 'Öppna {{name}}',
   statusUnknown: 'Okänd status',
   view: {
-    live: 'Direkt',
-    videoLabel: 'Direktbild från {{name}}',
+    live: 'Live',
+    videoLabel: 'Livebild från {{name}}',
     connecting: 'Ansluter…',
     interrupted: 'Ingen bild från kameran. Försöker igen…',
     reconnect: 'Anslut igen',
@@ -35,9 +35,8 @@ export const cameras: Translation<typeof source> = {
     timeoutTitle: 'Kameran anslöt inte',
     timeoutMessage:
       'Kontrollera wifi-namnet och lösenordet och flytta kameran närmare routern. Om den hör till ett annat system tar du först bort den där.',
-    retry: 'Försök igen',
     successTitle: '{{name}} är ansluten',
-    successMessage: 'Alla medlemmar kan nu se den, och den öppnas från larmnotiser.',
-    watch: 'Se direktbild',
+    successMessage: 'Alla medlemmar kan nu se livebilden, även direkt från ett larm.',
+    watch: 'Se livebild',
   },
 };

@@ -12,8 +12,8 @@ export const common: Translation<typeof source> = {
   yesterday: 'I går',
   updated: 'Uppdaterad {{age}}',
   lastKnown: 'Senast känt · {{age}}',
-  online: 'Ansluten',
-  offline: 'Frånkopplad',
+  online: 'Online',
+  offline: 'Offline',
   tabs: {
     Dashboard: 'Översikt',
     Devices: 'Enheter',
@@ -23,19 +23,21 @@ export const common: Translation<typeof source> = {
   connection: {
     updating: 'Uppdaterar…',
     unreachable: 'Ingen kontakt med Vakta',
-    panelOffline: 'Centralenheten är frånkopplad',
-    lastSeen: 'Senast sedd {{time}}. Kontrollera ström och uppkoppling.',
+    panelOffline: 'Centralenheten är offline',
+    lastSeen: 'Senaste kontakt {{time}}. Kontrollera ström och uppkoppling.',
     neverSeen: 'Kontrollera ström och uppkoppling.',
   },
   unsaved: {
-    title: 'Kasta ändringarna?',
+    title: 'Slänga ändringarna?',
     message: 'Det du har fyllt i är inte sparat.',
-    discard: 'Kasta',
+    discard: 'Släng',
     keepEditing: 'Fortsätt redigera',
   },
   crash: {
     title: 'Något gick fel',
-    message: 'Ett fel uppstod i appen. Ditt larm fungerar oberoende av appen.',
+    message: 'Ett fel uppstod i appen. Ditt larmsystem fungerar oberoende av appen.',
     restart: 'Starta om Vakta',
   },
+  lastKnownLabel: 'Senast känt',
+  openSettings: 'Öppna Inställningar',
 };

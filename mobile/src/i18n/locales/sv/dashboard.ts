@@ -39,7 +39,7 @@ export const dashboard: Translation<typeof source> = {
     reasons: {
       open: 'Öppen',
       triggered: 'Utlöst',
-      offline: 'Frånkopplad',
+      offline: 'Offline',
       tampered: 'Sabotage',
     },
   },

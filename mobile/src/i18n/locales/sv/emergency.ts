@@ -10,7 +10,8 @@ export const emergency: Translation<typeof source> = {
   live: {
     buttonLabel: 'SOS, skicka nödlarm',
     confirmTitle: 'Skicka nödlarm?',
-    confirmMessage: 'Alla medlemmar och larmkontakter får direkt veta att du behöver hjälp.',
+    confirmMessage:
+      'Vakta meddelar alla medlemmar och larmkontakter att du behöver hjälp, men ringer inte nödnumret.',
     confirm: 'Skicka nödlarm',
   },
   sending: {
@@ -42,7 +43,7 @@ export const emergency: Translation<typeof source> = {
   },
   practice: {
     title: 'Öva',
-    subtitle: 'Lär dig hur det går till innan det gäller',
+    subtitle: 'Lär dig hur det går till innan det blir allvar',
     badge: 'Bara övning: ingen larmas',
     instruction: 'Håll knappen tills ringen är full. Släpper du tidigare avbryts det.',
     buttonLabel: 'SOS, övning',
@@ -51,7 +52,7 @@ export const emergency: Translation<typeof source> = {
     confirm: 'Slutför övningen',
     completedTitle: 'Mer än så behövs inte',
     completedMessage:
-      'Ingen larmades. På Översikt larmar samma tryck alla medlemmar och larmkontakter.',
+      'Ingen larmades. Håller du in knappen på Översikt larmas alla medlemmar och larmkontakter.',
   },
   testAlarm: {
     title: 'Testlarm',

@@ -19,7 +19,8 @@ export const errors: Translation<typeof source> = {
   email_taken: 'Det finns redan ett konto med den e-postadressen.',
   phone_taken: 'Telefonnumret hör till ett annat konto.',
   sms_sign_in_required: 'Logga in med sms-kod och byt sedan lösenord under Profil.',
-  owns_systems: 'Överlåt eller radera först de system du äger.',
+  owns_systems:
+    'Du äger fortfarande ett system. Överlåt eller radera det först, på systemets flik Inställningar.',
   already_member: 'Personen är redan medlem eller inbjuden.',
   member_not_active: 'Personen har inte tackat ja till inbjudan än.',
   member_limit_reached:
@@ -28,8 +29,7 @@ export const errors: Translation<typeof source> = {
   schedule_limit_reached: 'Systemet rymmer inte fler scheman. Ta bort ett först.',
   panel_claimed:
     'Centralenheten hör redan till ett system. Be ägaren att bjuda in dig eller radera systemet.',
-  panel_offline:
-    'Centralenheten är frånkopplad. Kontrollera ström och uppkoppling och försök igen.',
+  panel_offline: 'Centralenheten är offline. Kontrollera ström och uppkoppling och försök igen.',
   arm_blocked: 'Några sensorer är inte redo, så systemet larmades inte på.',
   alarm_in_progress: 'Ett larm pågår. Larma av först.',
   disarm_required: 'Larma av systemet först.',
@@ -37,7 +37,7 @@ export const errors: Translation<typeof source> = {
   sensor_test_inactive: 'Sensortestet är avslutat. Starta ett nytt.',
   idempotency_key_reused: 'Det här förväxlades med en tidigare begäran. Försök igen.',
   camera_bound: 'Kameran hör till ett annat system. Ta bort den där först.',
-  camera_offline: 'Kameran är frånkopplad. Kontrollera ström och wifi.',
+  camera_offline: 'Kameran är offline. Kontrollera ström och wifi.',
   push_not_registered: 'Telefonen tar inte emot notiser. Slå på dem under Profil.',
   conflict: 'Något har ändrats under tiden. Kontrollera och försök igen.',
   payload_too_large: 'Det är för mycket att skicka. Korta ner det och försök igen.',
@@ -50,5 +50,5 @@ export const errors: Translation<typeof source> = {
   command_failed: 'Centralenheten kunde inte utföra det. Försök igen.',
   command_superseded: 'Ett nyare kommando ersatte det här.',
   command_unconfirmed:
-    'Kontakten bröts innan centralenheten svarade. Kontrollera läget när du är uppkopplad igen.',
+    'Kontakten bröts innan centralenheten svarade. Kontrollera larmläget när du är online igen.',
 };

@@ -8,7 +8,7 @@ export const health: Translation<typeof source> = {
       title: 'Batteri',
       warning: 'Lågt',
       normalAdvice:
-        'Centralenhetens batteri håller larmet igång vid strömavbrott. Du får en avisering om något batteri går under {{limit}}.',
+        'Centralenhetens batteri håller larmet igång vid strömavbrott. Du får en notis om något batteri går under {{limit}}.',
       warningAdvice:
         'Centralenheten klarar kanske inte ett strömavbrott. Kontrollera att sladden sitter i och byt batteriet om det inte har laddats inom ett dygn.',
       deviceAdvice: 'Byt batteri i: {{names}}.',
@@ -26,7 +26,7 @@ export const health: Translation<typeof source> = {
       label: 'Inne',
       title: 'Temperatur inne',
       warning: 'Frostrisk',
-      normalAdvice: 'Ingen frostrisk. Du får en avisering om ett värde går under {{limit}}.',
+      normalAdvice: 'Ingen frostrisk. Du får en notis om ett värde går under {{limit}}.',
       warningAdvice: 'Rören kan frysa. Kontrollera värmen och att dörrar och fönster är stängda.',
       deviceAdvice: 'Rören kan frysa. Kontrollera värmen vid: {{names}}.',
     },
@@ -46,7 +46,6 @@ export const health: Translation<typeof source> = {
   mainsOff: 'Avbrott',
   spokenSignal: '{{level}} av {{max}} staplar',
   unknown: 'Inget värde',
-  lastKnown: 'Senast känt',
   devices: 'Enheter, lägst först',
   chart: {
     period: 'Period',
@@ -64,8 +63,8 @@ export const health: Translation<typeof source> = {
     empty: 'Inga värden under perioden. Diagrammet fylls på när centralenheten rapporterar.',
   },
   attention: {
-    title_one: '{{count}} sak behöver åtgärdas',
-    title_other: '{{count}} saker behöver åtgärdas',
+    title_one: '{{count}} sak behöver ses över',
+    title_other: '{{count}} saker behöver ses över',
     weakSignal: 'Svag signal',
   },
 };

@@ -14,7 +14,7 @@ export const members: Translation<typeof source> = {
   roleDescriptions: {
     owner: 'Kan göra allt, även överlåta eller radera systemet.',
     admin: 'Kan larma på och av och hantera enheter, inställningar och medlemmar.',
-    arm: 'Kan larma på och av och kalla på hjälp. Får larm och ser kameror.',
+    arm: 'Kan larma på och av och skicka nödlarm. Får larm och ser kameror.',
     viewer: 'Får larm och ser status och kameror. Kan inte ändra något.',
   },
   endDate: {
@@ -75,9 +75,9 @@ export const members: Translation<typeof source> = {
     done: '{{systemName}} har raderats',
   },
   transfer: {
-    title: 'Överlåt ägarskapet',
+    title: 'Överlåt systemet',
     subtitle: 'Välj medlemmen som tar över.',
-    emptyTitle: 'Inga andra medlemmar ännu',
+    emptyTitle: 'Inga andra medlemmar än',
     emptyMessage: 'Bjud först in den nya ägaren. När personen har tackat ja kan du välja hen här.',
     question: 'Göra {{name}} till ägare?',
     message: 'Du blir administratör. Bara den nya ägaren kan lämna tillbaka systemet.',

@@ -11,12 +11,10 @@ export const panelSettings: Translation<typeof source> = {
     entryDelaySec: 'Tid att larma av när en dörr har öppnats ({{min}}–\u2060{{max}}).',
     exitDelaySec: 'Tid att gå ut när du har valt Borta ({{min}}–\u2060{{max}}).',
     sirenSec: 'Hur länge sirenen ljuder vid larm ({{min}}–\u2060{{max}}).',
-    name: 'Namnet står i varje larm, så välj ett som visar vart man ska åka.',
     language: 'För sms och samtal till larmkontakter.',
   },
-  site: 'Plats',
-  siteName: 'Platsens namn',
-  saveSite: 'Uppdatera platsen',
+  site: 'Om systemet',
+  saveSite: 'Uppdatera uppgifterna',
   contacts: {
     title: 'Larmkontakter',
     explanation:
@@ -24,7 +22,6 @@ export const panelSettings: Translation<typeof source> = {
     add: 'Lägg till kontakt',
     edit: 'Larmkontakt',
     label: 'Person eller företag',
-    phone: 'Telefonnummer',
     order: 'Ordning',
     orderHint: 'Nummer 1 kontaktas först.',
     channelHints: {

@@ -9,7 +9,6 @@ export const profile: Translation<typeof source> = {
   unverifiedEmail: 'E-post, inte bekräftad',
   lostPhoneAdvice:
     'Med en e-postadress och ett lösenord kan du logga in även om du blir av med telefonen.',
-  language: 'Språk',
   languageHint: 'Gäller även dina notiser.',
   account: 'Konto',
   password: {

@@ -12,7 +12,7 @@ export const push: Translation<typeof source> = {
   permission: {
     title: 'Få larm på den här telefonen',
     message:
-      'Vakta använder notiser för att direkt meddela dig om inbrott, brand, läckage eller nödlarm, även när appen är stängd. Telefonen ber dig nu att tillåta dem.',
+      'Vakta använder notiser för att meddela dig om inbrott, brand, läcka eller nödlarm, även när appen är stängd. Telefonen ber dig nu att tillåta dem.',
   },
   notices: {
     off: {

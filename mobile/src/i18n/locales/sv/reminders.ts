@@ -14,33 +14,32 @@ export const reminders: Translation<typeof source> = {
     readOnlyHint: 'Ägaren eller en administratör anger plats och radie.',
     positionFailed: 'Din position hittades inte. Försök igen nära ett fönster eller dra kartan.',
     positionBlocked:
-      'Vakta kommer inte åt din exakta plats. Tillåt det i Inställningar eller dra kartan.',
+      'Vakta kommer inte åt din exakta plats. Tillåt det i telefonens inställningar eller dra kartan.',
   },
   leave: {
     title: 'När jag går',
     subtitle: 'Påminn mig att larma på',
     notificationTitle: 'Larma på {{name}}?',
-    body: 'Du har gått och larmet är avlarmat.',
+    body: 'Du har gått och systemet är avlarmat.',
     lastKnownBody:
-      'Du har gått. Vakta kunde inte kontrollera larmet. Senast kända läge är avlarmat.',
-    action: 'Öppna och larma på',
+      'Du har gått. Vakta kunde inte kontrollera systemet. Senast kända läge är avlarmat.',
+    action: 'Öppna för att larma på',
   },
   return: {
-    title: 'När jag återvänder',
+    title: 'När jag kommer tillbaka',
     subtitle: 'Påminn mig att larma av',
     notificationTitle: 'Larma av {{name}}?',
-    body: 'Larmet är på. Larma av innan du går in.',
+    body: 'Systemet är larmat. Larma av innan du går in.',
     lastKnownBody:
-      'Vakta kunde inte kontrollera larmet. Senast kända läge är larmat. Larma av innan du går in.',
-    action: 'Öppna och larma av',
+      'Vakta kunde inte kontrollera systemet. Senast kända läge är larmat. Larma av innan du går in.',
+    action: 'Öppna för att larma av',
   },
   status: {
     ready: 'Påminnelserna är redo',
-    readyDetail: 'Plats: alltid, exakt · Aviseringar på',
+    readyDetail: 'Plats: alltid, exakt · Notiser på',
     off: 'Påminnelserna är av',
     offDetail: 'Slå på en här ovanför. Vakta larmar aldrig på eller av utifrån din plats.',
     allow: 'Tillåt',
-    openSettings: 'Öppna Inställningar',
   },
   blockers: {
     homeLocation: 'Ingen plats är sparad för systemet än.',
@@ -48,7 +47,7 @@ export const reminders: Translation<typeof source> = {
     alwaysPermission:
       'Platsåtkomst måste vara ”Alltid” för att påminnelser ska fungera när appen är stängd.',
     preciseLocation: 'Exakt plats är avstängt för Vakta.',
-    notifications: 'Vakta får inte visa aviseringar.',
+    notifications: 'Vakta får inte visa notiser.',
     regionLimit: 'Telefonen kan bevaka {{max}} platser. Stäng av påminnelser för ett annat system.',
     registration: 'Telefonen kunde inte börja bevaka platsen. Kontrollera platsinställningarna.',
   },
@@ -69,8 +68,8 @@ export const reminders: Translation<typeof source> = {
         'Påminnelser måste fungera med telefonen i fickan. Välj ”Tillåt alltid” i nästa steg.',
     },
     notifications: {
-      title: 'Tillåt aviseringar',
-      message: 'En påminnelse kommer som en avisering i telefonen.',
+      title: 'Tillåt notiser',
+      message: 'En påminnelse kommer som en notis i telefonen.',
     },
   },
   map: {

@@ -11,7 +11,6 @@ export const systems: Translation<typeof source> = {
     emptyMessage: 'Koppla in din Vakta-centralenhet och ha dess etikett till hands.',
     addFirst: 'Lägg till ditt första system',
     entryDelay: 'Inpasseringstid pågår',
-    lastKnown: 'Senast känt',
     openAlarms_one: '{{count}} okvitterat larm',
     openAlarms_other: '{{count}} okvitterade larm',
     accessUntil: 'Din åtkomst upphör {{time}}',
@@ -20,7 +19,8 @@ export const systems: Translation<typeof source> = {
     title: 'Lägg till centralenhet',
     subtitle: 'Centralenheten måste vara påslagen och uppkopplad.',
     name: 'Systemets namn',
-    nameHint: 'Visas i notiser och läses upp i larmsamtal.',
+    nameHint:
+      'Namnet finns med i varje notis, sms och samtal, så välj ett som visar vart man ska åka.',
     submit: 'Lägg till system',
   },
   serial: {
@@ -32,8 +32,7 @@ export const systems: Translation<typeof source> = {
     permissionTitle: 'Använda kameran?',
     permissionMessage: 'Vakta använder kameran bara för att läsa koden på centralenhetens etikett.',
     permissionDenied:
-      'Vakta får inte använda kameran. Tillåt det i Inställningar eller skriv in serienumret.',
-    openSettings: 'Öppna Inställningar',
+      'Vakta får inte använda kameran. Tillåt det i telefonens inställningar eller skriv in serienumret.',
   },
   timeZone: {
     search: 'Sök efter en stad',
@@ -49,7 +48,7 @@ export const systems: Translation<typeof source> = {
     },
     Members: {
       title: 'Medlemmar',
-      subtitle: 'Bjud in personer och välj behörighet',
+      subtitle: 'Bjud in personer och välj deras roller',
     },
     Schedules: {
       title: 'Scheman',

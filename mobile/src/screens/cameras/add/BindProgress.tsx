@@ -76,7 +76,7 @@ export function BindProgress({
           title={title}
           message={t('cameras.add.timeoutMessage')}
         >
-          <Button label={t('cameras.add.retry')} isPending={isRetrying} onPress={onRetry} />
+          <Button label={t('devices.learn.retry')} isPending={isRetrying} onPress={onRetry} />
           {editButton}
         </EmptyState>
       )}

@@ -50,7 +50,7 @@ export function DeviceReadings({ device }: { device: Device }) {
           size={56}
         />
         <Stack gap={0} isFlexible>
-          {!isLive && <Text variant="label">{t('devices.lastKnown')}</Text>}
+          {!isLive && <Text variant="label">{t('common.lastKnownLabel')}</Text>}
           <Text variant="heading" color={tone} aria-live="polite">
             {states.map(({ label }) => label).join(' · ')}
           </Text>

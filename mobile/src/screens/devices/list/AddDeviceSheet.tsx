@@ -28,7 +28,7 @@ export function AddDeviceSheet({ onClose }: { onClose: () => void }) {
           />
           <Row
             leading={<DeviceIcon kind="camera" />}
-            title={t('devices.add.camera')}
+            title={t('cameras.add.title')}
             subtitle={t('devices.add.cameraHint')}
             onPress={() => openScreen('AddCamera')}
           />

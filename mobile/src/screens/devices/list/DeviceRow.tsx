@@ -29,7 +29,7 @@ export const DeviceRow = memo(function DeviceRow({
   const glyphColor = isLive && device.online ? undefined : 'textSecondary';
 
   const details = [...states];
-  if (!isLive) details.unshift({ label: t('devices.lastKnown') });
+  if (!isLive) details.unshift({ label: t('common.lastKnownLabel') });
   if (temperatureC !== null) details.push({ label: formatTemperature(temperatureC) });
 
   const spokenLabels = new Set([

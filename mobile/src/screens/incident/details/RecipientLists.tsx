@@ -53,7 +53,7 @@ export function MemberList({ incident }: { incident: Incident }) {
   if (members.length === 0) return null;
   return (
     <>
-      <SectionLabel title={t('incident.members')} />
+      <SectionLabel title={t('members.title')} />
       <RowGroup>
         {members.map(({ id, name, status, updatedAt }) => (
           <Row
@@ -79,7 +79,9 @@ function AttemptLine({ attempt }: { attempt: Delivery }) {
     <Inline justify="space-between" align="flex-start">
       <Text variant="secondary">
         {joinDetails(
-          t(`incident.attempts.${attempt.purpose === 'resolved' ? 'followUp' : channel}`),
+          attempt.purpose === 'resolved'
+            ? t('incident.followUpSms')
+            : t(`names.contactChannels.${channel}`),
           t(`incident.statuses.${getDeliveryStatus(attempt)}`),
         )}
       </Text>
@@ -96,7 +98,7 @@ export function ContactList({ incident }: { incident: Incident }) {
   const contacts = listContactRecipients(incident);
   return (
     <>
-      <SectionLabel title={t('incident.contacts')} />
+      <SectionLabel title={t('panelSettings.contacts.title')} />
       <RowGroup>
         {contacts.length === 0 && (
           <Row icon="phone-off" tone="neutral" title={t('incident.noContacts')} />
