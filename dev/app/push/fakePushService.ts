@@ -122,6 +122,7 @@ export function createFakePushService({ channel, storage, apiUrl, fetch }: FakeS
     presentNotification: (notification) =>
       showNotification({ ...notification, channel: 'warning' }),
     dismissNotification,
+    dismissAllNotifications: () => updateState(() => ({ notifications: [] })),
   };
 
   return {

@@ -95,6 +95,39 @@ test.each([
   });
 });
 
+describe('a notification that arrives in the foreground', () => {
+  const content = { title: 'Fire alarm', body: 'Kitchen', data: ALARM_DATA };
+  const remoteMessage = { data: { channelId: 'alarm' }, notification: null };
+
+  function emitNotification(trigger) {
+    for (const [listener] of Notifications.addNotificationReceivedListener.mock.calls)
+      listener({ request: { identifier: 'tag', content, trigger } });
+  }
+
+  test('is presented on its channel if it is an FCM data message', () => {
+    emitNotification({ type: 'push', remoteMessage });
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toEqual([
+      [
+        {
+          identifier: 'tag',
+          content: { ...content, sound: true },
+          trigger: { channelId: 'alarm' },
+        },
+      ],
+    ]);
+  });
+
+  test.each([
+    { type: 'push', payload: {} },
+    { type: 'push', remoteMessage: { ...remoteMessage, notification: {} } },
+    { type: 'channel', channelId: 'alarm' },
+    null,
+  ])('is left to the notification handler with trigger %j', (trigger) => {
+    emitNotification(trigger);
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+});
+
 test('reports the launch tap, clears it, and ignores a tap without a system', () => {
   Notifications.getLastNotificationResponse.mockReturnValue({
     notification: createNotification(ALARM_DATA),

@@ -44,7 +44,23 @@ function readData({ request }: Notifications.Notification): NotificationData | n
   return isValid ? (data as unknown as NotificationData) : null;
 }
 
+/**
+ * Android pushes are FCM data messages, which expo-notifications presents only while the app is
+ * in the background. In the foreground it skips the notification handler, so they would be silent.
+ */
+function presentDataMessage({ request }: Notifications.Notification): void {
+  const message = (request.trigger as Notifications.PushNotificationTrigger | null)?.remoteMessage;
+  if (!message?.data.channelId || message.notification) return;
+  const { title, body, data } = request.content;
+  void Notifications.scheduleNotificationAsync({
+    identifier: request.identifier,
+    content: { title, body, data, sound: true },
+    trigger: { channelId: message.data.channelId },
+  });
+}
+
 export function createExpoPushService(): PushService {
+  Notifications.addNotificationReceivedListener(presentDataMessage);
   Notifications.setNotificationHandler({
     handleNotification: async (notification) => ({
       shouldShowBanner: true,
@@ -145,5 +161,6 @@ export function createExpoPushService(): PushService {
     },
 
     dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+    dismissAllNotifications: () => Notifications.dismissAllNotificationsAsync(),
   };
 }

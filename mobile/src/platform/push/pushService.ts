@@ -41,4 +41,5 @@ export interface PushService {
   addTapListener(listener: (data: NotificationData) => void): RemoveListener;
   presentNotification(notification: LocalNotification): Promise<void>;
   dismissNotification(id: string): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
 }
