@@ -31,7 +31,6 @@ export const accountsApi = baseApi.injectEndpoints({
         'POST',
         '/auth/password-reset/confirm',
       ),
-      signOut: defineMutation<void, void>('POST', '/auth/sign-out'),
       signOutOthers: defineMutation<void, void>('POST', '/auth/sign-out-others'),
       updateUser: defineMutation<User, UpdateUserRequest>('PATCH', '/me'),
       deleteAccount: defineMutation<void, void>('DELETE', '/me'),

@@ -16,6 +16,13 @@ export interface ApiError {
   details?: ErrorDetails;
 }
 
+const TRANSIENT_CODES: ApiErrorCode[] = [
+  'network_error',
+  'service_unavailable',
+  'internal_error',
+  'command_unconfirmed',
+];
+
 const KNOWN_CODES = new Set<unknown>([...Object.keys(ERROR_STATUS), ...CLIENT_ERROR_CODES]);
 
 /** Reads any rejection value. One without a known code gets `fallbackCode`. */
@@ -27,7 +34,7 @@ export function toApiError(
   return KNOWN_CODES.has(code) ? { code, details } : { code: fallbackCode };
 }
 
-/** True if the request may or may not have been executed. */
-export function isUnreachableError({ code }: ApiError): boolean {
-  return code === 'network_error' || code === 'service_unavailable';
+/** True if the request may or may not have been executed, and a retry may succeed. */
+export function isTransientError({ code }: ApiError): boolean {
+  return TRANSIENT_CODES.includes(code);
 }

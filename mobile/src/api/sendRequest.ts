@@ -48,7 +48,8 @@ export async function sendRequest<Data = unknown>(
 
   // A response to an earlier session must neither end nor fill the current one.
   if (token !== (await tokenStore.getToken())) return { error: { code: 'invalid_session' } };
-  if (!error && (data || meta?.request.method !== 'GET')) return { data: data as Data };
+  const isBodyOptional = meta?.request.method !== 'GET' && meta?.response?.status !== 200;
+  if (!error && (data || isBodyOptional)) return { data: data as Data };
   // Includes responses that are not the backend's JSON, such as a captive portal's page.
   if (typeof error?.status !== 'number') return { error: { code: 'network_error' } };
 

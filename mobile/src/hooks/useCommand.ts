@@ -8,7 +8,6 @@ import { useSystemStatus } from './useSystemStatus';
 import { useToast } from './useToast';
 
 interface CommandOptions {
-  idempotencyKey?: string;
   /** The errors that the caller presents itself. Every other error shows a toast. */
   handledErrors?: ApiErrorCode[] | 'all';
 }
@@ -23,10 +22,10 @@ export function useCommand() {
   const sendCommand = useCallback(
     async (
       request: CommandRequest,
-      { idempotencyKey, handledErrors = [] }: CommandOptions = {},
+      { handledErrors = [] }: CommandOptions = {},
     ): Promise<ApiResult<Command>> => {
       setPendingRequest(request);
-      const result = await executeCommand(runtime, systemId, request, idempotencyKey);
+      const result = await executeCommand(runtime, systemId, request);
       setPendingRequest((newestRequest) => (newestRequest === request ? null : newestRequest));
       if (result.error && handledErrors !== 'all' && !handledErrors.includes(result.error.code)) {
         showError(result.error);

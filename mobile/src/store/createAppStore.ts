@@ -20,7 +20,7 @@ export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAct
 export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
 
 export function createAppStore(dependencies: ApiDependencies) {
-  const { storage, crashReporter } = dependencies.services;
+  const { crashReporter } = dependencies.services;
   const extraArgument: ThunkDependencies = {
     ...dependencies,
     systemListRequests: { sentCount: 0, lastStoredNumber: 0 },
@@ -29,7 +29,7 @@ export function createAppStore(dependencies: ApiDependencies) {
     onError: (error) => crashReporter.reportError(error),
   });
   const store = configureStore({
-    reducer: persistReducer(createPersistConfig(storage), rootReducer),
+    reducer: persistReducer(createPersistConfig(dependencies.services), rootReducer),
     middleware: (getDefaultMiddleware) =>
       // Both checks would traverse every cached status and history page on each poll.
       getDefaultMiddleware({

@@ -1,5 +1,5 @@
 import { createMigrate, type MigrationManifest, type PersistConfig } from 'redux-persist';
-import type { KeyValueStorage } from '../platform/platformServices';
+import type { DeviceService, PlatformServices } from '../platform/platformServices';
 import type { RootState } from './rootReducer';
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
@@ -20,11 +20,30 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
 const STORED_STATE_VERSION = 1;
 const MIGRATIONS: MigrationManifest = {};
 
-export function createPersistConfig(storage: KeyValueStorage): PersistConfig<RootState> {
+function waitForForeground(device: DeviceService): Promise<void> {
+  return new Promise((resolve) => {
+    if (device.isInForeground()) resolve();
+    else device.addForegroundListener((isInForeground) => isInForeground && resolve());
+  });
+}
+
+export function createPersistConfig({
+  storage,
+  device,
+}: PlatformServices): PersistConfig<RootState> {
   return {
     key: 'vakta',
     version: STORED_STATE_VERSION,
-    storage,
+    storage: {
+      ...storage,
+      // An iPhone's files are unreadable before its first unlock, and redux-persist overwrites
+      // the stored state after a failed read, which would sign the user out.
+      getItem: (key: string) =>
+        storage.getItem(key).catch(async () => {
+          await waitForForeground(device);
+          return storage.getItem(key);
+        }),
+    },
     whitelist: PERSISTED_SLICES,
     migrate: createMigrate(MIGRATIONS),
     // After the default timeout, a slow read would be overwritten with the initial state.

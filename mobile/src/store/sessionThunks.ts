@@ -12,13 +12,15 @@ export function startSession({ token, user }: SessionResponse): AppThunk<Promise
   };
 }
 
-/** Deletes the token and all of the user's state from this phone. Sends no request. */
+/** Deletes the user's token, state and notifications from this phone. Sends no request. */
 export function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStore, services }) => {
     const tokenRemoval = tokenStore.clearToken();
     dispatch(signedOut());
     dispatch(baseApi.util.resetApiState());
-    await tokenRemoval.catch(services.crashReporter.reportError);
+    await Promise.all([tokenRemoval, services.push.dismissAllNotifications()]).catch(
+      services.crashReporter.reportError,
+    );
   };
 }
 

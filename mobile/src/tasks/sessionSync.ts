@@ -4,8 +4,9 @@ import type { TokenStore } from '../api/tokenStore';
 import type { AppRuntime, StoreContext } from '../appRuntime';
 import { foregroundChanged, selectIsInForeground, selectIsOffline } from '../store/connectionSlice';
 import type { RootState } from '../store/rootReducer';
-import { selectIsSignedIn } from '../store/sessionSlice';
+import { selectIsSignedIn, signedIn } from '../store/sessionSlice';
 import { endSession, fetchUser } from '../store/sessionThunks';
+import { retrySignOut } from '../store/signOutThunks';
 import { fetchSystems } from '../store/systemThunks';
 import { toastShown } from '../store/toastSlice';
 
@@ -25,12 +26,15 @@ export function addActivationListener(
   });
 }
 
-/** Drops a stored user whose token is gone, as after restoring a backup to another phone. */
+/**
+ * Drops a user without a token, as after restoring a backup to another phone, and a token without
+ * a user, which outlives a reinstall on iOS and would block signing in if it is unreadable.
+ */
 export async function restoreSession(
   { store }: StoreContext,
   tokenStore: TokenStore,
 ): Promise<void> {
-  if (!selectIsSignedIn(store.getState())) return;
+  if (!selectIsSignedIn(store.getState())) return tokenStore.clearToken().catch(() => {});
   const token = await tokenStore.getToken().catch(() => undefined);
   if (token === null) await store.dispatch(endSession());
 }
@@ -58,6 +62,15 @@ export function startSessionSync(runtime: AppRuntime): void {
       void dispatch(endSession());
       dispatch(toastShown({ error: { code: 'invalid_session' } }));
     },
+  });
+
+  startListening({
+    predicate: (action) =>
+      signedIn.match(action) || (foregroundChanged.match(action) && action.payload),
+    effect: () => store.dispatch(retrySignOut()),
+  });
+  services.device.addConnectivityListener((isConnected) => {
+    if (isConnected) void store.dispatch(retrySignOut());
   });
 
   void runtime.ready.then(() => {

@@ -71,6 +71,17 @@ test('never sends after the user has closed the screen', async () => {
   expect(getCommandRequests()).toHaveLength(requestCount);
 });
 
+test('aborts a hanging request when the user stops trying', async () => {
+  const { services } = await renderDashboard();
+  const fetchSpy = jest.spyOn(services, 'fetch');
+  server.addRoute(COMMAND_ROUTE, () => new Promise(() => {}));
+  await completeHold();
+  await advanceTime(4);
+  await pressButton('Stop trying');
+  const requests = fetchSpy.mock.calls.flat().filter(({ method }) => method === 'POST');
+  expect(requests.map(({ signal }) => signal.aborted)).toEqual([true, true]);
+});
+
 test('never sends in the background, and asks again after a long absence', async () => {
   const app = await renderDashboard();
   const restoreRoute = server.failRequests(COMMAND_ROUTE, 'service_unavailable');

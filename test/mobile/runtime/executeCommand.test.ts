@@ -4,6 +4,7 @@ import { advanceTime, server, startRuntime, waitUntilSettled } from '../support'
 
 const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
 const ARM_HOME = { action: 'arm', payload: { mode: 'home' } };
+const DISARM = { action: 'disarm', payload: {} };
 
 async function openSystem() {
   const scenario = server.createScenario();
@@ -100,4 +101,63 @@ test('attempts an emergency although the last poll failed', async () => {
   const outcome = sendCommand({ action: 'emergency', payload: {} });
   await waitUntilSettled();
   expect(outcome.data.status).toBe('done');
+});
+
+test('resends a disarm whose request hangs, as after a change of network', async () => {
+  const { panel, sendCommand } = await openSystem();
+  const removeRoute = server.addRoute(COMMAND_ROUTE, () => new Promise(() => removeRoute()));
+  const outcome = sendCommand(DISARM);
+  await advanceTime(3.5);
+  expect(outcome.data?.status).toBe('done');
+  expect(panel.receivedCommands).toHaveLength(1);
+});
+
+test('executes a resent disarm once on a slow connection', async () => {
+  const { panel, sendCommand } = await openSystem();
+  server.delayRequests(COMMAND_ROUTE, 7000);
+  const outcome = sendCommand(DISARM);
+  await advanceTime(7.5);
+  expect(outcome.data?.status).toBe('done');
+  await advanceTime(20);
+  expect(panel.receivedCommands).toHaveLength(1);
+});
+
+test('never resends an arm request after a disarm', async () => {
+  const { panel, sendCommand } = await openSystem();
+  const removeRoute = server.addRoute(COMMAND_ROUTE, async () => {
+    removeRoute();
+    await new Promise((resolve) => setTimeout(resolve, 2000));
+    throw new TypeError('Network request failed');
+  });
+  const armOutcome = sendCommand(ARM_HOME);
+  await advanceTime(1);
+  sendCommand(DISARM);
+  await advanceTime(20);
+  expect(armOutcome.error?.code).toBe('command_superseded');
+  expect(panel.receivedCommands).toMatchObject([{ action: 'disarm' }]);
+});
+
+test.each([
+  ['no response', () => new Promise(() => {})],
+  ['an empty response', () => new Response('')],
+  ["a proxy's error page", () => new Response('<h1>Gateway Timeout</h1>', { status: 504 })],
+])('reports an unknown outcome after %s, and sends nothing later', async (_case, handleRequest) => {
+  const { sendCommand } = await openSystem();
+  server.addRoute(COMMAND_ROUTE, handleRequest);
+  const outcome = sendCommand(DISARM);
+  await advanceTime(12.5);
+  expect(outcome.error?.code).toBe('command_unconfirmed');
+  const requestCount = server.getRequests(COMMAND_ROUTE).length;
+  await advanceTime(30);
+  expect(server.getRequests(COMMAND_ROUTE)).toHaveLength(requestCount);
+});
+
+test('does not report a failure when reading the pending command gives a 500', async () => {
+  const { sendCommand } = await openSystem();
+  const restoreRoute = server.failRequests('GET /systems/:systemId/commands/:id', 'internal_error');
+  const outcome = sendCommand(ARM_HOME);
+  await advanceTime(1);
+  restoreRoute();
+  await advanceTime(2);
+  expect(outcome).toMatchObject({ data: { status: 'done' }, armMode: 'home' });
 });

@@ -1,7 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { endSession, startSession } from '../../../mobile/src/store/sessionThunks';
 import { STORED_STATE_KEY, STORED_TOKEN_KEY } from '../../support/storedSession';
-import { advanceTime, renderApp, server, waitUntilSettled } from '../support';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  server,
+  startRuntime,
+  waitUntilSettled,
+} from '../support';
 
 const findKeysContaining = ({ storedValues }, text) =>
   [...storedValues].filter(([, value]) => value.includes(text)).map(([key]) => key);
@@ -66,6 +74,62 @@ test('stays signed in while secure storage is unreadable', async () => {
   readSpy.mockRestore();
   await advanceTime(1);
   expect(screen.getByText(scenario.name)).toBeOnTheScreen();
+});
+
+test('signs in although a leftover token is unreadable', async () => {
+  const { members, name } = server.createScenario();
+  await renderApp({
+    configurePhone({ services }) {
+      services.secureStorage.getItem = () => Promise.reject(new Error('decryption failed'));
+    },
+  });
+  await fillField('Email', members.owner.user.email);
+  await fillField('Password', 'vakta-test');
+  await pressButton('Sign in');
+  expect(await screen.findByText(name)).toBeOnTheScreen();
+});
+
+test('keeps the stored state when a background launch cannot read it', async () => {
+  const scenario = server.createScenario();
+  let readSpy;
+  const app = startRuntime({
+    scenario,
+    isInForeground: false,
+    configurePhone({ services }) {
+      readSpy = jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('locked'));
+    },
+  });
+  await advanceTime(1);
+  readSpy.mockRestore();
+  app.setForeground(true);
+  await advanceTime(1);
+  expect(app.runtime.store.getState().session.user?.id).toBe(scenario.members.owner.userId);
+});
+
+test('ends the backend session of an offline sign-out once it is reachable', async () => {
+  const member = server.createUser();
+  const headers = { Authorization: `Bearer ${member.token}` };
+  const app = await renderApp({ member, route: 'Profile' });
+  const restoreRequests = server.dropRequests();
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+
+  const restartedApp = await app.restartApp();
+  restoreRequests();
+  restartedApp.setConnected(true);
+  await waitUntilSettled();
+  expect((await server.fetch('http://127.0.0.1/api/v1/me', { headers })).status).toBe(401);
+  expect(findKeysContaining(restartedApp, member.token)).toEqual([]);
+});
+
+test("removes the user's notifications from the phone on sign-out", async () => {
+  const scenario = server.createScenario();
+  const app = await renderApp({ scenario });
+  const data = { type: 'alarm', systemId: scenario.systemId };
+  await act(() => app.services.push.showNotification({ id: 'alarm', channel: 'alarm', data }));
+  await dispatchAction(app, endSession());
+  expect(app.services.push.getNotifications()).toEqual([]);
 });
 
 test('opens signed out when the stored state has lost its token', async () => {

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { accountsApi } from '../../api/accountsApi';
-import { toApiError } from '../../api/apiError';
 import { RowGroup } from '../../components';
 import { useAppDispatch, useToast } from '../../hooks';
 import { endSession } from '../../store/sessionThunks';
+import { signOut } from '../../store/signOutThunks';
 import { ConfirmedActionRow } from '../shared/ConfirmedActionRow';
 
 export function AccountActions() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const [signOut] = accountsApi.useSignOutMutation();
   const [signOutOthers] = accountsApi.useSignOutOthersMutation();
   const [deleteAccount] = accountsApi.useDeleteAccountMutation();
 
@@ -22,11 +21,7 @@ export function AccountActions() {
         question={t('profile.signOut.question')}
         message={t('profile.signOut.message')}
         onConfirm={async () => {
-          // The phone forgets the token even if the backend is unreachable.
-          const { error } = await signOut();
-          await dispatch(endSession());
-          if (error && toApiError(error).code !== 'invalid_session')
-            showToast(t('profile.signOut.offline'), 'warning');
+          if (!(await dispatch(signOut()))) showToast(t('profile.signOut.offline'), 'warning');
         }}
       />
       <ConfirmedActionRow

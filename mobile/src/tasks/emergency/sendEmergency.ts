@@ -1,4 +1,4 @@
-import { isUnreachableError, type ApiError } from '../../api/apiError';
+import { isTransientError, type ApiError } from '../../api/apiError';
 import type { AppRuntime } from '../../appRuntime';
 import { selectIsInForeground } from '../../store/connectionSlice';
 import { executeCommand } from '../executeCommand';
@@ -14,7 +14,7 @@ export type EmergencyOutcome =
 interface EmergencyOptions {
   systemId: string;
   idempotencyKey: string;
-  /** Stops further attempts. */
+  /** Aborts the current attempt and stops further ones. */
   signal: AbortSignal;
   onRetry: () => void;
 }
@@ -31,10 +31,10 @@ export async function sendEmergency(
       runtime,
       systemId,
       { action: 'emergency', payload: {} },
-      idempotencyKey,
+      { idempotencyKey, signal },
     );
     if (data?.incidentId) return { status: 'sent', incidentId: data.incidentId };
-    if (error && !isUnreachableError(error) && error.code !== 'internal_error') {
+    if (error && !isTransientError(error)) {
       return { status: 'stopped', error };
     }
     onRetry();

@@ -1,5 +1,5 @@
 import type { PushTokenRequest } from '@vakta/core';
-import { isUnreachableError } from '../../api/apiError';
+import { isTransientError } from '../../api/apiError';
 import { sendRequest, type ApiResult } from '../../api/sendRequest';
 import type { AppRuntime } from '../../appRuntime';
 import type { AppThunk } from '../../store/createAppStore';
@@ -26,7 +26,7 @@ async function registerToken(
   if (!error) return 'on';
   // The backend keeps an earlier registration while this phone cannot reach it.
   const isStillRegistered =
-    !rotatedToken && isUnreachableError(error) && selectPushStatus(store.getState()) === 'on';
+    !rotatedToken && isTransientError(error) && selectPushStatus(store.getState()) === 'on';
   return isStillRegistered ? 'on' : 'failed';
 }
 
