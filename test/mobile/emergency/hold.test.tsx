@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { advanceTime, pressButton, renderApp, server } from '../support';
@@ -58,10 +58,40 @@ test.each(['background', 'inactive'])(
   },
 );
 
-test('asks a screen reader user for confirmation', async () => {
+describe('finger movement', () => {
+  const [TOUCHES_DOWN, TOUCHES_MOVE] = [1, 2];
+
+  function emitTouch(eventType, { y, absoluteY }) {
+    const { handlerTag } = getByGestureTestId('emergency-hold');
+    const allTouches = [{ id: 0, x: 80, y, absoluteX: 195, absoluteY }];
+    act(() =>
+      DeviceEventEmitter.emit('onGestureHandlerEvent', { handlerTag, eventType, allTouches }),
+    );
+  }
+
+  test.each([
+    ['a banner moves the button from under a trembling finger', { y: -40, absoluteY: 503 }, 1],
+    ['the finger drags away', { y: 140, absoluteY: 560 }, 0],
+  ])('when %s (%j), the hold sends %i requests', async (_case, touch, expectedCount) => {
+    await renderApp({ scenario: server.createScenario() });
+    emitTouch(TOUCHES_DOWN, { y: 80, absoluteY: 500 });
+    await startHold();
+    emitTouch(TOUCHES_MOVE, touch);
+    // The iOS recognizer compares `maxDist` with the movement in the view's coordinates.
+    expect(getByGestureTestId('emergency-hold').config.maxDist).toBeGreaterThan(
+      Math.abs(touch.y - 80),
+    );
+    await finishHold();
+    expect(getCommandRequests()).toHaveLength(expectedCount);
+  });
+});
+
+test.each([
+  ['TalkBack', 'accessibilityAction', { actionName: 'activate' }],
+  ['VoiceOver', 'accessibilityTap', {}],
+])('asks a %s user for confirmation', async (_screenReader, eventName, nativeEvent) => {
   await renderApp({ scenario: server.createScenario() });
-  const activateButton = () =>
-    fireEvent(getButton(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  const activateButton = () => fireEvent(getButton(), eventName, { nativeEvent });
   activateButton();
   await pressButton('Cancel');
   expect(getCommandRequests()).toHaveLength(0);

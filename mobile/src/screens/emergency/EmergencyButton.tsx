@@ -50,6 +50,8 @@ export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButton
           aria-label={t(`emergency.${wording}.buttonLabel`)}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={() => setIsConfirming(true)}
+          // VoiceOver does not send `activate`; without this handler it simulates a short touch.
+          onAccessibilityTap={() => setIsConfirming(true)}
           onPress={(event) => setIsConfirming(!isPointerPress(event))}
           style={styles.target}
         >

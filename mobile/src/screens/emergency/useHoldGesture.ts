@@ -1,18 +1,20 @@
 import * as Haptics from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-gesture-handler';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
 export const HOLD_DURATION_SEC = 3;
 /** Tolerates a trembling finger. */
 const MAX_DRAG_DISTANCE = 40;
+const UNLIMITED_DISTANCE = 10_000;
 
 type HoldPhase = 'idle' | 'holding' | 'completed' | 'cancelled';
 
 /** Holds the gesture and its state outside React, so that no render can restart a hold. */
 function createHoldRecognizer() {
   let isHolding = false;
+  let firstTouch: TouchData | undefined;
   let reportPhase: (phase: HoldPhase) => void = () => {};
 
   function startHold() {
@@ -26,14 +28,28 @@ function createHoldRecognizer() {
     reportPhase(outcome);
   }
 
+  function recordFirstTouch({ allTouches }: GestureTouchEvent) {
+    firstTouch = allTouches[0];
+  }
+
+  function cancelOnDrag({ allTouches: [touch] }: GestureTouchEvent) {
+    if (!touch || !firstTouch) return;
+    const { absoluteX, absoluteY } = firstTouch;
+    const distance = Math.hypot(touch.absoluteX - absoluteX, touch.absoluteY - absoluteY);
+    if (distance > MAX_DRAG_DISTANCE) endHold('cancelled');
+  }
+
   const gesture = Gesture.LongPress()
     .withTestId('emergency-hold')
     .minDuration(HOLD_DURATION_SEC * 1000)
-    .maxDistance(MAX_DRAG_DISTANCE)
-    // An alarm that arrives during the hold moves the button from under the finger.
+    // An alarm or banner that appears during the hold moves the button from under the finger.
+    // iOS counts that towards `maxDistance`, so `cancelOnDrag` measures in window coordinates.
+    .maxDistance(UNLIMITED_DISTANCE)
     .shouldCancelWhenOutside(false)
     .runOnJS(true)
     // The worklets compiler captures these callbacks' variables by value, so they only delegate.
+    .onTouchesDown((event) => recordFirstTouch(event))
+    .onTouchesMove((event) => cancelOnDrag(event))
     .onBegin(() => startHold())
     .onStart(() => endHold('completed'))
     .onFinalize(() => endHold('cancelled'));
