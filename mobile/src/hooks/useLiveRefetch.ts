@@ -1,21 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { isTransientError, toApiError } from '../api/apiError';
+import { useRetryTimer } from './useRetryTimer';
 import { useSystemStatus } from './useSystemStatus';
 
 interface Query {
   isUninitialized: boolean;
   isFetching: boolean;
+  error?: unknown;
   refetch: () => unknown;
 }
 
 /**
- * Refetches `query` after each write to the screen's system, while the screen is focused.
+ * Refetches `query` after each write to the screen's system and after a transient failure, while
+ * the screen is focused.
  * RTK Query ignores a refetch during a request, so that one waits for the response.
  */
-export function useLiveRefetch({ isUninitialized, isFetching, refetch }: Query): void {
+export function useLiveRefetch({ isUninitialized, isFetching, error, refetch }: Query): void {
   const { version } = useSystemStatus();
   const canRefetch = useIsFocused() && !isUninitialized && !isFetching;
   const requestedVersion = useRef(version);
+  useRetryTimer(canRefetch && !!error && isTransientError(toApiError(error)), refetch);
 
   useEffect(() => {
     if (!canRefetch || requestedVersion.current === version) return;

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useGetCameraStreamQuery } from '../../../api/camerasApi';
 import { Button, ButtonRow } from '../../../components';
 import { useAppSelector, useFormatters, useServerNow, useToast } from '../../../hooks';
+import { useRetryTimer } from '../../../hooks/useRetryTimer';
 import { selectIsInForeground } from '../../../store/connectionSlice';
 import { VideoFrame } from '../VideoFrame';
 import { StreamPlayer } from './StreamPlayer';
-import { useRetryTimer } from './useRetryTimer';
 import { VideoNotice } from './VideoNotice';
 
 const URL_RENEWAL_MARGIN_MS = 60_000;
