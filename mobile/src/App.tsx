@@ -11,7 +11,6 @@ import type { AppRuntime } from './appRuntime';
 import { RuntimeContext } from './hooks/useRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/shared/CrashScreen';
-import { ToastHost } from './screens/shared/ToastHost';
 import { systemCacheCleared } from './store/systemsSlice';
 import { AppThemeProvider, FONT_ASSETS } from './theme';
 
@@ -49,7 +48,6 @@ export function App({ runtime, initialState, children }: AppProps) {
                   onReset={() => runtime.store.dispatch(systemCacheCleared())}
                 >
                   <RootNavigator initialState={initialState} />
-                  <ToastHost />
                 </ErrorBoundary>
                 {children}
               </AppThemeProvider>

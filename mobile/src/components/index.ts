@@ -14,6 +14,7 @@ export { ARM_MODE_APPEARANCE, FAULT_ICONS, INCIDENT_ICONS } from './events/appea
 export { EventRow } from './events/EventRow';
 export { Banner } from './feedback/Banner';
 export { ConfirmationSheet, PermissionSheet } from './feedback/ConfirmationSheet';
+export { OverlayHost } from './feedback/overlays';
 export { Sheet } from './feedback/Sheet';
 export { Spinner } from './feedback/Spinner';
 export { EmptyState, ErrorState, LoadingState } from './feedback/states';

@@ -6,9 +6,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { OverlayHost } from '../components';
 import { useAppSelector, useRuntime } from '../hooks';
 import { AUTH_SCREENS } from '../screens/auth/routes';
 import type { StackRoutes } from '../screens/routeTypes';
+import { ToastHost } from '../screens/shared/ToastHost';
 import type { RootState } from '../store/rootReducer';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { useTheme } from '../theme';
@@ -17,6 +19,7 @@ import { getRouteSystemId, SystemScope } from './SystemScope';
 import { usePendingTarget } from './usePendingTarget';
 
 const Stack = createNativeStackNavigator();
+const TOAST_HOST = <ToastHost />;
 
 /** A cold start opens the last system's Dashboard, so that disarming takes one tap. */
 function getColdStartState({ systems: { lastSystemId } }: RootState): InitialState | undefined {
@@ -53,21 +56,28 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
-  usePendingTarget(navigation, isReady && isSignedIn);
+  // Leaving the Emergency screen stops its retries, so a tapped notification waits for it.
+  const [isEmergencyOpen, setIsEmergencyOpen] = useState(false);
+  const isOpeningTarget = usePendingTarget(navigation, isReady && isSignedIn && !isEmergencyOpen);
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={useNavigationTheme()}
-      initialState={initialState ?? getColdStartState(store.getState())}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-        {Object.entries(isSignedIn ? SIGNED_IN_SCREENS : AUTH_SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <OverlayHost toast={TOAST_HOST} shouldClose={isOpeningTarget}>
+      <NavigationContainer
+        ref={navigation}
+        theme={useNavigationTheme()}
+        initialState={initialState ?? getColdStartState(store.getState())}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
+        onStateChange={(state) => setIsEmergencyOpen(state?.routes.at(-1)?.name === 'Emergency')}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+          {Object.entries(isSignedIn ? SIGNED_IN_SCREENS : AUTH_SCREENS).map(
+            ([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component as ComponentType} />
+            ),
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OverlayHost>
   );
 }

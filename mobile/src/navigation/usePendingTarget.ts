@@ -29,21 +29,24 @@ function findDetailRoute(target: NotificationData, devices: Device[]): Route | u
 }
 
 function openSystem(navigation: Navigation, systemId: string, detailRoute?: Route): void {
-  const isOpen = navigation
-    .getRootState()
-    ?.routes.some((route) => route.name === 'System' && getRouteSystemId(route) === systemId);
+  const openRoutes = navigation.getRootState()?.routes ?? [];
+  const isOpen = openRoutes.some(
+    (route) => route.name === 'System' && getRouteSystemId(route) === systemId,
+  );
   if (!isOpen) {
     const routes = [{ name: 'SystemList' }, { name: 'System', params: { systemId } }];
     navigation.resetRoot({ routes: detailRoute ? [...routes, detailRoute] : routes });
   } else if (detailRoute) {
-    navigation.dispatch({ type: 'NAVIGATE', payload: detailRoute });
+    // NAVIGATE would reuse an open screen with its state, such as the selected camera.
+    const type = openRoutes.at(-1)?.name === detailRoute.name ? 'REPLACE' : 'PUSH';
+    navigation.dispatch({ type, payload: detailRoute });
   } else {
     navigation.dispatch(StackActions.popTo('System', { systemId, screen: 'Dashboard' }));
   }
 }
 
-/** Opens the tapped notification's screen as soon as `isEnabled`. */
-export function usePendingTarget(navigation: Navigation, isEnabled: boolean): void {
+/** Opens the tapped notification's screen as soon as `isEnabled`. True while it does so. */
+export function usePendingTarget(navigation: Navigation, isEnabled: boolean): boolean {
   const { store } = useRuntime();
   const pendingTarget = useAppSelector((state) => state.pendingTarget);
 
@@ -74,4 +77,6 @@ export function usePendingTarget(navigation: Navigation, isEnabled: boolean): vo
     void openTarget(pendingTarget);
     return () => controller.abort();
   }, [pendingTarget, isEnabled, navigation, store]);
+
+  return pendingTarget !== null && isEnabled;
 }

@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { notificationTapped } from '../../../mobile/src/store/pendingTargetSlice';
-import { fillField, pressButton, renderApp, server, waitUntilSettled } from '../support';
+import { COMMAND_ROUTE, completeHold } from '../emergency/holdGesture';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  server,
+  waitUntilSettled,
+} from '../support';
 
 async function tapNotification({ runtime }, data) {
   await act(async () => runtime.store.dispatch(notificationTapped(data)));
@@ -85,3 +93,42 @@ test.each(['emergency', 'activity', 'resolved'])(
     expect(screen.getByTestId('incident-screen')).toBeOnTheScreen();
   },
 );
+
+test('closes a sheet that would cover the target', async () => {
+  const scenario = server.createScenario();
+  const app = await renderApp({ scenario, route: 'Profile' });
+  await pressButton('Sign out');
+  await tapNotification(app, raiseAlarm(scenario));
+  expect(screen.getByTestId('incident-screen')).toBeOnTheScreen();
+  expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+});
+
+test("opens the alarm's camera while another camera is open", async () => {
+  const scenario = server.createScenario({ hasCamera: true });
+  const { camera, smokeDetector } = scenario.devices;
+  server.addRoute('GET /systems/:systemId/status', async (_request, callNextHandler) => {
+    const status = await callNextHandler();
+    const otherCamera = { ...status.devices.find(({ id }) => id === camera.id), id: 'other' };
+    const devices = [
+      ...status.devices,
+      { ...otherCamera, name: 'Stove', room: smokeDetector.room },
+    ];
+    return { ...status, devices };
+  });
+  const app = await renderApp({ scenario, route: 'Camera', params: { deviceId: camera.id } });
+  await tapNotification(app, raiseAlarm(scenario));
+  expect(screen.getByRole('heading', { name: 'Stove' })).toBeOnTheScreen();
+});
+
+test('keeps sending an unconfirmed emergency, and opens the target afterwards', async () => {
+  const scenario = server.createScenario();
+  const app = await renderApp({ scenario });
+  const restoreRoute = server.dropRequests(COMMAND_ROUTE);
+  await completeHold();
+  await tapNotification(app, { type: 'entry_delay', systemId: scenario.systemId });
+  restoreRoute();
+  await advanceTime(3);
+  await waitUntilSettled();
+  expect(scenario.panel.system.incidents).toMatchObject([{ kind: 'emergency' }]);
+  expect(screen.getByTestId('dashboard-screen')).toBeOnTheScreen();
+});

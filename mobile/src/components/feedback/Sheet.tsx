@@ -1,14 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { LAYOUT, useTheme } from '../../theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Inline, Stack } from '../layout/Stack';
+import { Overlay } from './overlays';
 
 const Panel = styled.View<{ $bottomInset: number }>`
   flex-shrink: 1;
@@ -34,57 +33,47 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   // Unmounting skips the exit animation, during which the modal would swallow taps.
   if (!isVisible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-      aria-label={title}
-    >
-      <Portal.Host>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, { paddingTop: insets.top + 28 }]}
-        >
-          <Panel $bottomInset={insets.bottom}>
-            <Inline
-              justify="space-between"
-              style={{ paddingLeft: 20, paddingRight: 8, paddingTop: 12 }}
-            >
-              <Text variant="heading" role="heading" aria-level={2} style={{ paddingVertical: 8 }}>
-                {title}
-              </Text>
-              <IconButton icon="x" label={t('components.close')} onPress={onClose} />
-            </Inline>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ gap: 12, paddingHorizontal: 20, paddingVertical: 4 }}
-            >
-              {!!message && <Text color="textSecondary">{message}</Text>}
-              {children}
-            </ScrollView>
-            {!!footer && (
-              <Stack gap={8} style={{ paddingHorizontal: 20, paddingTop: 16 }}>
-                {footer}
-              </Stack>
-            )}
-          </Panel>
-        </KeyboardAvoidingView>
-        {/* Last in order, so that the initial focus goes to the panel. */}
-        <Pressable
-          onPress={() => onClose()}
-          aria-hidden
-          tabIndex={-1}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
-      </Portal.Host>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + 28 }]}
+      >
+        <Panel $bottomInset={insets.bottom}>
+          <Inline
+            justify="space-between"
+            style={{ paddingLeft: 20, paddingRight: 8, paddingTop: 12 }}
+          >
+            <Text variant="heading" role="heading" aria-level={2} style={{ paddingVertical: 8 }}>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('components.close')} onPress={onClose} />
+          </Inline>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ gap: 12, paddingHorizontal: 20, paddingVertical: 4 }}
+          >
+            {!!message && <Text color="textSecondary">{message}</Text>}
+            {children}
+          </ScrollView>
+          {!!footer && (
+            <Stack gap={8} style={{ paddingHorizontal: 20, paddingTop: 16 }}>
+              {footer}
+            </Stack>
+          )}
+        </Panel>
+      </KeyboardAvoidingView>
+      {/* Last in order, so that the initial focus goes to the panel. */}
+      <Pressable
+        onPress={() => onClose()}
+        aria-hidden
+        tabIndex={-1}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+    </Overlay>
   );
 }
 

@@ -44,7 +44,12 @@ export function ReminderControls() {
     dispatch(reminderUpdated({ systemId, direction, isEnabled }));
     if (isEnabled) setIsExplaining(!(await prompts.startPrompts()));
   }
-  const blockerList = <BlockerList blockers={blockers} onAllow={prompts.startPrompts} />;
+  function restartPrompts(): void {
+    setIsExplaining(false);
+    void prompts.startPrompts();
+  }
+
+  const blockerList = <BlockerList blockers={blockers} onAllow={restartPrompts} />;
 
   return (
     <>
