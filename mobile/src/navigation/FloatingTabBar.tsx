@@ -15,6 +15,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 const Bar = styled.View`
+  position: relative;
   flex-direction: row;
   height: ${LAYOUT.tabBarHeight}px;
   padding: 0 8px;
@@ -22,6 +23,16 @@ const Bar = styled.View`
   border: 1px solid ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.surface};
   box-shadow: 0 4px 16px rgba(12, 12, 24, 0.14);
+`;
+
+/** Hides the content that has scrolled below the bar. */
+const Backdrop = styled.View<{ $bottomInset: number }>`
+  position: absolute;
+  top: ${LAYOUT.tabBarHeight / 2}px;
+  right: 0;
+  bottom: ${({ $bottomInset }) => -$bottomInset}px;
+  left: 0;
+  background-color: ${({ theme }) => theme.colors.background};
 `;
 
 const Capsule = styled.View<{ $isSelected: boolean }>`
@@ -37,6 +48,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View style={[COLUMN_STYLE, { position: 'absolute', bottom }]}>
+      <Backdrop $bottomInset={bottom} />
       <Bar role="tablist">
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;

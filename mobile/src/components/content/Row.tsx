@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../theme';
 import { Touchable } from '../controls/Touchable';
@@ -20,6 +20,8 @@ export interface RowProps {
   value?: string;
   /** Must not be interactive when `onPress` is set. */
   trailing?: ReactNode;
+  /** Moves a wide `trailing` below the text when they do not fit on one line. */
+  isWrapping?: boolean;
   isDestructive?: boolean;
   /** Defaults to true for a pressable row without `trailing`. */
   hasChevron?: boolean;
@@ -38,6 +40,7 @@ export function Row({
   leading,
   value,
   trailing,
+  isWrapping,
   isDestructive,
   onPress,
   hasChevron = !!onPress && !trailing && !isDestructive,
@@ -63,14 +66,19 @@ export function Row({
     <Inline style={{ minHeight: 60, paddingVertical: 11 }}>
       {!isLargeText &&
         (leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'error' : tone} />))}
-      <Stack gap={isLargeText ? 4 : 0} align="flex-start" isFlexible>
-        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </Text>
-        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
-        {isLargeText && accessories}
-      </Stack>
-      {!isLargeText && accessories}
+      <Inline isWrapping={isWrapping || isLargeText} isFlexible style={{ rowGap: 4 }}>
+        <Stack
+          gap={0}
+          isFlexible={!isWrapping && !isLargeText}
+          style={isLargeText ? { width: '100%' } : { flexGrow: 1, maxWidth: '100%' }}
+        >
+          <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+            {title}
+          </Text>
+          {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        </Stack>
+        {accessories}
+      </Inline>
       {hasChevron && <Icon name="chevron-right" size={18} color="textSecondary" />}
     </Inline>
   );
@@ -84,5 +92,15 @@ export function Row({
     >
       {content}
     </Touchable>
+  );
+}
+
+/** Continues the `Row` above it, aligned with that row's text. */
+export function RowDetails({ children }: PropsWithChildren) {
+  const paddingLeft = useIsLargeText() ? 0 : 50;
+  return (
+    <Stack gap={4} style={{ marginTop: -6, paddingLeft, paddingBottom: 10 }}>
+      {children}
+    </Stack>
   );
 }

@@ -1,7 +1,10 @@
 import { LAYOUT } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { Inline } from '../layout/Stack';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Text } from './Text';
+
+const TEXT_INSET = 4;
 
 interface SectionLabelProps {
   title: string;
@@ -12,8 +15,14 @@ interface SectionLabelProps {
 }
 
 export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLabelProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Inline justify="space-between" style={{ paddingHorizontal: 4, marginTop: 4, zIndex: 1 }}>
+    <Inline
+      justify="space-between"
+      gap={0}
+      isWrapping
+      style={{ columnGap: 12, paddingHorizontal: TEXT_INSET, marginTop: 4, marginBottom: -4 }}
+    >
       <Text variant="label" role="heading" aria-level={2}>
         {title}
       </Text>
@@ -25,7 +34,7 @@ export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLa
             minHeight: LAYOUT.minTargetSize,
             minWidth: LAYOUT.minTargetSize,
             // The touch target overlaps the surrounding gaps, which keeps the spacing equal.
-            marginVertical: -14,
+            marginVertical: isLargeText ? -4 : -16,
             alignItems: 'flex-end',
             justifyContent: 'center',
           }}
@@ -36,5 +45,14 @@ export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLa
         </Touchable>
       )}
     </Inline>
+  );
+}
+
+/** Explains the section above it. */
+export function SectionNote({ text }: { text: string }) {
+  return (
+    <Text variant="secondary" style={{ paddingHorizontal: TEXT_INSET, marginTop: -4 }}>
+      {text}
+    </Text>
   );
 }

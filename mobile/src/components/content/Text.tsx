@@ -1,6 +1,8 @@
+import { use } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName, Theme } from '../../theme';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 interface TextStyle {
   size: number;
@@ -9,7 +11,7 @@ interface TextStyle {
   color?: ColorName;
   letterSpacing?: number;
   isUppercase?: boolean;
-  /** Large styles scale less, so that a long word still fits a 320 dp screen. */
+  /** Defaults to 2. Larger styles scale less, so that a long word fits a 320 dp screen. */
   maxScale?: number;
 }
 
@@ -18,9 +20,9 @@ const VARIANTS = {
   numeral: { size: 30, lineHeight: 36, font: 'extraBold', maxScale: 1 },
   title: { size: 24, lineHeight: 30, font: 'extraBold', letterSpacing: -0.4, maxScale: 1.4 },
   heading: { size: 20, lineHeight: 26, font: 'extraBold', letterSpacing: -0.2, maxScale: 1.6 },
-  button: { size: 16, lineHeight: 22, font: 'bold' },
-  body: { size: 15, lineHeight: 21, font: 'regular' },
-  bodyStrong: { size: 15, lineHeight: 21, font: 'semiBold' },
+  button: { size: 16, lineHeight: 22, font: 'bold', maxScale: 1.7 },
+  body: { size: 15, lineHeight: 21, font: 'regular', maxScale: 1.8 },
+  bodyStrong: { size: 15, lineHeight: 21, font: 'semiBold', maxScale: 1.8 },
   secondary: { size: 13, lineHeight: 18, font: 'regular', color: 'textSecondary' },
   secondaryStrong: { size: 13, lineHeight: 18, font: 'semiBold' },
   caption: { size: 12, lineHeight: 16, font: 'medium', color: 'textSecondary' },
@@ -32,6 +34,7 @@ const VARIANTS = {
     color: 'textSecondary',
     letterSpacing: 0.7,
     isUppercase: true,
+    maxScale: 1.7,
   },
 } satisfies Record<string, TextStyle>;
 
@@ -43,6 +46,7 @@ const StyledText = styled.Text<{ $style: TextStyle; $color: ColorName }>`
   letter-spacing: ${({ $style }) => $style.letterSpacing ?? 0}px;
   text-transform: ${({ $style }) => ($style.isUppercase ? 'uppercase' : 'none')};
   flex-shrink: 1;
+  min-width: 0;
   max-width: 100%;
 `;
 
@@ -54,9 +58,10 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color, align, style, ...textProps }: TextProps) {
   const textStyle: TextStyle = VARIANTS[variant];
+  const maxScale = Math.min(textStyle.maxScale ?? 2, use(MaxFontScaleContext));
   return (
     <StyledText
-      maxFontSizeMultiplier={textStyle.maxScale ?? 2}
+      maxFontSizeMultiplier={maxScale}
       {...textProps}
       style={align ? [{ textAlign: align }, style] : style}
       $style={textStyle}

@@ -1,11 +1,12 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
 import { LAYOUT, type ColorName } from '../../theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Spinner } from '../feedback/Spinner';
-import { Inline } from '../layout/Stack';
+import { Inline, Stack } from '../layout/Stack';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Touchable } from './Touchable';
 
 interface ButtonColors {
@@ -23,14 +24,14 @@ const VARIANTS = {
   text: { foreground: 'primary' },
 } satisfies Record<string, ButtonColors>;
 
-const Face = styled.View<{ $colors: ButtonColors }>`
+const Face = styled.View<{ $colors: ButtonColors; $isCompact?: boolean }>`
   flex-grow: 1;
   flex-direction: row;
   align-items: center;
   justify-content: center;
-  gap: 8px;
-  min-height: ${LAYOUT.minTargetSize + 2}px;
-  padding: 8px 14px;
+  min-height: ${({ $isCompact }) => LAYOUT.minTargetSize + ($isCompact ? -8 : 2)}px;
+  margin: ${({ $isCompact }) => ($isCompact ? 4 : 0)}px 0;
+  padding: 8px 12px;
   border-radius: ${({ theme }) => theme.radii.button}px;
   border: 1.5px solid
     ${({ theme, $colors }) => ($colors.border ? theme.colors[$colors.border] : 'transparent')};
@@ -45,7 +46,7 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isPending?: boolean;
   isDisabled?: boolean;
-  /** Uses a smaller label, for buttons inside rows and banners. */
+  /** Uses a smaller label and face in the same touch target, for buttons inside rows. */
   isCompact?: boolean;
   accessibilityLabel?: string;
   testID?: string;
@@ -63,6 +64,7 @@ export function Button({
   testID,
 }: ButtonProps) {
   const { foreground } = VARIANTS[variant];
+  const visibleIcon = useIsLargeText() ? undefined : icon;
   return (
     <Touchable
       onPress={onPress}
@@ -72,29 +74,36 @@ export function Button({
       testID={testID}
       style={{ maxWidth: '100%' }}
     >
-      <Face $colors={VARIANTS[variant]}>
-        {isPending && <Spinner color={foreground} />}
-        {!isPending && icon && <Icon name={icon} size={isCompact ? 16 : 18} color={foreground} />}
-        <Text variant={isCompact ? 'secondaryStrong' : 'button'} color={foreground} align="center">
-          {label}
-        </Text>
+      <Face $colors={VARIANTS[variant]} $isCompact={isCompact}>
+        {/* The hidden label keeps the button's size, so that its neighbours do not move. */}
+        <Inline gap={8} style={{ flexShrink: 1, opacity: isPending ? 0 : 1 }}>
+          {visibleIcon && <Icon name={visibleIcon} size={isCompact ? 16 : 18} color={foreground} />}
+          <Text
+            variant={isCompact ? 'secondaryStrong' : 'button'}
+            color={foreground}
+            align="center"
+          >
+            {label}
+          </Text>
+        </Inline>
+        {isPending && (
+          <Stack justify="center" style={StyleSheet.absoluteFill}>
+            <Spinner color={foreground} />
+          </Stack>
+        )}
       </Face>
     </Touchable>
   );
 }
 
-const MIN_BUTTON_WIDTH = 148;
-
-/** Lays out buttons two per line, or one per line when width or text size requires it. */
+/** Lays out buttons two per line. A button whose label needs more width takes a whole line. */
 export function ButtonRow({ children }: PropsWithChildren) {
-  const { fontScale, width } = useWindowDimensions();
-  const minWidth = Math.min(MIN_BUTTON_WIDTH * fontScale, width / 2);
   return (
-    <Inline gap={8} isWrapping>
+    <Inline gap={0} isWrapping style={{ margin: -4 }}>
       {Children.toArray(children).map((button, index) => (
         <View
           key={isValidElement(button) ? button.key : index}
-          style={{ flexGrow: 1, flexBasis: '40%', minWidth }}
+          style={{ flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: 4 }}
         >
           {button}
         </View>

@@ -3,6 +3,7 @@ import { LAYOUT } from '../../theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { FieldFrame, type FieldFrameProps } from '../fields/FieldFrame';
+import { HorizontalScroll } from '../layout/HorizontalScroll';
 import { Inline } from '../layout/Stack';
 import { Touchable } from './Touchable';
 
@@ -24,6 +25,8 @@ const Capsule = styled.View<{ $isSelected: boolean }>`
 interface ChipListProps<Value> extends FieldFrameProps {
   options: readonly { value: Value; label: string; icon?: IconName; accessibilityLabel?: string }[];
   isDisabled?: boolean;
+  /** Keeps the chips on one line, which scrolls across the screen's full width. */
+  isScrollable?: boolean;
 }
 
 interface ChipSelection<Value> {
@@ -38,40 +41,44 @@ function ChipList<Value>({
   selectedValues,
   onPress,
   isDisabled,
+  isScrollable,
   ...frameProps
 }: ChipListProps<Value> & ChipSelection<Value>) {
+  const chips = (
+    <Inline
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={frameProps.label}
+      gap={0}
+      style={{ columnGap: 8 }}
+      isWrapping={!isScrollable}
+    >
+      {options.map(({ value, label, icon, accessibilityLabel = label }) => {
+        const isSelected = selectedValues.includes(value);
+        const color = isSelected ? 'onPrimary' : 'text';
+        return (
+          <Touchable
+            key={String(value)}
+            role={role}
+            aria-checked={isSelected}
+            aria-label={accessibilityLabel}
+            disabled={isDisabled}
+            onPress={() => onPress(value)}
+            style={{ maxWidth: '100%' }}
+          >
+            <Capsule $isSelected={isSelected}>
+              {icon && <Icon name={icon} size={16} color={color} />}
+              <Text variant="secondaryStrong" color={color}>
+                {label}
+              </Text>
+            </Capsule>
+          </Touchable>
+        );
+      })}
+    </Inline>
+  );
   return (
     <FieldFrame {...frameProps}>
-      <Inline
-        role={role === 'radio' ? 'radiogroup' : 'group'}
-        aria-label={frameProps.label}
-        gap={0}
-        style={{ columnGap: 8 }}
-        isWrapping
-      >
-        {options.map(({ value, label, icon, accessibilityLabel = label }) => {
-          const isSelected = selectedValues.includes(value);
-          const color = isSelected ? 'onPrimary' : 'text';
-          return (
-            <Touchable
-              key={String(value)}
-              role={role}
-              aria-checked={isSelected}
-              aria-label={accessibilityLabel}
-              disabled={isDisabled}
-              onPress={() => onPress(value)}
-              style={{ maxWidth: '100%' }}
-            >
-              <Capsule $isSelected={isSelected}>
-                {icon && <Icon name={icon} size={16} color={color} />}
-                <Text variant="secondaryStrong" color={color}>
-                  {label}
-                </Text>
-              </Capsule>
-            </Touchable>
-          );
-        })}
-      </Inline>
+      {isScrollable ? <HorizontalScroll>{chips}</HorizontalScroll> : chips}
     </FieldFrame>
   );
 }

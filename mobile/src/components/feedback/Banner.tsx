@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { Stack } from '../layout/Stack';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useAnnouncement } from './useAnnouncement';
 
 export const ICON_BY_TONE: Record<Tone, IconName> = {
@@ -42,12 +43,13 @@ export function Banner({
   onAction,
   testID,
 }: BannerProps) {
+  const isLargeText = useIsLargeText();
   const color = TONES[tone].foreground;
   const isUrgent = tone === 'error' || tone === 'warning';
   useAnnouncement(clsx(isUrgent && (title ?? message)));
   return (
     <Surface $tone={tone} role={isUrgent ? 'alert' : 'status'} testID={testID}>
-      <Icon name={icon ?? ICON_BY_TONE[tone]} color={color} />
+      {!isLargeText && <Icon name={icon ?? ICON_BY_TONE[tone]} color={color} />}
       <Stack gap={0} justify="center" isFlexible>
         {!!title && (
           <Text variant="bodyStrong" color={color}>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { LAYOUT, useTheme } from '../../theme';
+import { FontScaleLimit } from '../content/FontScaleLimit';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Inline, Stack } from '../layout/Stack';
@@ -46,9 +47,11 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
             justify="space-between"
             style={{ paddingLeft: 20, paddingRight: 8, paddingTop: 12 }}
           >
-            <Text variant="heading" role="heading" aria-level={2} style={{ paddingVertical: 8 }}>
-              {title}
-            </Text>
+            <FontScaleLimit>
+              <Text variant="heading" role="heading" aria-level={2} style={{ paddingVertical: 8 }}>
+                {title}
+              </Text>
+            </FontScaleLimit>
             <IconButton icon="x" label={t('components.close')} onPress={onClose} />
           </Inline>
           <ScrollView
@@ -61,7 +64,7 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
           </ScrollView>
           {!!footer && (
             <Stack gap={8} style={{ paddingHorizontal: 20, paddingTop: 16 }}>
-              {footer}
+              <FontScaleLimit>{footer}</FontScaleLimit>
             </Stack>
           )}
         </Panel>

@@ -7,6 +7,7 @@ import { IconBadge } from '../content/IconBadge';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Stack } from '../layout/Stack';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Spinner } from './Spinner';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -15,7 +16,7 @@ const Container = styled.View`
   align-items: center;
   justify-content: center;
   gap: 16px;
-  padding: 28px 16px;
+  padding: 20px 8px;
 `;
 
 export function LoadingState({ message }: { message?: string }) {
@@ -48,9 +49,10 @@ export function EmptyState({
   onAction,
   children,
 }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Container>
-      <IconBadge icon={icon} tone={tone} size={72} />
+      {!isLargeText && <IconBadge icon={icon} tone={tone} size={72} />}
       <Stack gap={8} style={{ maxWidth: '100%' }}>
         <Text variant="heading" align="center" role="heading" aria-level={2}>
           {title}

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import { createContext, forwardRef, use } from 'react';
-import type { PressableProps, View } from 'react-native';
+import { forwardRef, useRef, type ReactNode } from 'react';
+import { Keyboard, View, type PressableProps } from 'react-native';
 import {
   Dropdown as PaperDropdown,
   type DropdownInputProps,
   type DropdownItemProps,
+  type DropdownRef,
 } from 'react-native-paper-dropdown';
 import { LAYOUT, useTheme } from '../../theme';
 import { Icon } from '../content/Icon';
@@ -13,23 +14,10 @@ import { Touchable } from '../controls/Touchable';
 import { Inline } from '../layout/Stack';
 import { FieldFrame, InputBox, type FieldFrameProps } from './FieldFrame';
 
-// The library passes no accessibility props to its `Touchable` component.
-const AnchorLabelContext = createContext('');
-
-const Anchor = forwardRef<View, PressableProps>(function Anchor(
-  { onPress, onLayout, disabled, children },
-  _ref,
-) {
-  return (
-    <Touchable
-      onPress={onPress as () => void}
-      onLayout={onLayout}
-      disabled={disabled}
-      aria-label={use(AnchorLabelContext)}
-    >
-      {children}
-    </Touchable>
-  );
+// On the web, the library's menu focuses a button inside its anchor on mount, which scrolls the
+// screen. So the anchor is a plain view, and the button is outside it.
+const Anchor = forwardRef<View, PressableProps>(function Anchor({ onLayout, children }, _ref) {
+  return <View onLayout={onLayout}>{children as ReactNode}</View>;
 });
 
 function SelectedOption({ selectedLabel, placeholder, error }: DropdownInputProps) {
@@ -89,16 +77,24 @@ export function Dropdown<Value extends string>({
   ...frameProps
 }: DropdownProps<Value>) {
   const { colors, radii } = useTheme();
+  const dropdownRef = useRef<DropdownRef>(null);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
     <FieldFrame {...frameProps}>
-      <AnchorLabelContext value={clsx(`${frameProps.label}:`, selectedLabel ?? placeholder)}>
+      <Touchable
+        aria-label={clsx(`${frameProps.label}:`, selectedLabel ?? placeholder)}
+        disabled={isDisabled}
+        onPress={() => {
+          Keyboard.dismiss();
+          dropdownRef.current?.focus();
+        }}
+      >
         <PaperDropdown
+          ref={dropdownRef}
           options={[...options]}
           value={value}
           onSelect={(selectedValue) => onChange(selectedValue as Value)}
           placeholder={placeholder}
-          disabled={isDisabled}
           error={!!frameProps.error}
           hideMenuHeader
           Touchable={Anchor}
@@ -111,7 +107,7 @@ export function Dropdown<Value extends string>({
             borderRadius: radii.input,
           }}
         />
-      </AnchorLabelContext>
+      </Touchable>
     </FieldFrame>
   );
 }

@@ -22,6 +22,7 @@ export function CountdownRing({
   const { t } = useTranslation();
   // The estimate of server time lags by the response latency.
   const shownSec = Math.min(remainingSec, totalSec);
+  const fontSize = Math.round(size * (totalSec < 100 ? 0.37 : 0.32));
   const fraction = shownSec / Math.max(1, totalSec);
   const progress = useDerivedValue(() =>
     withTiming(fraction, { duration: 300, easing: Easing.out(Easing.quad) }),
@@ -42,8 +43,12 @@ export function CountdownRing({
       />
       <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
         <Text
-          variant={size >= 140 ? 'display' : 'numeral'}
-          style={{ fontVariant: ['tabular-nums'] }}
+          variant="display"
+          style={{
+            fontSize,
+            lineHeight: Math.round(fontSize * 1.2),
+            fontVariant: ['tabular-nums'],
+          }}
         >
           {shownSec}
         </Text>

@@ -65,7 +65,7 @@ export function ListScreen<Item extends { id: string }>({
           </Cell>
         )}
         renderSectionHeader={({ section }) => (
-          <View style={{ paddingTop: 12, paddingBottom: section.title ? 8 : 0 }}>
+          <View style={{ paddingTop: 12, paddingBottom: section.title ? 12 : 0 }}>
             {!!section.title && <SectionLabel title={section.title} />}
           </View>
         )}

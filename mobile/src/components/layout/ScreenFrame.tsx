@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, useTheme } from '../../theme';
+import { FontScaleLimit } from '../content/FontScaleLimit';
 import { IconButton } from '../controls/IconButton';
 
 /** Content that every screen below the provider pins under the status bar. */
@@ -70,7 +71,9 @@ export function ScreenFrame({
         paddingRight: insets.right,
       }}
     >
-      <View style={COLUMN_STYLE}>{banner}</View>
+      <View style={COLUMN_STYLE}>
+        <FontScaleLimit maxScale={1.3}>{banner}</FontScaleLimit>
+      </View>
       {onBack && (
         <View style={[COLUMN_STYLE, { paddingHorizontal: 4, paddingTop: 4 }]}>
           <IconButton icon="arrow-left" label={t('components.back')} onPress={onBack} />
@@ -79,7 +82,7 @@ export function ScreenFrame({
       {children}
       {!!footer && (
         <View style={[COLUMN_STYLE, { gap: 8, paddingTop: 8, paddingBottom: bottomPadding }]}>
-          {footer}
+          <FontScaleLimit>{footer}</FontScaleLimit>
         </View>
       )}
     </KeyboardAvoidingView>

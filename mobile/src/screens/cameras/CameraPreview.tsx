@@ -26,7 +26,7 @@ export function CameraPreview({ deviceId, incidentId }: CameraPreviewProps) {
       aria-label={`${t('cameras.open', { name: camera.name })}, ${status.label}`}
       onPress={() => navigation.navigate('Camera', params, { pop: true })}
     >
-      <VideoFrame>
+      <VideoFrame aspectRatio={3}>
         <Stack gap={4} justify="space-between" style={{ flexGrow: 1, padding: 12 }}>
           <Stack align="flex-end">
             <Pill {...status} hasDot />

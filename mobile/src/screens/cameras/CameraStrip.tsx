@@ -1,9 +1,8 @@
 import { listCameras } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { SectionLabel } from '../../components';
+import { View } from 'react-native';
+import { HorizontalScroll, SectionLabel } from '../../components';
 import { useSystemStatus } from '../../hooks';
-import { LAYOUT } from '../../theme';
 import { CameraPreview } from './CameraPreview';
 
 /** Leaves the next card partly visible on a 320 dp screen. */
@@ -20,18 +19,13 @@ export function CameraStrip() {
       {cameras.length === 1 ? (
         <CameraPreview />
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={{ flexGrow: 0, marginHorizontal: -LAYOUT.gutter }}
-          contentContainerStyle={{ gap: 12, paddingHorizontal: LAYOUT.gutter }}
-        >
+        <HorizontalScroll>
           {cameras.map(({ id }) => (
             <View key={id} style={{ width: CARD_WIDTH }}>
               <CameraPreview deviceId={id} />
             </View>
           ))}
-        </ScrollView>
+        </HorizontalScroll>
       )}
     </>
   );

@@ -13,12 +13,15 @@ const Frame = styled.View`
 
 const styles = StyleSheet.create({
   // The content overlaps the spacer, so the frame takes the height of the taller one.
-  spacer: { width: '100%', aspectRatio: 16 / 9, alignSelf: 'flex-start' },
+  spacer: { width: '100%', alignSelf: 'flex-start' },
   content: { width: '100%', marginLeft: '-100%' },
 });
 
-/** A dark 16:9 surface that grows when large text needs more height. */
-export function VideoFrame({ children }: PropsWithChildren) {
+/** A dark surface that grows when large text needs more height. */
+export function VideoFrame({
+  aspectRatio = 16 / 9,
+  children,
+}: PropsWithChildren<{ aspectRatio?: number }>) {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
@@ -32,7 +35,7 @@ export function VideoFrame({ children }: PropsWithChildren) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
-      <View style={styles.spacer} />
+      <View style={[styles.spacer, { aspectRatio }]} />
       <View style={styles.content}>{children}</View>
     </Frame>
   );

@@ -4,13 +4,13 @@ import {
   ARM_MODE_APPEARANCE,
   IconBadge,
   Inline,
+  joinDetails,
   Stack,
   Text,
   useAnnouncement,
   useIsLargeText,
 } from '../../components';
 import { useConnection, useFormatters, useServerNow, useSystemStatus } from '../../hooks';
-import { joinDetails } from '../incident/incidentText';
 
 /** The confirmed state, who set it, and the sensors that are open or bypassed. */
 export function ArmStateSummary({ pendingMode }: { pendingMode: ArmMode | null }) {
@@ -51,7 +51,7 @@ export function ArmStateSummary({ pendingMode }: { pendingMode: ArmMode | null }
       )}
       <Stack gap={0} role="status" isFlexible>
         <Text
-          variant="heading"
+          variant="title"
           color={isAlarm ? 'error' : 'text'}
           role="heading"
           aria-level={2}

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { Screen } from '../../components';
 import { usePermission, useSystemStatus } from '../../hooks';
 import { CameraStrip } from '../cameras/CameraStrip';
@@ -16,12 +16,15 @@ import { DashboardHeader } from './DashboardHeader';
 import { EndedIncidents } from './EndedIncidents';
 import { RecentEvents } from './RecentEvents';
 
+const MIN_HEIGHT_FOR_TILES = 700;
+
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const { system, activeIncidents } = useSystemStatus();
   const canSendEmergency = usePermission('emergency');
   const canManageSettings = usePermission('manageSettings');
-  // During an alarm the tiles move down, which keeps the emergency button on a small screen.
-  const hasIncident = activeIncidents.length > 0;
+  const { height, fontScale } = useWindowDimensions();
+  // Where height is scarce, the tiles move below the emergency button to keep it in view.
+  const areTilesFirst = activeIncidents.length === 0 && height / fontScale >= MIN_HEIGHT_FOR_TILES;
   const systemId = system.id;
   const openIncident = (incidentId: string) =>
     navigation.navigate('Incident', { systemId, incidentId });
@@ -44,12 +47,12 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
         />
       ))}
       <ArmControl />
-      <EndedIncidents onOpenIncident={openIncident} />
-      {!hasIncident && <HealthTiles />}
+      {areTilesFirst && <HealthTiles />}
       {canSendEmergency && (
         <EmergencyButton onTrigger={() => navigation.navigate('Emergency', { systemId })} />
       )}
-      {hasIncident && <HealthTiles />}
+      <EndedIncidents onOpenIncident={openIncident} />
+      {!areTilesFirst && <HealthTiles />}
       <AttentionSummary />
       {canManageSettings ? <SetupChecklist /> : <PushNotice />}
       <NextScheduleCard />

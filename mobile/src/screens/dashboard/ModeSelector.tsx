@@ -11,12 +11,13 @@ import {
   useIsLargeText,
 } from '../../components';
 
-const Segment = styled.View<{ $isSelected: boolean; $isPending: boolean }>`
+const Segment = styled.View<{ $isSelected: boolean; $isPending: boolean; $isRow: boolean }>`
   flex-grow: 1;
+  flex-direction: ${({ $isRow }) => ($isRow ? 'row' : 'column')};
   align-items: center;
   justify-content: center;
-  gap: 6px;
-  min-height: 76px;
+  gap: ${({ $isRow }) => ($isRow ? 12 : 6)}px;
+  min-height: ${({ $isRow }) => ($isRow ? 56 : 76)}px;
   padding: 8px 2px;
   border-radius: ${({ theme }) => theme.radii.tile}px;
   border: 1.5px solid
@@ -58,7 +59,7 @@ export function ModeSelector({ mode, pendingMode, isDisabled, onSelect }: ModeSe
             onPress={() => onSelect(option)}
             style={!isLargeText && { flex: 1 }}
           >
-            <Segment $isSelected={isSelected} $isPending={isPending}>
+            <Segment $isSelected={isSelected} $isPending={isPending} $isRow={isLargeText}>
               {isPending ? (
                 <Spinner color={color} />
               ) : (

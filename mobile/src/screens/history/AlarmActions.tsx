@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MAX_UNACKNOWLEDGED_INCIDENT_COUNT, selectCamera, type SystemEvent } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { useAcknowledgeIncidentMutation } from '../../api/incidentApi';
-import { Button, Inline, Pill } from '../../components';
+import { Button, Inline, Pill, RowDetails } from '../../components';
 import { useConnection, usePermission, useSystemStatus, useToast } from '../../hooks';
 import type { StatusSnapshot } from '../../store/systemsSlice';
 
@@ -32,30 +32,32 @@ export function AlarmActions({ event }: { event: SystemEvent }) {
   const incidentKey = { systemId: event.systemId, incidentId: event.id };
 
   return (
-    <Inline gap={8} isWrapping style={{ paddingBottom: 12 }}>
-      {isAcknowledged && <Pill tone="success" icon="check" label={t('history.acknowledged')} />}
-      {!isAcknowledged && !canAcknowledge && (
-        <Pill tone="warning" label={t('history.unacknowledged')} />
-      )}
-      {!isAcknowledged && canAcknowledge && (
-        <Button
-          label={t('incident.actions.acknowledge')}
-          variant="tinted"
-          isCompact
-          isPending={acknowledgement.isLoading}
-          isDisabled={isOffline}
-          onPress={() => acknowledgeIncident(incidentKey).unwrap().catch(showError)}
-        />
-      )}
-      {camera && (
-        <Button
-          label={t('history.openCamera')}
-          icon="video"
-          variant="outline"
-          isCompact
-          onPress={() => navigation.navigate('Camera', { ...incidentKey, deviceId: camera.id })}
-        />
-      )}
-    </Inline>
+    <RowDetails>
+      <Inline gap={0} isWrapping style={{ columnGap: 8 }}>
+        {isAcknowledged && <Pill tone="success" icon="check" label={t('history.acknowledged')} />}
+        {!isAcknowledged && !canAcknowledge && (
+          <Pill tone="warning" label={t('history.unacknowledged')} />
+        )}
+        {!isAcknowledged && canAcknowledge && (
+          <Button
+            label={t('incident.actions.acknowledge')}
+            variant="tinted"
+            isCompact
+            isPending={acknowledgement.isLoading}
+            isDisabled={isOffline}
+            onPress={() => acknowledgeIncident(incidentKey).unwrap().catch(showError)}
+          />
+        )}
+        {camera && (
+          <Button
+            label={t('history.openCamera')}
+
+            variant="outline"
+            isCompact
+            onPress={() => navigation.navigate('Camera', { ...incidentKey, deviceId: camera.id })}
+          />
+        )}
+      </Inline>
+    </RowDetails>
   );
 }

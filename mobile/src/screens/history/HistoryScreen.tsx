@@ -72,6 +72,7 @@ export function HistoryScreen() {
       <OptionChips
         label={t('history.filterLabel')}
         isLabelHidden
+        isScrollable
         options={FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }))}
         value={filter}
         onChange={setFilter}

@@ -1,5 +1,5 @@
 import type { Incident, IncidentKind, IncidentSummary } from '@vakta/core';
-import { ButtonRow } from '../../components';
+import { ButtonRow, Stack } from '../../components';
 import { useAppSelector, usePermission } from '../../hooks';
 import { selectUser } from '../../store/sessionSlice';
 import { EmergencyCallButton } from '../emergency/EmergencyCallButton';
@@ -38,24 +38,26 @@ export function IncidentActions({ summary, incident }: IncidentActionsProps) {
   const canRespond = canAcknowledge && !isSender;
   const ownAcknowledgement = incident?.acknowledgements.find((entry) => entry.userId === userId);
   return (
-    <ButtonRow key={summary.id}>
+    <Stack key={summary.id} gap={8}>
       {mainAction === 'disarm' && canDisarm && <DisarmButton />}
-      {mainAction === 'call' && <EmergencyCallButton kind={summary.kind} />}
-      {canRespond &&
-        (ownAcknowledgement?.isResponding ? (
-          <AcknowledgeButton summary={summary} answer="cannotCome" />
-        ) : (
-          <AcknowledgeButton
-            summary={summary}
-            answer="onMyWay"
-            variant={mainAction === 'disarm' ? 'outline' : 'filled'}
-          />
-        ))}
-      {mainAction !== 'call' && <EmergencyCallButton kind={summary.kind} variant="destructive" />}
-      {canRespond && (!summary.isAcknowledged || !ownAcknowledgement) && (
-        <AcknowledgeButton summary={summary} />
-      )}
-      {canDisarm && <EndAlarmButton summary={summary} isSender={isSender} />}
-    </ButtonRow>
+      <ButtonRow>
+        {mainAction === 'call' && <EmergencyCallButton kind={summary.kind} />}
+        {canRespond &&
+          (ownAcknowledgement?.isResponding ? (
+            <AcknowledgeButton summary={summary} answer="cannotCome" />
+          ) : (
+            <AcknowledgeButton
+              summary={summary}
+              answer="onMyWay"
+              variant={mainAction === 'disarm' ? 'outline' : 'filled'}
+            />
+          ))}
+        {mainAction !== 'call' && <EmergencyCallButton kind={summary.kind} variant="destructive" />}
+        {canRespond && (!summary.isAcknowledged || !ownAcknowledgement) && (
+          <AcknowledgeButton summary={summary} />
+        )}
+        {canDisarm && <EndAlarmButton summary={summary} isSender={isSender} />}
+      </ButtonRow>
+    </Stack>
   );
 }

@@ -1,8 +1,8 @@
 import type { IncidentSummary } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../components';
 import { useFormatters, useServerNow } from '../../hooks';
 import { IncidentSurface } from './IncidentSurface';
-import { joinDetails } from './incidentText';
 
 interface IncidentBannerProps {
   summary: IncidentSummary;

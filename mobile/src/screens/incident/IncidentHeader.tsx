@@ -1,8 +1,8 @@
 import type { IncidentSummary } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../components';
 import { useFormatters, useServerNow, useSystemStatus } from '../../hooks';
 import { IncidentSurface } from './IncidentSurface';
-import { joinDetails } from './incidentText';
 
 interface IncidentHeaderProps {
   summary: IncidentSummary;

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorState, LoadingState, Screen, Text } from '../../components';
-import { useAppSelector, useFormatters } from '../../hooks';
+import { Screen, Text, useIsLargeText } from '../../components';
+import { useAppSelector } from '../../hooks';
 import { selectUser } from '../../store/sessionSlice';
 import { CameraPreview } from '../cameras/CameraPreview';
 import { SharePositionButton } from '../emergency/SharePositionButton';
 import type { ScreenProps } from '../routeTypes';
+import { QueryFallback } from '../shared/QueryFallback';
 import { ContactList, MemberList } from './details/RecipientLists';
 import { ResolutionSummary, ResponseSummary } from './details/ResponseSummary';
 import { SenderPosition } from './details/SenderPosition';
@@ -15,29 +16,29 @@ import { useIncident } from './useIncident';
 
 export function IncidentScreen({ navigation, route }: ScreenProps<'Incident'>) {
   const { t } = useTranslation();
-  const { formatError } = useFormatters();
+  const isLargeText = useIsLargeText();
   const userId = useAppSelector(selectUser)?.id;
   const { summary, incident, error, refetch } = useIncident(route.params.incidentId);
-  const requestState = error ? (
-    <ErrorState message={formatError(error)} onRetry={refetch} />
-  ) : (
-    !incident && <LoadingState />
-  );
+  const requestState = (!!error || !incident) && <QueryFallback error={error} onRetry={refetch} />;
   if (!summary) return <Screen onBack={navigation.goBack}>{requestState}</Screen>;
 
   const { kind, resolvedAt } = summary;
   const isSender = summary.senderId === userId;
+  const advice = !resolvedAt && (
+    <Text variant="bodyStrong" style={{ paddingHorizontal: 4 }}>
+      {t(`incident.advice.${isSender ? 'sender' : kind}`)}
+    </Text>
+  );
   return (
     <Screen onBack={navigation.goBack} testID="incident-screen">
       <IncidentHeader summary={summary} />
-      {resolvedAt ? (
+      {resolvedAt && (
         <ResolutionSummary resolvedAt={resolvedAt} resolvedByName={summary.resolvedByName} />
-      ) : (
-        <Text variant="bodyStrong" style={{ paddingHorizontal: 4 }}>
-          {t(`incident.advice.${isSender ? 'sender' : kind}`)}
-        </Text>
       )}
+      {/* In large text, the advice would push the main action off the screen. */}
+      {!isLargeText && advice}
       <IncidentActions summary={summary} incident={incident} />
+      {isLargeText && advice}
       {/* Content that arrives later stays below the actions, so that no button moves. */}
       {incident && !resolvedAt && (
         <>

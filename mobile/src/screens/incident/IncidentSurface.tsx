@@ -6,6 +6,7 @@ import {
   Icon,
   IconBadge,
   INCIDENT_ICONS,
+  Inline,
   Stack,
   Text,
   Touchable,
@@ -14,13 +15,13 @@ import {
 } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { selectUser } from '../../store/sessionSlice';
-import { describeIncidentSource, joinDetails } from './incidentText';
+import { describeIncidentSource } from './incidentText';
 
 const Surface = styled.View<{ $isActive: boolean; $isCompact: boolean }>`
   flex-direction: row;
   align-items: center;
   gap: 12px;
-  padding: ${({ $isCompact }) => ($isCompact ? 10 : 16)}px;
+  padding: ${({ $isCompact }) => ($isCompact ? '10px 12px' : '16px')};
   border-radius: ${({ theme, $isCompact }) => theme.radii[$isCompact ? 'tile' : 'card']}px;
   border: 1px solid ${({ theme, $isActive }) => theme.colors[$isActive ? 'alarm' : 'border']};
   background-color: ${({ theme, $isActive }) => theme.colors[$isActive ? 'alarm' : 'surface']};
@@ -46,6 +47,7 @@ export function IncidentSurface({
   const userId = useAppSelector(selectUser)?.id;
   const isActive = !summary.resolvedAt;
   const color = isActive ? 'onAlarm' : undefined;
+  const headingVariant = onPress ? 'heading' : 'title';
   const title = t(`names.incidentKinds.${summary.kind}`);
   const source = describeIncidentSource(summary, t, userId);
   useAnnouncement(clsx(isActive && [`${title}.`, source]));
@@ -61,15 +63,20 @@ export function IncidentSurface({
       )}
       <Stack gap={0} isFlexible>
         <Text
-          variant={isCompact ? 'button' : 'heading'}
+          variant={isCompact ? 'button' : headingVariant}
           color={color}
           role={onPress ? undefined : 'heading'}
         >
           {title}
         </Text>
-        <Text variant="secondary" color={color} numberOfLines={isCompact ? 2 : undefined}>
-          {joinDetails(source, detail)}
-        </Text>
+        <Inline gap={0} isWrapping style={{ columnGap: 8 }}>
+          <Text variant="secondaryStrong" color={color} numberOfLines={onPress ? 1 : undefined}>
+            {source}
+          </Text>
+          <Text variant="secondary" color={color}>
+            {detail}
+          </Text>
+        </Inline>
       </Stack>
       {onPress && <Icon name="chevron-right" color={color} />}
     </Surface>

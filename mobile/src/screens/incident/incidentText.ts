@@ -1,11 +1,6 @@
 import type { IncidentSummary } from '@vakta/core';
 import type { TFunction } from 'i18next';
 
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** "Front door, Hall" for a sensor; "Anna needs help" for an active emergency. */
 export function describeIncidentSource(
   summary: IncidentSummary,

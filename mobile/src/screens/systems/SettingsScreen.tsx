@@ -1,6 +1,6 @@
 import { hasPermission, type Permission } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { Row, RowGroup, Screen, SectionLabel, type IconName } from '../../components';
+import { joinDetails, Row, RowGroup, Screen, SectionLabel, type IconName } from '../../components';
 import { useSystemStatus } from '../../hooks';
 import { SystemAccessSection } from '../members/SystemAccessSection';
 import type { StackRoutes, TabScreenProps } from '../routeTypes';
@@ -15,7 +15,7 @@ const SYSTEM_LINKS = [
   { route: 'PanelSettings', icon: 'sliders', permission: 'manageSettings' },
   { route: 'Members', icon: 'users', permission: 'manageMembers' },
   { route: 'Schedules', icon: 'calendar', permission: 'manageSchedules' },
-  { route: 'SensorTest', icon: 'check-square', permission: 'manageDevices' },
+  { route: 'SensorTest', icon: 'check-circle', permission: 'manageDevices' },
 ] as const satisfies SettingsLink[];
 
 const PERSONAL_LINKS = [
@@ -57,7 +57,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
     <Screen
       testID="settings-screen"
       title={t('common.tabs.Settings')}
-      subtitle={`${system.name} · ${t(`names.roles.${role}`)}`}
+      subtitle={joinDetails(system.name, t(`names.roles.${role}`))}
     >
       {renderSection(t('systems.settings.systemSection'), SYSTEM_LINKS)}
       {renderSection(t('systems.settings.personalSection'), PERSONAL_LINKS)}

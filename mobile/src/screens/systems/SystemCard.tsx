@@ -10,6 +10,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../components';
 import { useFormatters } from '../../hooks';
 import { TONES } from '../../theme';
@@ -33,6 +34,7 @@ interface SystemCardProps {
 export function SystemCard({ system, isLastKnown, onPress }: SystemCardProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const appearance = getAppearance(system);
   const { online, openAlarmCount, accessExpiresAt, timeZone } = system;
   const tone =
@@ -42,7 +44,7 @@ export function SystemCard({ system, isLastKnown, onPress }: SystemCardProps) {
     <Touchable onPress={onPress} testID="system-card">
       <Card gap={12}>
         <Inline>
-          <IconBadge icon={appearance.icon} tone={tone} size={48} />
+          {!isLargeText && <IconBadge icon={appearance.icon} tone={tone} size={48} />}
           <Stack gap={0} isFlexible>
             <Text variant="button">{system.name}</Text>
             <Text variant="bodyStrong" color={TONES[tone].foreground}>

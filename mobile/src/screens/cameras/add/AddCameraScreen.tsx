@@ -6,7 +6,7 @@ import {
 } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Screen } from '../../../components';
+import { Banner, Screen } from '../../../components';
 import {
   useCommand,
   useConnection,
@@ -16,6 +16,7 @@ import {
   useSystemStatus,
 } from '../../../hooks';
 import type { ScreenProps } from '../../routeTypes';
+import { SubmitButton } from '../../shared/SubmitButton';
 import { UnsavedChangesGuard } from '../../shared/UnsavedChangesGuard';
 import { BindProgress, type BindAttempt } from './BindProgress';
 import { CameraFields } from './CameraFields';
@@ -32,41 +33,37 @@ export function AddCameraScreen({ navigation }: ScreenProps<'AddCamera'>) {
   // The Wi-Fi password stays in component state, so it reaches neither the store nor the backend.
   const [attempt, setAttempt] = useState<BindAttempt | null>(null);
 
-  const { control, submitForm, isSubmitting, formError, hasUnsavedChanges } = useSchemaForm(
-    formSchema,
-    {
-      defaultValues: {
-        name: getDefaultDeviceName('camera', deviceNames, language),
-        room: '',
-        ssid: '',
-        password: '',
-      },
-      async onSubmit({ name, room, ssid, password }) {
-        const { data: command, error } = await sendCommand(
-          { action: 'camera_bind', payload: { name, room } },
-          { handledErrors: 'all' },
-        );
-        // The response to a resent request has no token.
-        if (!command?.bindToken) throw error ?? { code: 'network_error' };
-        const { bindToken } = command;
-        const setupCode = encodeSetupCode({ ssid, password, bindToken, backendUrl: apiUrl });
-        setAttempt({ command, setupCode });
-      },
+  const { control, hasUnsavedChanges, ...submission } = useSchemaForm(formSchema, {
+    defaultValues: {
+      name: getDefaultDeviceName('camera', deviceNames, language),
+      room: '',
+      ssid: '',
+      password: '',
     },
-  );
+    async onSubmit({ name, room, ssid, password }) {
+      const { data: command, error } = await sendCommand(
+        { action: 'camera_bind', payload: { name, room } },
+        { handledErrors: 'all' },
+      );
+      // The response to a resent request has no token.
+      if (!command?.bindToken) throw error ?? { code: 'network_error' };
+      const { bindToken } = command;
+      const setupCode = encodeSetupCode({ ssid, password, bindToken, backendUrl: apiUrl });
+      setAttempt({ command, setupCode });
+    },
+  });
 
-  const errorBanner = formError && <Banner tone="error" title={formError} />;
   const screenProps = { title: t('cameras.add.title'), onBack: navigation.goBack };
 
   if (attempt) {
     return (
       // The key resets the scroll position and the previous attempt's query.
       <Screen key={attempt.command.id} {...screenProps}>
-        {errorBanner}
+        {!!submission.formError && <Banner tone="error" message={submission.formError} />}
         <BindProgress
           {...attempt}
-          isRetrying={isSubmitting}
-          onRetry={submitForm}
+          isRetrying={submission.isSubmitting}
+          onRetry={submission.submitForm}
           onEdit={() => setAttempt(null)}
         />
       </Screen>
@@ -78,15 +75,11 @@ export function AddCameraScreen({ navigation }: ScreenProps<'AddCamera'>) {
       {...screenProps}
       subtitle={t('cameras.add.introduction')}
       footer={
-        <>
-          {errorBanner}
-          <Button
-            label={t('cameras.add.showCode')}
-            isPending={isSubmitting}
-            isDisabled={isOffline}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          label={t('cameras.add.showCode')}
+          submission={submission}
+          isDisabled={isOffline}
+        />
       }
     >
       <CameraFields control={control} />

@@ -1,9 +1,17 @@
 import { listCameras, selectCamera } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Inline, OptionChips, Pill, Screen, Text } from '../../../components';
+import {
+  EmptyState,
+  IconButton,
+  Inline,
+  joinDetails,
+  OptionChips,
+  Pill,
+  Screen,
+  Text,
+} from '../../../components';
 import { usePermission, useSystemStatus } from '../../../hooks';
-import { joinDetails } from '../../incident/incidentText';
 import type { ScreenProps } from '../../routeTypes';
 import { useCameraStatus } from '../useCameraStatus';
 import { IncidentHeading, IncidentResponse } from './incidentSections';
@@ -25,6 +33,20 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
     <Screen
       title={camera?.name ?? t('names.deviceKinds.camera')}
       onBack={navigation.goBack}
+      headerRight={
+        camera &&
+        canManageDevices &&
+        !incidentId && (
+          <IconButton
+            icon="settings"
+            variant="tinted"
+            label={t('devices.cameraSettings')}
+            onPress={() =>
+              navigation.navigate('DeviceDetail', { systemId, deviceId: camera.id }, { pop: true })
+            }
+          />
+        )
+      }
       testID="camera-screen"
     >
       <Inline gap={8} isWrapping>
@@ -50,16 +72,6 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
           options={cameras.map(({ id, name }) => ({ value: id, label: name }))}
           value={cameraId}
           onChange={setCameraId}
-        />
-      )}
-      {camera && canManageDevices && !incidentId && (
-        <Button
-          label={t('devices.cameraSettings')}
-          icon="settings"
-          variant="text"
-          onPress={() =>
-            navigation.navigate('DeviceDetail', { systemId, deviceId: camera.id }, { pop: true })
-          }
         />
       )}
     </Screen>

@@ -4,17 +4,16 @@ import { View } from 'react-native';
 import {
   Avatar,
   Inline,
+  joinDetails,
   Pill,
   Row,
+  RowDetails,
   RowGroup,
   SectionLabel,
-  Stack,
   Text,
-  useIsLargeText,
 } from '../../../components';
 import { useFormatters, useSystemStatus } from '../../../hooks';
 import type { Tone } from '../../../theme';
-import { joinDetails } from '../incidentText';
 import {
   getDeliveryStatus,
   listContactRecipients,
@@ -62,6 +61,7 @@ export function MemberList({ incident }: { incident: Incident }) {
             leading={<Avatar name={name} />}
             title={name}
             subtitle={updatedAt && formatTime(updatedAt, timeZone)}
+            isWrapping
             trailing={<StatusPill status={status} />}
           />
         ))}
@@ -94,7 +94,6 @@ function AttemptLine({ attempt }: { attempt: Delivery }) {
 
 export function ContactList({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
-  const paddingLeft = useIsLargeText() ? 0 : 50;
   const contacts = listContactRecipients(incident);
   return (
     <>
@@ -108,13 +107,14 @@ export function ContactList({ incident }: { incident: Incident }) {
             <Row
               leading={<Avatar name={String(index + 1)} />}
               title={name}
+              isWrapping
               trailing={<StatusPill status={status} />}
             />
-            <Stack gap={4} style={{ marginTop: -8, paddingLeft, paddingBottom: 12 }}>
+            <RowDetails>
               {attempts.map((attempt) => (
                 <AttemptLine key={attempt.id} attempt={attempt} />
               ))}
-            </Stack>
+            </RowDetails>
           </View>
         ))}
       </RowGroup>

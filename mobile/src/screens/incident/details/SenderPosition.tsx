@@ -1,9 +1,8 @@
 import type { Incident } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { Row, RowGroup } from '../../../components';
+import { joinDetails, Row, RowGroup } from '../../../components';
 import { useFormatters, useServerNow, useToast } from '../../../hooks';
-import { joinDetails } from '../incidentText';
 
 interface SenderPositionProps {
   position: NonNullable<Incident['position']>;

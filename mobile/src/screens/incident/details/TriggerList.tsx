@@ -1,8 +1,7 @@
 import type { Device, IncidentSummary } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { DeviceIcon, Pill, Row, RowGroup, SectionLabel } from '../../../components';
+import { DeviceIcon, joinDetails, Pill, Row, RowGroup, SectionLabel } from '../../../components';
 import { useFormatters, useSystemStatus } from '../../../hooks';
-import { joinDetails } from '../incidentText';
 
 export function isStillDetecting({ kind, open }: Device): boolean {
   return open && (kind === 'smoke' || kind === 'water');
@@ -30,6 +29,7 @@ export function TriggerList({ summary }: { summary: IncidentSummary }) {
               }
               title={trigger.deviceName ?? t('names.unknownSensor')}
               subtitle={joinDetails(trigger.room, time)}
+              isWrapping
               trailing={
                 device &&
                 isStillDetecting(device) && (
