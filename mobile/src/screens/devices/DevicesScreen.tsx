@@ -1,7 +1,7 @@
 import { MAX_DEVICE_COUNT, type Device } from '@vakta/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconButton, ListScreen, Row, RowGroup } from '../../components';
+import { EmptyState, IconButton, joinDetails, ListScreen, Row, RowGroup } from '../../components';
 import { useLanguage, usePermission, useSystemStatus } from '../../hooks';
 import type { TabScreenProps } from '../routeTypes';
 import { groupByRoom } from './groupByRoom';
@@ -39,10 +39,10 @@ export function DevicesScreen({ navigation }: TabScreenProps<'Devices'>) {
   const showAddSheet = () => setIsAddSheetVisible(true);
 
   const attentionCount = devices.filter(needsAttention).length;
-  const subtitle = [
+  const subtitle = joinDetails(
     t('common.countOfMax', { current: devices.length, max: MAX_DEVICE_COUNT }),
-    ...(attentionCount > 0 ? [t('devices.attention', { count: attentionCount })] : []),
-  ].join(' · ');
+    attentionCount > 0 && t('devices.attention', { count: attentionCount }),
+  );
 
   return (
     <>

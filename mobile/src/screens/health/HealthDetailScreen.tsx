@@ -3,13 +3,14 @@ import {
   Card,
   DeviceIcon,
   Inline,
+  joinDetails,
+  Pill,
   Row,
   RowGroup,
   Screen,
   SectionLabel,
   Stack,
   Text,
-  Pill,
 } from '../../components';
 import { useSystemStatus } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
@@ -68,13 +69,11 @@ export function HealthDetailScreen({ navigation, route }: ScreenProps<'HealthDet
                 key={device.id}
                 testID="device-reading"
                 title={device.name}
-                subtitle={[
+                subtitle={joinDetails(
                   device.room,
                   reading.isWarning && warningLabel,
                   !device.online && t('common.lastKnownLabel'),
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
+                )}
                 leading={
                   <DeviceIcon
                     kind={device.kind}

@@ -2,7 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Invitation } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { membersApi } from '../../api/membersApi';
-import { Button, ButtonRow, Card, IconBadge, Inline, Pill, Stack, Text } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconBadge,
+  Inline,
+  Pill,
+  Stack,
+  Text,
+  useIsLargeText,
+} from '../../components';
 import { useAppDispatch, useAppSelector, useFormatters, useToast } from '../../hooks';
 import { selectIsInForeground } from '../../store/connectionSlice';
 import { fetchSystems } from '../../store/systemThunks';
@@ -12,6 +22,7 @@ const POLL_INTERVAL_MS = 5000;
 
 function InvitationCard({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const { formatDate } = useFormatters();
   const { showToast, showError } = useToast();
@@ -30,7 +41,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
   return (
     <Card testID="invitation-card">
       <Inline>
-        <IconBadge icon="mail" />
+        {!isLargeText && <IconBadge icon="mail" size={48} />}
         <Stack gap={0} isFlexible>
           <Text variant="button">{systemName}</Text>
           <Text variant="secondary">

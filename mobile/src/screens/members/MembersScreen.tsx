@@ -1,7 +1,7 @@
 import { MAX_MEMBER_COUNT, ROLES } from '@vakta/core';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Row, RowGroup, Screen, SectionLabel } from '../../components';
+import { Banner, IconButton, Row, RowGroup, Screen, SectionLabel } from '../../components';
 import type { ScreenProps } from '../routeTypes';
 import { MemberRow } from './MemberRow';
 import { ROLE_ICONS } from './RoleOptions';
@@ -17,23 +17,24 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
       </Screen>
     );
 
+  const isListFull = members.length >= MAX_MEMBER_COUNT;
   return (
     <Screen
       title={t('members.title')}
       subtitle={t('common.countOfMax', { current: members.length, max: MAX_MEMBER_COUNT })}
       onBack={navigation.goBack}
-      footer={
-        members.length < MAX_MEMBER_COUNT ? (
-          <Button
+      headerRight={
+        !isListFull && (
+          <IconButton
+            icon="plus"
+            variant="filled"
             label={t('members.invite.title')}
-            icon="user-plus"
             onPress={() => navigation.navigate('InviteMember', route.params)}
           />
-        ) : (
-          <Banner message={t('errors.member_limit_reached')} />
         )
       }
     >
+      {isListFull && <Banner message={t('errors.member_limit_reached')} />}
       {[...new Set(members.map((member) => member.status))].map((status) => (
         <Fragment key={status}>
           {status === 'invited' && <SectionLabel title={t('members.invited')} />}

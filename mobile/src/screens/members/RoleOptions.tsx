@@ -1,7 +1,7 @@
 import { ASSIGNABLE_ROLES, type AssignableRole, type Role } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Row, RowGroup, Touchable, type IconName } from '../../components';
+import { Icon, Inline, Row, RowGroup, Stack, Touchable, type IconName } from '../../components';
 
 export const ROLE_ICONS: Record<Role, IconName> = {
   owner: 'key',
@@ -29,19 +29,21 @@ export function RoleOptions({ value, onChange }: RoleOptionsProps) {
               aria-checked={isSelected}
               onPress={() => onChange(role)}
             >
-              <Row
-                icon={ROLE_ICONS[role]}
-                tone={isSelected ? 'primary' : 'neutral'}
-                title={t(`names.roles.${role}`)}
-                subtitle={t(`members.roleDescriptions.${role}`)}
-                trailing={
-                  <Icon
-                    name={{ material: isSelected ? 'radiobox-marked' : 'radiobox-blank' }}
-                    size={24}
-                    color={isSelected ? 'primary' : 'textSecondary'}
+              <Inline>
+                <Stack isFlexible>
+                  <Row
+                    icon={ROLE_ICONS[role]}
+                    tone={isSelected ? 'primary' : 'neutral'}
+                    title={t(`names.roles.${role}`)}
+                    subtitle={t(`members.roleDescriptions.${role}`)}
                   />
-                }
-              />
+                </Stack>
+                <Icon
+                  name={{ material: isSelected ? 'radiobox-marked' : 'radiobox-blank' }}
+                  size={24}
+                  color={isSelected ? 'primary' : 'textSecondary'}
+                />
+              </Inline>
             </Touchable>
           );
         })}

@@ -1,9 +1,10 @@
 import { formatPhone, type Membership } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { membersApi } from '../../api/membersApi';
-import { EmptyState, ErrorState, LoadingState } from '../../components';
-import { useFormatters, usePermission, useSystemStatus } from '../../hooks';
+import { EmptyState } from '../../components';
+import { usePermission, useSystemStatus } from '../../hooks';
 import { useLiveRefetch } from '../../hooks/useLiveRefetch';
+import { QueryFallback } from '../shared/QueryFallback';
 
 export function getMemberName({ userName, inviteTarget }: Membership): string {
   return userName ?? formatPhone(inviteTarget);
@@ -12,7 +13,6 @@ export function getMemberName({ userName, inviteTarget }: Membership): string {
 /** The system's members, kept current. While `members` is undefined, `fallback` says why. */
 export function useMembers() {
   const { t } = useTranslation();
-  const { formatError } = useFormatters();
   const { system } = useSystemStatus();
   const canManage = usePermission('manageMembers');
   const query = membersApi.useListMembersQuery(system.id, { skip: !canManage });
@@ -21,11 +21,5 @@ export function useMembers() {
 
   if (!canManage) return { fallback: <EmptyState icon="lock" title={t('members.restricted')} /> };
   if (data) return { members: data.items };
-  return {
-    fallback: error ? (
-      <ErrorState message={formatError(error)} onRetry={refetch} />
-    ) : (
-      <LoadingState />
-    ),
-  };
+  return { fallback: <QueryFallback error={error} onRetry={refetch} /> };
 }

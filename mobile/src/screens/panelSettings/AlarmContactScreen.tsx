@@ -7,13 +7,7 @@ import { useContacts } from './useContacts';
 export function AlarmContactScreen({ route }: ScreenProps<'AlarmContact'>) {
   const { t } = useTranslation();
   const { contacts, fallback } = useContacts();
-  return (
-    <SettingsFrame
-      title={t(
-        route.params.contactId ? 'panelSettings.contacts.edit' : 'panelSettings.contacts.add',
-      )}
-    >
-      {contacts ? <ContactForm {...route.params} contacts={contacts} /> : fallback}
-    </SettingsFrame>
-  );
+  const title = t(`panelSettings.contacts.${route.params.contactId ? 'edit' : 'add'}`);
+  if (!contacts) return <SettingsFrame title={title}>{fallback}</SettingsFrame>;
+  return <ContactForm {...route.params} title={title} contacts={contacts} />;
 }

@@ -8,9 +8,10 @@ import { SubmitButton } from '../shared/SubmitButton';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { ChannelSwitches } from './ChannelSwitches';
 import { ContactTestRow } from './ContactTestRow';
+import { SettingsFrame } from './SettingsFrame';
 import { useContactForm, type ContactFormOptions } from './useContactForm';
 
-export function ContactForm(options: ContactFormOptions) {
+export function ContactForm({ title, ...options }: ContactFormOptions & { title: string }) {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
   const { control, storedContact, positionCount, hasUnsavedChanges, ...form } =
@@ -18,7 +19,16 @@ export function ContactForm(options: ContactFormOptions) {
   const isListFull = positionCount > MAX_CONTACT_COUNT && !form.isSubmitting;
 
   return (
-    <>
+    <SettingsFrame
+      title={title}
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          submission={form}
+          isDisabled={isOffline || isListFull}
+        />
+      }
+    >
       <Card gap={16}>
         <FormTextField
           control={control}
@@ -58,11 +68,6 @@ export function ContactForm(options: ContactFormOptions) {
           title={t('panelSettings.contacts.listFull', { max: MAX_CONTACT_COUNT })}
         />
       )}
-      <SubmitButton
-        label={t('common.save')}
-        submission={form}
-        isDisabled={isOffline || isListFull}
-      />
       {storedContact && (
         <RowGroup>
           <ContactTestRow contact={storedContact} isDisabled={isOffline || hasUnsavedChanges} />
@@ -79,6 +84,6 @@ export function ContactForm(options: ContactFormOptions) {
         </RowGroup>
       )}
       <UnsavedChangesGuard isActive={hasUnsavedChanges} />
-    </>
+    </SettingsFrame>
   );
 }

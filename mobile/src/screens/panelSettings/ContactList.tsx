@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatPhone, MAX_CONTACT_COUNT } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Row, RowGroup, SectionLabel, Text } from '../../components';
+import { Avatar, joinDetails, Row, RowGroup, SectionLabel, SectionNote } from '../../components';
 import { useSystemStatus } from '../../hooks';
 import { useContacts } from './useContacts';
 
@@ -27,7 +27,7 @@ export function ContactList() {
               testID="contact-row"
               leading={<Avatar name={String(index + 1)} />}
               title={label}
-              subtitle={`${formatPhone(phone)}\n${channels.map((channel) => t(`names.contactChannels.${channel}`)).join(' · ')}`}
+              subtitle={`${formatPhone(phone)}\n${joinDetails(...channels.map((channel) => t(`names.contactChannels.${channel}`)))}`}
               onPress={() => openContact(id)}
             />
           ))}
@@ -42,9 +42,7 @@ export function ContactList() {
       ) : (
         fallback
       )}
-      <Text variant="secondary" style={{ paddingHorizontal: 4 }}>
-        {t('panelSettings.contacts.explanation')}
-      </Text>
+      <SectionNote text={t('panelSettings.contacts.explanation')} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { formatPhone, type Language } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { accountsApi } from '../../api/accountsApi';
-import { Avatar, Banner, Row, RowGroup, Screen, SectionLabel, Stack, Text } from '../../components';
+import { Avatar, Banner, Row, RowGroup, Screen, SectionLabel, SectionNote } from '../../components';
 import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
 import { languageSelected } from '../../store/preferencesSlice';
 import { selectUser, userUpdated } from '../../store/sessionSlice';
@@ -68,10 +68,8 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       </RowGroup>
 
       <SectionLabel title={t('names.settings.language')} />
-      <Stack gap={4}>
-        <LanguageChips onChange={saveLanguage} />
-        <Text variant="secondary">{t('profile.languageHint')}</Text>
-      </Stack>
+      <LanguageChips onChange={saveLanguage} />
+      <SectionNote text={t('profile.languageHint')} />
 
       <SectionLabel title={t('profile.account')} />
       <AccountActions />

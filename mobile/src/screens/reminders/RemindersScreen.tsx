@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, EmptyState, Inline, Screen, Stack, Text } from '../../components';
+import { Banner, Button, ButtonRow, EmptyState, Screen, Text } from '../../components';
 import { useConnection, usePermission } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
@@ -30,24 +30,20 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
       <Text variant="caption" align="center">
         {t('reminders.home.sharedHint')}
       </Text>
-      <Inline>
-        <Stack isFlexible>
-          <Button
-            label={t('components.cancel')}
-            variant="outline"
-            isDisabled={draft.isSaving}
-            onPress={draft.discardChanges}
-          />
-        </Stack>
-        <Stack isFlexible>
-          <Button
-            label={t('common.save')}
-            isPending={draft.isSaving}
-            isDisabled={isOffline}
-            onPress={draft.saveChanges}
-          />
-        </Stack>
-      </Inline>
+      <ButtonRow>
+        <Button
+          label={t('components.cancel')}
+          variant="outline"
+          isDisabled={draft.isSaving}
+          onPress={draft.discardChanges}
+        />
+        <Button
+          label={t('common.save')}
+          isPending={draft.isSaving}
+          isDisabled={isOffline}
+          onPress={draft.saveChanges}
+        />
+      </ButtonRow>
     </>
   );
   return (

@@ -5,15 +5,11 @@ import {
   type Schedule,
   type SiteType,
 } from '@vakta/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteScheduleMutation, useSaveScheduleMutation } from '../../api/schedulesApi';
 import {
   ARM_MODE_APPEARANCE,
-  Banner,
-  Button,
   Card,
-  ConfirmationSheet,
   FormMultiOptionChips,
   FormOptionChips,
   FormSwitchRow,
@@ -29,6 +25,8 @@ import {
   useToast,
 } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
+import { ConfirmedActionRow } from '../shared/ConfirmedActionRow';
+import { SubmitButton } from '../shared/SubmitButton';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 
 /** Bedtime for a home, and closing time for a business. */
@@ -40,35 +38,31 @@ const INITIAL_VALUES: Record<SiteType, Pick<Schedule, 'weekdays' | 'time' | 'mod
 export function EditScheduleScreen({ navigation, route }: ScreenProps<'EditSchedule'>) {
   const { systemId, schedule } = route.params;
   const { t } = useTranslation();
-  const { formatWeekday, formatError } = useFormatters();
+  const { formatWeekday } = useFormatters();
   const { siteType, timeZone } = useSystemStatus().system;
   const { isOffline } = useConnection();
   const { showToast } = useToast();
   const [saveSchedule] = useSaveScheduleMutation();
   const [deleteSchedule, deletion] = useDeleteScheduleMutation();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   const { weekdays, time, mode } = schedule ?? INITIAL_VALUES[siteType];
-  const { control, submitForm, isSubmitting, formError, hasUnsavedChanges } = useSchemaForm(
-    scheduleSchema,
-    {
-      defaultValues: {
-        weekdays,
-        time,
-        mode,
-        name: schedule?.name ?? '',
-        isEnabled: schedule?.isEnabled ?? true,
-      },
-      async onSubmit(body) {
-        await saveSchedule({ systemId, schedule, body }).unwrap();
-        showToast(t('common.saved'));
-        navigation.goBack();
-      },
+  const { control, hasUnsavedChanges, ...submission } = useSchemaForm(scheduleSchema, {
+    defaultValues: {
+      weekdays,
+      time,
+      mode,
+      name: schedule?.name ?? '',
+      isEnabled: schedule?.isEnabled ?? true,
     },
-  );
+    async onSubmit(body) {
+      await saveSchedule({ systemId, schedule, body }).unwrap();
+      showToast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
 
-  async function confirmDeletion(): Promise<void> {
-    if (!schedule || (await deleteSchedule(schedule)).error) return;
+  async function confirmDeletion(storedSchedule: Schedule): Promise<void> {
+    await deleteSchedule(storedSchedule).unwrap();
     showToast(t('schedules.deleted'));
     navigation.goBack();
   }
@@ -78,15 +72,7 @@ export function EditScheduleScreen({ navigation, route }: ScreenProps<'EditSched
       title={t(schedule ? 'schedules.editTitle' : 'schedules.newTitle')}
       onBack={navigation.goBack}
       footer={
-        <>
-          {formError && <Banner tone="error" message={formError} />}
-          <Button
-            label={t('common.save')}
-            onPress={submitForm}
-            isPending={isSubmitting}
-            isDisabled={isOffline}
-          />
-        </>
+        <SubmitButton label={t('common.save')} submission={submission} isDisabled={isOffline} />
       }
     >
       <Card gap={16}>
@@ -136,27 +122,22 @@ export function EditScheduleScreen({ navigation, route }: ScreenProps<'EditSched
               subtitle={t('schedules.activeHint')}
             />
           </RowGroup>
-          <Button
-            label={t('schedules.delete')}
-            icon="trash-2"
-            variant="destructive"
-            isDisabled={isOffline}
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
+          <RowGroup>
+            <ConfirmedActionRow
+              icon="trash-2"
+              isDestructive
+              title={t('schedules.delete')}
+              question={t('schedules.deleteTitle')}
+              message={t('schedules.deleteMessage', { time })}
+              isDisabled={isOffline}
+              onConfirm={() => confirmDeletion(schedule)}
+            />
+          </RowGroup>
         </>
       )}
-      <ConfirmationSheet
-        isVisible={isConfirmingDeletion}
-        title={t('schedules.deleteTitle')}
-        message={t('schedules.deleteMessage', { time })}
-        confirmLabel={t('schedules.delete')}
-        isDestructive
-        isPending={deletion.isLoading}
-        error={deletion.error && formatError(deletion.error)}
-        onConfirm={confirmDeletion}
-        onClose={() => setIsConfirmingDeletion(false)}
+      <UnsavedChangesGuard
+        isActive={hasUnsavedChanges && !deletion.isLoading && !deletion.isSuccess}
       />
-      <UnsavedChangesGuard isActive={hasUnsavedChanges && !isConfirmingDeletion} />
     </Screen>
   );
 }

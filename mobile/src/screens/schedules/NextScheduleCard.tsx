@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSetRunSkippedMutation } from '../../api/schedulesApi';
-import { Button, Row, RowGroup, SectionLabel } from '../../components';
+import { Button, joinDetails, Row, RowGroup, SectionLabel } from '../../components';
 import { useConnection, usePermission, useServerNow, useToast } from '../../hooks';
 import { listUpcomingRuns, type UpcomingRun } from './upcomingRuns';
 import { useScheduleFormatters } from './useScheduleFormatters';
@@ -20,7 +20,8 @@ function RunRow({ schedule, runAt, isSkipped, isChangeable }: UpcomingRun) {
       icon={isSkipped ? 'skip-forward' : 'clock'}
       tone={isSkipped ? 'warning' : 'primary'}
       title={formatRunTime(runAt)}
-      subtitle={schedule.name ? `${outcome} · ${schedule.name}` : outcome}
+      subtitle={joinDetails(outcome, schedule.name)}
+      isWrapping
       trailing={
         canManage &&
         isChangeable && (

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import {
   ARM_MODE_APPEARANCE,
   EmptyState,
-  ErrorState,
   IconButton,
-  LoadingState,
+  joinDetails,
   Row,
   RowGroup,
   Screen,
-  Text,
+  SectionNote,
 } from '../../components';
-import { useFormatters, usePermission } from '../../hooks';
+import { usePermission } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
+import { QueryFallback } from '../shared/QueryFallback';
 import { NextScheduleCard } from './NextScheduleCard';
 import { useScheduleFormatters } from './useScheduleFormatters';
 import { useSchedules } from './useSchedules';
@@ -26,8 +26,8 @@ function ScheduleRow({ schedule, onPress }: { schedule: Schedule; onPress?: () =
     <Row
       icon={isEnabled ? ARM_MODE_APPEARANCE[mode].icon : 'pause'}
       tone={isEnabled ? 'primary' : 'neutral'}
-      title={name ? `${time} · ${name}` : time}
-      subtitle={`${outcome} · ${formatWeekdays(weekdays)}`}
+      title={joinDetails(time, name)}
+      subtitle={joinDetails(outcome, formatWeekdays(weekdays))}
       onPress={onPress}
     />
   );
@@ -35,7 +35,6 @@ function ScheduleRow({ schedule, onPress }: { schedule: Schedule; onPress?: () =
 
 export function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>) {
   const { t } = useTranslation();
-  const { formatError } = useFormatters();
   const { schedules, error, refetch } = useSchedules();
   const canManage = usePermission('manageSchedules');
   const canAdd = canManage && !!schedules && schedules.length < MAX_SCHEDULE_COUNT;
@@ -43,12 +42,7 @@ export function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>)
     navigation.navigate('EditSchedule', { systemId: route.params.systemId, schedule });
 
   function renderContent() {
-    if (!schedules)
-      return error ? (
-        <ErrorState message={formatError(error)} onRetry={refetch} />
-      ) : (
-        <LoadingState />
-      );
+    if (!schedules) return <QueryFallback error={error} onRetry={refetch} />;
     if (schedules.length === 0) {
       return (
         <EmptyState
@@ -72,7 +66,7 @@ export function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>)
           ))}
         </RowGroup>
         <NextScheduleCard />
-        <Text variant="secondary">{t('schedules.explanation')}</Text>
+        <SectionNote text={t('schedules.explanation')} />
       </>
     );
   }

@@ -19,7 +19,7 @@ export function ResendButton({ onResend }: { onResend: () => Promise<void> }) {
   return (
     <Button
       label={remainingSec > 0 ? t('auth.code.resendIn', { remainingSec }) : t('auth.code.resend')}
-      variant="outline"
+      variant="tinted"
       isDisabled={remainingSec > 0}
       onPress={resendCode}
     />

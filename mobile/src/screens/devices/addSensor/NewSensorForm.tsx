@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateDeviceMutation } from '../../../api/devicesApi';
 import {
   Banner,
-  Button,
   Card,
   FormSwitchRow,
   FormTextField,
@@ -12,6 +11,7 @@ import {
   useAnnouncement,
 } from '../../../components';
 import { useCommand, useSchemaForm, useToast } from '../../../hooks';
+import { SubmitButton } from '../../shared/SubmitButton';
 import { UnsavedChangesGuard } from '../../shared/UnsavedChangesGuard';
 import { RoomField } from '../RoomField';
 
@@ -25,37 +25,29 @@ export function NewSensorForm({ device, onClose }: { device: Device; onClose: ()
   const { showToast } = useToast();
   useAnnouncement(t('devices.learn.paired'));
 
-  const { control, submitForm, isSubmitting, formError, hasUnsavedChanges } = useSchemaForm(
-    newSensorSchema,
-    {
-      defaultValues: { name: device.name, room: device.room, followsEntryDelay: false },
-      async onSubmit({ followsEntryDelay, ...labels }) {
-        const { name } = await updateDevice({ device, labels }).unwrap();
-        if (followsEntryDelay) {
-          const payload = { deviceId: device.id, params: { followsEntryDelay } };
-          const { error } = await sendCommand(
-            { action: 'parameter_save', payload },
-            { handledErrors: 'all' },
-          );
-          if (error) throw error;
-        }
-        showToast(t('devices.learn.added', { name }));
-        onClose();
-      },
+  const { control, hasUnsavedChanges, ...submission } = useSchemaForm(newSensorSchema, {
+    defaultValues: { name: device.name, room: device.room, followsEntryDelay: false },
+    async onSubmit({ followsEntryDelay, ...labels }) {
+      const { name } = await updateDevice({ device, labels }).unwrap();
+      if (followsEntryDelay) {
+        const payload = { deviceId: device.id, params: { followsEntryDelay } };
+        const { error } = await sendCommand(
+          { action: 'parameter_save', payload },
+          { handledErrors: 'all' },
+        );
+        if (error) throw error;
+      }
+      showToast(t('devices.learn.added', { name }));
+      onClose();
     },
-  );
+  });
 
   return (
     <Screen
       title={t('devices.add.sensor')}
       subtitle={t(`names.deviceKinds.${device.kind}`)}
       onBack={onClose}
-      footer={
-        <>
-          {!!formError && <Banner tone="error" message={formError} />}
-          <Button label={t('common.save')} onPress={submitForm} isPending={isSubmitting} />
-        </>
-      }
+      footer={<SubmitButton label={t('common.save')} submission={submission} />}
     >
       <Banner
         tone="success"
@@ -63,7 +55,7 @@ export function NewSensorForm({ device, onClose }: { device: Device; onClose: ()
         title={t('devices.learn.paired')}
         message={t('devices.learn.nameHint')}
       />
-      <Card>
+      <Card gap={16}>
         <FormTextField
           control={control}
           name="name"

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { deviceParamsSchema, type Device } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Screen, SectionLabel } from '../../../components';
+import {
+  Button,
+  IconButton,
+  joinDetails,
+  Row,
+  RowGroup,
+  Screen,
+  SectionLabel,
+} from '../../../components';
 import { usePermission } from '../../../hooks';
 import { useParameterForm } from '../../../hooks/useParameterForm';
 import { UnsavedChangesGuard } from '../../shared/UnsavedChangesGuard';
@@ -31,7 +39,7 @@ export function DeviceDetail({ device }: { device: Device }) {
     <Screen
       testID="device-detail-screen"
       title={device.name}
-      subtitle={[t(`names.deviceKinds.${kind}`), device.room].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(t(`names.deviceKinds.${kind}`), device.room)}
       onBack={navigation.goBack}
       headerRight={
         canManage && (
@@ -75,12 +83,14 @@ export function DeviceDetail({ device }: { device: Device }) {
         </>
       )}
       {canManage && (
-        <Button
-          icon="trash-2"
-          variant="destructive"
-          label={t('devices.detail.remove')}
-          onPress={() => setVisibleSheet('remove')}
-        />
+        <RowGroup>
+          <Row
+            icon="trash-2"
+            isDestructive
+            title={t('devices.detail.remove')}
+            onPress={() => setVisibleSheet('remove')}
+          />
+        </RowGroup>
       )}
       {visibleSheet === 'rename' && <RenameDeviceSheet device={device} onClose={closeSheet} />}
       {visibleSheet === 'remove' && <RemoveDeviceSheet device={device} onClose={closeSheet} />}

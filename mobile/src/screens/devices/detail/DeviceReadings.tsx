@@ -8,9 +8,11 @@ import {
   Divider,
   Icon,
   Inline,
+  joinDetails,
   SignalGlyph,
   Stack,
   Text,
+  useIsLargeText,
 } from '../../../components';
 import { useFormatters, useServerNow } from '../../../hooks';
 import { useValueFormatter } from '../../health/useValueFormatter';
@@ -34,6 +36,7 @@ export function DeviceReadings({ device }: { device: Device }) {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const formatValue = useValueFormatter();
+  const isLargeText = useIsLargeText();
   const nowMs = useServerNow();
   const isLive = useIsDeviceLive()(device);
   const { states, tone } = useDeviceCondition(device);
@@ -43,16 +46,18 @@ export function DeviceReadings({ device }: { device: Device }) {
   return (
     <Card gap={16}>
       <Inline>
-        <DeviceIcon
-          kind={device.kind}
-          isOpen={device.open}
-          tone={isLive ? tone : 'neutral'}
-          size={56}
-        />
+        {!isLargeText && (
+          <DeviceIcon
+            kind={device.kind}
+            isOpen={device.open}
+            tone={isLive ? tone : 'neutral'}
+            size={56}
+          />
+        )}
         <Stack gap={0} isFlexible>
           {!isLive && <Text variant="label">{t('common.lastKnownLabel')}</Text>}
           <Text variant="heading" color={tone} aria-live="polite">
-            {states.map(({ label }) => label).join(' · ')}
+            {joinDetails(...states.map(({ label }) => label))}
           </Text>
           {lastSeen !== null && (
             <Text variant="secondary">

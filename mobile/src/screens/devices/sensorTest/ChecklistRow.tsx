@@ -11,6 +11,7 @@ import {
   CountdownRing,
   DeviceIcon,
   IconBadge,
+  joinDetails,
   Pill,
   Row,
   SignalGlyph,
@@ -78,7 +79,7 @@ export function ChecklistRow({ device, sensorTest }: { device: Device; sensorTes
           <DeviceIcon kind={device.kind} tone="neutral" />
         )
       }
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       trailing={signal !== null && <SignalGlyph level={signal} />}
       {...detectorProps}
     />

@@ -1,7 +1,7 @@
 import { isAlwaysActive, isWalkTestSensor, type Device, type SensorTest } from '@vakta/core';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup, SectionLabel, Text, useAnnouncement } from '../../../components';
+import { RowGroup, SectionLabel, SectionNote, useAnnouncement } from '../../../components';
 import { useFormatters, useSystemStatus } from '../../../hooks';
 import { ChecklistRow } from './ChecklistRow';
 
@@ -37,9 +37,9 @@ export function SensorChecklist({ sensorTest }: { sensorTest: SensorTest }) {
           </RowGroup>
         </Fragment>
       ))}
-      <Text variant="secondary" align="center">
-        {t('sensorTest.endsAt', { time: formatTime(sensorTest.deadline, system.timeZone) })}
-      </Text>
+      <SectionNote
+        text={t('sensorTest.endsAt', { time: formatTime(sensorTest.deadline, system.timeZone) })}
+      />
     </>
   );
 }

@@ -7,8 +7,9 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetReadingHistoryQuery } from '../../../api/readingsApi';
-import { Card, ErrorState, LoadingState, OptionChips, Stack, Text } from '../../../components';
+import { Card, OptionChips, Stack, Text } from '../../../components';
 import { useFormatters, useServices, useSystemStatus } from '../../../hooks';
+import { QueryFallback } from '../../shared/QueryFallback';
 import { useValueFormatter } from '../useValueFormatter';
 import { ChartLegend } from './ChartLegend';
 import { getExtremes } from './chartModel';
@@ -18,7 +19,7 @@ const REFRESH_INTERVAL_MS = 30_000;
 
 export function HistoryCard({ metric }: { metric: ReadingMetric }) {
   const { t } = useTranslation();
-  const { formatError, formatTimestamp } = useFormatters();
+  const { formatTimestamp } = useFormatters();
   const formatValue = useValueFormatter();
   const { id: systemId, timeZone } = useSystemStatus().system;
   const isPhoneInSiteZone = useServices().device.getLocale().timeZone === timeZone;
@@ -85,12 +86,7 @@ export function HistoryCard({ metric }: { metric: ReadingMetric }) {
                 {t('health.chart.empty')}
               </Text>
             )}
-            {!history &&
-              (query.isError ? (
-                <ErrorState message={formatError(query.error)} onRetry={query.refetch} />
-              ) : (
-                <LoadingState />
-              ))}
+            {!history && <QueryFallback error={query.error} onRetry={query.refetch} />}
           </Stack>
         )}
       </Card>
