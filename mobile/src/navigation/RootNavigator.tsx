@@ -19,6 +19,8 @@ import { getRouteSystemId, SystemScope } from './SystemScope';
 import { usePendingTarget } from './usePendingTarget';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26 the back swipe starts anywhere by default, also on the map and the radius slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const TOAST_HOST = <ToastHost />;
 
 /** A cold start opens the last system's Dashboard, so that disarming takes one tap. */
@@ -70,7 +72,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         onReady={() => setIsReady(true)}
         onStateChange={(state) => setIsEmergencyOpen(state?.routes.at(-1)?.name === 'Emergency')}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
           {Object.entries(isSignedIn ? SIGNED_IN_SCREENS : AUTH_SCREENS).map(
             ([name, component]) => (
               <Stack.Screen key={name} name={name} component={component as ComponentType} />
