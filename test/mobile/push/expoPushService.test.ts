@@ -33,6 +33,7 @@ test('creates an alarm channel with its own sound, an audible and a quiet channe
 test.each([
   [{ granted: true }, 'MAX', 'granted'],
   [{ granted: true }, 'NONE', 'denied'],
+  [{ granted: true, status: 'denied' }, 'MAX', 'denied'],
   [{ granted: false, canAskAgain: true }, 'MAX', 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'MAX', 'denied'],
 ])(

@@ -26,10 +26,12 @@ const CHANNELS: Record<PushChannel, Omit<Notifications.NotificationChannelInput,
 
 async function resolvePermission({
   granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
   if (!granted) return canAskAgain ? 'undetermined' : 'denied';
-  // Android lets the user block one channel while the app's permission stays granted.
+  // On Android the permission can stay granted while the app or one channel is blocked.
+  if (status === 'denied') return 'denied';
   const alarmChannel = await Notifications.getNotificationChannelAsync('alarm');
   return alarmChannel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
 }
