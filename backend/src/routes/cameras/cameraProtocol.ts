@@ -6,14 +6,14 @@ import {
 } from '@vakta/core';
 import getBasicCredentials from 'basic-auth';
 import { Router } from 'express';
-import type { ServerContext } from '../../context';
 import { createIpRateLimiter } from '../../middleware/ipRateLimiter';
 import { authenticateCamera } from '../../services/cameras/authenticateCamera';
 import { bindCamera } from '../../services/cameras/bindCamera';
 import { recordCameraHeartbeat } from '../../services/cameras/supervision';
+import type { RouterFactory } from '../routerFactory';
 
-export function createCameraProtocolRouter(context: ServerContext): Router {
-  return Router()
+export const createCameraProtocolRouter: RouterFactory = (context) =>
+  Router()
     .post(
       `${CAMERA_PATH}/bind`,
       createIpRateLimiter(context, 'cameraBindsPerIp'),
@@ -28,4 +28,3 @@ export function createCameraProtocolRouter(context: ServerContext): Router {
       await recordCameraHeartbeat(context, camera, signal);
       response.status(204).end();
     });
-}

@@ -4,6 +4,7 @@ import { object, type InferType } from 'yup';
 import type { ServerContext } from '../../context';
 import { authenticateCamera } from '../../services/cameras/authenticateCamera';
 import { isValidStreamToken } from '../../services/cameras/streams';
+import type { RouterFactory } from '../routerFactory';
 
 export const MEDIA_AUTH_PATH = '/hooks/media-auth';
 
@@ -26,11 +27,10 @@ async function isAuthorized(
 }
 
 /** Answers MediaMTX's HTTP authentication hook. */
-export function createMediaAuthRouter(context: ServerContext): Router {
-  return Router().post(MEDIA_AUTH_PATH, async (request, response) => {
+export const createMediaAuthRouter: RouterFactory = (context) =>
+  Router().post(MEDIA_AUTH_PATH, async (request, response) => {
     if (!(await isAuthorized(context, parseInput(mediaRequestSchema, request.body)))) {
       throw new VaktaError('invalid_credentials', 'credentials do not permit action on path');
     }
     response.status(204).end();
   });
-}

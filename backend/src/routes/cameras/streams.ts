@@ -1,13 +1,11 @@
 import { Router } from 'express';
-import type { ServerContext } from '../../context';
 import { requirePermission } from '../../middleware/authorization';
 import { createCameraStream } from '../../services/cameras/streams';
 import { getIdParameter } from '../pathParameters';
-import { SYSTEM_PATH } from '../routerFactory';
+import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
-export function createStreamRouter(context: ServerContext): Router {
-  return Router().get(`${SYSTEM_PATH}/devices/:deviceId/stream`, async (request, response) => {
+export const createStreamRouter: RouterFactory = (context) =>
+  Router().get(`${SYSTEM_PATH}/devices/:deviceId/stream`, async (request, response) => {
     const member = await requirePermission(context, request, 'view');
     response.json(await createCameraStream(context, member, getIdParameter(request, 'deviceId')));
   });
-}

@@ -1,9 +1,9 @@
 import { VaktaError } from '@vakta/core';
 import { Router } from 'express';
-import type { ServerContext } from '../../context';
+import type { RouterFactory } from '../routerFactory';
 
-export function createHealthRouter({ pool, subscriptions }: ServerContext): Router {
-  return Router()
+export const createHealthRouter: RouterFactory = ({ pool, subscriptions }) =>
+  Router()
     .get('/healthz', (_request, response) => {
       response.json({ status: 'ok' });
     })
@@ -14,4 +14,3 @@ export function createHealthRouter({ pool, subscriptions }: ServerContext): Rout
       await pool.query('SELECT 1');
       response.json({ status: 'ready' });
     });
-}

@@ -1,10 +1,10 @@
 import { createEnumField, createStringField, parseInput, VaktaError } from '@vakta/core';
 import { Router } from 'express';
 import { object } from 'yup';
-import type { ServerContext } from '../../context';
 import { SMS_STATUS_BY_REPORT_TYPE } from '../../gateways/kannel';
 import { recordSmsReport } from '../../services/incidents/recordSmsReport';
 import { createSignature, isValidSignature } from '../../services/signatures';
+import type { RouterFactory } from '../routerFactory';
 
 const SMS_REPORT_PATH = '/hooks/sms-report';
 const SIGNATURE_PURPOSE = 'sms_report';
@@ -29,8 +29,8 @@ export function buildSmsReportUrl(
   return `${baseUrl}${SMS_REPORT_PATH}?message=${message}&signature=${signature}&type=%d`;
 }
 
-export function createSmsReportRouter(context: ServerContext): Router {
-  return Router().get(SMS_REPORT_PATH, async (request, response) => {
+export const createSmsReportRouter: RouterFactory = (context) =>
+  Router().get(SMS_REPORT_PATH, async (request, response) => {
     const { message, signature, type } = parseInput(reportSchema, request.query);
     if (!isValidSignature(context.config.signingSecret, [SIGNATURE_PURPOSE, message], signature)) {
       throw new VaktaError('forbidden', 'signature does not match message');
@@ -40,4 +40,3 @@ export function createSmsReportRouter(context: ServerContext): Router {
     // Kannel retries a callback unless the status is 200 or 202.
     response.status(200).end();
   });
-}

@@ -20,7 +20,7 @@ const SCHEDULE_PATH = `${SCHEDULES_PATH}/:scheduleId`;
 
 const getScheduleId = (request: Request) => getIdParameter(request, 'scheduleId');
 
-const createScheduleRouter: RouterFactory = (context) => {
+export const createScheduleRouter: RouterFactory = (context) => {
   async function runAuthorizedChange<Result>(
     request: Request,
     operation: (scope: ScheduleScope) => Promise<Result>,
@@ -72,5 +72,3 @@ const createScheduleRouter: RouterFactory = (context) => {
       );
     });
 };
-
-export const scheduleRouters: RouterFactory[] = [createScheduleRouter];

@@ -2,7 +2,12 @@ import type { ServerContext } from '../../context';
 import type { ClaimedJob } from '../../models/jobs';
 import { findSystem } from '../../models/systemViews';
 import { getRetryTimeMs } from '../../services/notifications/callGateway';
-import { sendMessage, type MessageJob } from '../../services/notifications/messages';
+import {
+  MESSAGE_JOB_BY_CHANNEL,
+  sendMessage,
+  type MessageJob,
+} from '../../services/notifications/messages';
+import { defineJobHandler } from '../jobHandler';
 
 async function isMessageObsolete({ pool, clock }: ServerContext, { offlineSystemId }: MessageJob) {
   if (!offlineSystemId) return false;
@@ -11,7 +16,7 @@ async function isMessageObsolete({ pool, clock }: ServerContext, { offlineSystem
 }
 
 /** Sends an SMS, call or email that belongs to no incident. */
-export async function deliverMessage(
+async function deliverMessage(
   context: ServerContext,
   { id, payload }: ClaimedJob<MessageJob>,
   signal: AbortSignal,
@@ -24,3 +29,7 @@ export async function deliverMessage(
   if (outcome !== 'failed' || runAtMs === null) return;
   return { runAtMs, payload: { ...payload, retryCount: retryCount + 1 } };
 }
+
+export const messageHandlers = Object.values(MESSAGE_JOB_BY_CHANNEL).map((type) =>
+  defineJobHandler({ type, concurrency: 8, runJob: deliverMessage }),
+);

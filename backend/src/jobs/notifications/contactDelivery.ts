@@ -7,6 +7,8 @@ import {
 } from '../../models/notifications/deliveries';
 import {
   cancelObsoleteCalls,
+  CONTACT_JOB_BY_CHANNEL,
+  CONTACT_RETRY_JOB_BY_CHANNEL,
   continueSequence,
   queueContactRetry,
   type ContactDeliveryJob,
@@ -15,6 +17,7 @@ import { isAlertReceived, queueFollowUps } from '../../services/incidents/follow
 import { changeIncident } from '../../services/incidents/incidentAccess';
 import { createIncidentContent } from '../../services/incidents/incidentNotifications';
 import { sendMessage, type MessageOutcome } from '../../services/notifications/messages';
+import { defineJobHandler } from '../jobHandler';
 
 type Job = ClaimedJob<ContactDeliveryJob>;
 
@@ -59,7 +62,7 @@ function finishAttempt(context: ServerContext, job: Job, outcome: MessageOutcome
 }
 
 /** Makes one SMS or call attempt for an incident. */
-export async function deliverToContact(
+async function deliverToContact(
   context: ServerContext,
   job: Job,
   signal: AbortSignal,
@@ -67,3 +70,16 @@ export async function deliverToContact(
   const message = await startAttempt(context, job);
   await finishAttempt(context, job, message && (await sendMessage(context, message, signal)));
 }
+
+export const contactHandlers = [
+  defineJobHandler({ type: CONTACT_JOB_BY_CHANNEL.sms, concurrency: 64, runJob: deliverToContact }),
+  defineJobHandler({
+    type: CONTACT_JOB_BY_CHANNEL.voice,
+    concurrency: 32,
+    runJob: deliverToContact,
+  }),
+];
+
+export const contactRetryHandlers = Object.values(CONTACT_RETRY_JOB_BY_CHANNEL).map((type) =>
+  defineJobHandler({ type, concurrency: 8, runJob: deliverToContact }),
+);

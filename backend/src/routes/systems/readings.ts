@@ -4,11 +4,9 @@ import { requirePermission } from '../../middleware/authorization';
 import { getReadingHistory } from '../../services/readings/readingHistory';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
-const createReadingRouter: RouterFactory = (context) =>
+export const createReadingRouter: RouterFactory = (context) =>
   Router().get(`${SYSTEM_PATH}/readings`, async (request, response) => {
     const { systemId } = await requirePermission(context, request, 'view');
     const query = parseInput(readingQuerySchema, { ...request.query });
     response.json(await getReadingHistory(context, systemId, query));
   });
-
-export const readingRouters: RouterFactory[] = [createReadingRouter];

@@ -8,8 +8,9 @@ import { needsRepeat } from '../../services/incidents/escalateIncident';
 import { queueFollowUps } from '../../services/incidents/followUps';
 import { changeIncident } from '../../services/incidents/incidentAccess';
 import { getRetryTimeMs } from '../../services/notifications/callGateway';
-import type { PushJob } from '../../services/notifications/pushJobs';
+import { PUSH_JOB_BY_CHANNEL, type PushJob } from '../../services/notifications/pushJobs';
 import { sendPush, type PushAttempt } from '../../services/notifications/sendPush';
+import { defineJobHandler } from '../jobHandler';
 
 async function isPushObsolete(
   { pool, clock }: ServerContext,
@@ -53,11 +54,7 @@ async function logAttempts(
 }
 
 /** Sends a push, and retries it for the sessions that the gateway did not accept. */
-export async function deliverPush(
-  context: ServerContext,
-  job: ClaimedJob<PushJob>,
-  signal: AbortSignal,
-) {
+async function deliverPush(context: ServerContext, job: ClaimedJob<PushJob>, signal: AbortSignal) {
   const { clock, metrics } = context;
   const push = job.payload;
   if (await isPushObsolete(context, push)) return;
@@ -83,3 +80,21 @@ export async function deliverPush(
   };
   return { runAtMs, payload: { ...push, retry } };
 }
+
+export const alarmPushHandler = defineJobHandler({
+  type: PUSH_JOB_BY_CHANNEL.alarm,
+  concurrency: 256,
+  runJob: deliverPush,
+});
+
+export const warningPushHandler = defineJobHandler({
+  type: PUSH_JOB_BY_CHANNEL.warning,
+  concurrency: 32,
+  runJob: deliverPush,
+});
+
+export const activityPushHandler = defineJobHandler({
+  type: PUSH_JOB_BY_CHANNEL.activity,
+  concurrency: 16,
+  runJob: deliverPush,
+});
