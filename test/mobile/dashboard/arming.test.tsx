@@ -101,6 +101,41 @@ test('bypasses exactly the listed sensors, and lists again when a new fault appe
   expect(screen.getByText('2 sensors bypassed')).toBeVisible();
 });
 
+test('does not bypass a door that was closed while the fault list was open', async () => {
+  const scenario = server.createScenario();
+  await renderApp({ scenario });
+  await emitZoneEvent(scenario, 'patioDoor');
+  await emitZoneEvent(scenario, 'frontDoor');
+  await pressButton('Home arm', 'radio');
+  await emitZoneEvent(scenario, 'frontDoor', 'restore');
+  expect(screen.getByText('1 sensor is not ready')).toBeVisible();
+
+  await pressButton('Bypass and arm');
+  expect(getCommandBodies()[1].payload.deviceIds).toEqual([scenario.devices.patioDoor.id]);
+});
+
+test('arms without a bypass once every listed fault has cleared', async () => {
+  const scenario = server.createScenario();
+  await renderApp({ scenario });
+  await emitZoneEvent(scenario, 'frontDoor');
+  await pressButton('Home arm', 'radio');
+  await emitZoneEvent(scenario, 'frontDoor', 'restore');
+  expect(screen.getByText('The sensor is ready now')).toBeVisible();
+
+  await pressButton('Arm');
+  await advanceTime(1);
+  expect(getCommandBodies().map(({ action }) => action)).toEqual(['arm', 'arm']);
+  expect(getArmState()).toHaveTextContent('Armed home');
+});
+
+test('says that disarming does not end a fire alarm', async () => {
+  const scenario = server.createScenario();
+  await renderApp({ scenario });
+  expect(screen.queryByText(/^Disarming does not end/)).toBeNull();
+  await emitZoneEvent(scenario, 'smokeDetector', 'smoke');
+  expect(screen.getByText(/^Disarming does not end/)).toBeVisible();
+});
+
 test('closes the fault list without arming on Cancel and on an alarm', async () => {
   const scenario = server.createScenario();
   await renderApp({ scenario });

@@ -1,4 +1,5 @@
-import { Card } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Card, Text } from '../../components';
 import { useConnection, useCountdown, usePermission, useSystemStatus } from '../../hooks';
 import { DisarmButton } from '../incident/actions/DisarmButton';
 import { ArmStateSummary } from './ArmStateSummary';
@@ -8,10 +9,11 @@ import { ModeSelector } from './ModeSelector';
 import { useArming } from './useArming';
 
 export function ArmControl() {
+  const { t } = useTranslation();
   const { system, activeIncidents } = useSystemStatus();
   const { isLastKnown, canSendCommands } = useConnection();
   const canArm = usePermission('arm');
-  const { pendingMode, refusal, selectMode, bypassFaults, dismissRefusal } = useArming();
+  const { pendingMode, refusal, selectMode, armSystem, dismissRefusal } = useArming();
   const hasIntrusion = activeIncidents.some(({ kind }) => kind === 'intrusion');
   const delay = hasIntrusion ? null : findRunningDelay(system);
   const remainingSec = useCountdown(delay?.deadline) ?? 0;
@@ -34,7 +36,16 @@ export function ArmControl() {
             onSelect={selectMode}
           />
         ))}
-      {refusal && <FaultSheet refusal={refusal} onBypass={bypassFaults} onClose={dismissRefusal} />}
+      {canArm && !hasIntrusion && activeIncidents.length > 0 && (
+        <Text variant="secondary">{t('dashboard.endAlarmHint')}</Text>
+      )}
+      {refusal && (
+        <FaultSheet
+          refusal={refusal}
+          onArm={(deviceIds) => armSystem(refusal.mode, deviceIds)}
+          onClose={dismissRefusal}
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { findArmWarnings, type ArmFault } from '@vakta/core';
+import { findArmFaults, findArmWarnings, type ArmFault } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -43,25 +43,40 @@ function FaultList({ faults }: { faults: ArmFault[] }) {
 
 interface FaultSheetProps {
   refusal: ArmRefusal;
-  onBypass: (refusal: ArmRefusal) => void;
+  /** `deviceIds` are the listed sensors, which are to be bypassed. */
+  onArm: (deviceIds: string[]) => void;
   onClose: () => void;
 }
 
-export function FaultSheet({ refusal, onBypass, onClose }: FaultSheetProps) {
+/** A fault that clears leaves the list, so that a door closed meanwhile is not bypassed. */
+export function FaultSheet({ refusal, onArm, onClose }: FaultSheetProps) {
   const { t } = useTranslation();
-  const warnings = findArmWarnings(useSystemStatus().devices);
-  const count = refusal.faults.length;
+  const { devices } = useSystemStatus();
+  const warnings = findArmWarnings(devices);
+  const faults = findArmFaults(devices, refusal.mode).filter(({ deviceId }) =>
+    refusal.deviceIds.includes(deviceId),
+  );
+  const count = faults.length;
+  const texts =
+    count > 0
+      ? {
+          title: t('dashboard.faults.title', { count }),
+          message: t('dashboard.faults.message', { count }),
+          confirmLabel: t('dashboard.faults.bypass'),
+        }
+      : {
+          title: t('dashboard.faults.ready', { count: refusal.deviceIds.length }),
+          confirmLabel: t('dashboard.faults.arm'),
+        };
   return (
     <ConfirmationSheet
       isVisible
-      title={t('dashboard.faults.title', { count })}
-      message={t('dashboard.faults.message', { count })}
-      confirmLabel={t('dashboard.faults.bypass')}
-      onConfirm={() => onBypass(refusal)}
+      {...texts}
+      onConfirm={() => onArm(faults.map(({ deviceId }) => deviceId))}
       onClose={onClose}
     >
       {refusal.hasNewFaults && <Banner tone="warning" message={t('dashboard.faults.changed')} />}
-      <FaultList faults={refusal.faults} />
+      {count > 0 && <FaultList faults={faults} />}
       {warnings.length > 0 && (
         <>
           <SectionLabel title={t('dashboard.faults.warnings')} />

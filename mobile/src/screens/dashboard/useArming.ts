@@ -1,10 +1,4 @@
-import {
-  findArmWarnings,
-  type ArmedMode,
-  type ArmFault,
-  type ArmMode,
-  type CommandRequest,
-} from '@vakta/core';
+import { findArmWarnings, type ArmedMode, type ArmMode, type CommandRequest } from '@vakta/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useSystemStatus, useToast } from '../../hooks';
@@ -13,7 +7,8 @@ type ArmRequest = Extract<CommandRequest, { action: 'arm' | 'bypass' }>;
 
 export interface ArmRefusal {
   mode: ArmedMode;
-  faults: ArmFault[];
+  /** The sensors that blocked arming. */
+  deviceIds: string[];
   /** A bypass was refused, because a fault appeared after the previous list was shown. */
   hasNewFaults: boolean;
 }
@@ -51,7 +46,7 @@ export function useArming() {
     if (error?.code === 'arm_blocked') {
       setRefusal({
         mode: request.payload.mode,
-        faults: error.details?.faults ?? [],
+        deviceIds: (error.details?.faults ?? []).map(({ deviceId }) => deviceId),
         hasNewFaults: request.action === 'bypass',
       });
     }
@@ -62,28 +57,28 @@ export function useArming() {
     }
   }
 
+  function armSystem(mode: ArmedMode, bypassedDeviceIds: string[] = []): void {
+    void sendArmRequest(
+      bypassedDeviceIds.length > 0
+        ? { action: 'bypass', payload: { mode, deviceIds: bypassedDeviceIds } }
+        : { action: 'arm', payload: { mode } },
+    );
+  }
+
   function selectMode(mode: ArmMode): void {
     if (mode === 'disarmed') {
       currentArmRequest.current = null;
       void sendCommand({ action: 'disarm', payload: {} });
     } else {
-      void sendArmRequest({ action: 'arm', payload: { mode } });
+      armSystem(mode);
     }
-  }
-
-  /** Bypasses exactly the sensors that `refusal` showed. */
-  function bypassFaults({ mode, faults }: ArmRefusal): void {
-    void sendArmRequest({
-      action: 'bypass',
-      payload: { mode, deviceIds: faults.map(({ deviceId }) => deviceId) },
-    });
   }
 
   return {
     pendingMode: getTargetMode(pendingRequest),
     refusal,
     selectMode,
-    bypassFaults,
+    armSystem,
     dismissRefusal: () => setRefusal(null),
   };
 }

@@ -44,10 +44,15 @@ export const dashboard: Translation<typeof source> = {
       offline: 'Offline',
       tampered: 'Sabotage',
     },
+    ready_one: 'Der Sensor ist jetzt bereit',
+    ready_other: 'Die Sensoren sind jetzt bereit',
+    arm: 'Scharf schalten',
   },
   endedIncidents: 'Beendet, nicht bestätigt',
   recentActivity: 'Letzte Ereignisse',
   seeAll: 'Alle anzeigen',
   noEvents: 'Noch ist nichts passiert',
   noEventsHint: 'Scharfschaltungen, Alarme und Änderungen erscheinen hier.',
+  endAlarmHint:
+    'Unscharfschalten beendet diese Art von Alarm nicht. Tippe auf den Alarm, um zu reagieren oder ihn zu beenden.',
 };

@@ -42,10 +42,15 @@ export const dashboard: Translation<typeof source> = {
       offline: 'Offline',
       tampered: 'Sabotage',
     },
+    ready_one: 'Nu är sensorn redo',
+    ready_other: 'Nu är sensorerna redo',
+    arm: 'Larma på',
   },
   endedIncidents: 'Avslutade, inte kvitterade',
   recentActivity: 'Senaste händelser',
   seeAll: 'Visa alla',
   noEvents: 'Inget har hänt än',
   noEventsHint: 'Pålarmningar, larm och ändringar visas här.',
+  endAlarmHint:
+    'Den här typen av larm avslutas inte när du larmar av. Tryck på larmet för att svara eller avsluta det.',
 };
