@@ -84,6 +84,19 @@ test('sums up several faults, most urgent first, and lists their sources', async
   expect(screen.getByText('Basement leak · 14%')).toBeOnTheScreen();
 });
 
+test('lists a triggered detector until it restores', async () => {
+  const { panel, devices } = await openDashboard();
+  panel.emitEvent({ zone: devices.waterDetector.zone, code: 'water' });
+  await waitUntilSettled();
+  expect(screen.getByTestId('attention-summary')).toHaveTextContent(
+    /Still detecting water.*Basement leak/,
+  );
+
+  panel.emitEvent({ zone: devices.waterDetector.zone, code: 'restore' });
+  await waitUntilSettled();
+  expect(screen.queryByTestId('attention-summary')).toBeNull();
+});
+
 test('lists devices worst first and names those that need a new battery', async () => {
   await openDashboard({ zones: [{ zone: 'd-3', battery: 9 }] });
   await pressButton(/^Battery:/);

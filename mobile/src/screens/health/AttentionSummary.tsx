@@ -1,10 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FAULT_ICONS, Icon, Row, RowGroup, Sheet } from '../../components';
+import {
+  Card,
+  FAULT_ICONS,
+  Icon,
+  INCIDENT_ICONS,
+  Row,
+  RowGroup,
+  Sheet,
+  type IconName,
+} from '../../components';
 import { useSystemStatus } from '../../hooks';
-import { listAttentionItems } from './attentionItems';
+import { listAttentionItems, type AttentionItem } from './attentionItems';
 import { useValueFormatter } from './useValueFormatter';
+
+function describeProblem(
+  problem: AttentionItem['problem'],
+  t: TFunction,
+): { title: string; icon: IconName } {
+  switch (problem) {
+    case 'smoke':
+    case 'water':
+      return { title: t(`devices.triggered.${problem}`), icon: INCIDENT_ICONS[problem] };
+    case 'weak_signal':
+      return { title: t('health.attention.weakSignal'), icon: 'bar-chart' };
+    default:
+      return { title: t(`names.faults.${problem}`), icon: FAULT_ICONS[problem] };
+  }
+}
 
 /** One row for all open faults, so that the emergency button below it stays within reach. */
 export function AttentionSummary() {
@@ -18,13 +43,10 @@ export function AttentionSummary() {
     const sourceName = device?.name ?? t('names.panel');
     const hasValue = reading && reading.value !== null && reading.metric !== 'mains';
     return {
-      title: t(
-        problem === 'weak_signal' ? 'health.attention.weakSignal' : `names.faults.${problem}`,
-      ),
+      ...describeProblem(problem, t),
       subtitle: hasValue
         ? `${sourceName} · ${formatValue(reading.metric, reading.value)}`
         : sourceName,
-      icon: problem === 'weak_signal' ? 'bar-chart' : FAULT_ICONS[problem],
       onPress() {
         setIsListVisible(false);
         if (device)

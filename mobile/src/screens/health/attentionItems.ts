@@ -3,15 +3,17 @@ import { getDeviceReading, getPanelReading, METRICS, type Reading } from './metr
 
 /** Most urgent first. An offline panel is absent because it has its own banner. */
 const PROBLEMS = [
+  'smoke',
+  'water',
   'tamper',
   'mains_loss',
   'frost',
   'device_missing',
   'low_battery',
   'weak_signal',
-] as const satisfies (FaultKind | 'weak_signal')[];
+] as const satisfies (FaultKind | Device['kind'] | 'weak_signal')[];
 
-interface AttentionItem {
+export interface AttentionItem {
   problem: (typeof PROBLEMS)[number];
   /** Null for the panel. */
   device: Device | null;
@@ -19,7 +21,13 @@ interface AttentionItem {
 }
 
 export function listAttentionItems(system: System, devices: Device[]): AttentionItem[] {
-  return PROBLEMS.flatMap((problem) => {
+  return PROBLEMS.flatMap((problem): AttentionItem[] => {
+    // A detector can still be triggered after a member has ended its alarm.
+    if (problem === 'smoke' || problem === 'water') {
+      return devices
+        .filter(({ kind, open }) => kind === problem && open)
+        .map((device) => ({ problem, device }));
+    }
     const metric =
       problem === 'weak_signal'
         ? 'signal'
