@@ -2,7 +2,7 @@ import type { Language } from '../schemas/accounts';
 import type { DescribableEvent, EventRecord, SystemEvent } from '../schemas/events';
 import { formatSensor } from './deviceNames';
 import { listSentences } from './eventSentences';
-import { getEventSource } from './eventTitles';
+import { formatEventNames, getEventSource } from './eventTitles';
 import { getTranslator } from './translator';
 
 /** For the codes whose summary adds only names to the title, returns those names. */
@@ -15,7 +15,7 @@ function findShortSummary(event: DescribableEvent, language: Language): string |
     case 'disarmed':
       return ['app', 'remote'].includes(event.params.source) ? source : undefined;
     case 'settings_changed':
-      return event.deviceName ? `${source} · ${event.deviceName}` : source;
+      return formatEventNames(event, language);
     case 'incident_resolved':
     case 'contacts_changed':
     case 'fault_started':

@@ -3,6 +3,7 @@ import type { DescribableEvent } from '../schemas/events';
 import { describeContactChanges, describeSettingChange } from './describeChanges';
 import { formatSensor } from './deviceNames';
 import { getEventSource, getEventTitle } from './eventTitles';
+import { formatPhone } from './formatPhone';
 import { toSiteTime } from './siteTime';
 import { getTranslator, type Translator } from './translator';
 
@@ -40,7 +41,7 @@ function describeFault({ code, params }: EventWithParam<'fault'>, context: Rende
 
 function describeMemberChange(event: EventWithParam<'memberName'>, context: RenderContext): string {
   const { t, actor, timeZone } = context;
-  const member = event.params.memberName ?? t('names.formerMember');
+  const member = formatPhone(event.params.memberName ?? t('names.formerMember'));
   const values = { actor, member, role: t(`names.roles.${event.params.role}`) };
   switch (event.code) {
     case 'member_role_changed':

@@ -1,5 +1,6 @@
 import type { Language } from '../schemas/accounts';
 import type { DescribableEvent } from '../schemas/events';
+import { formatPhone } from './formatPhone';
 import { getTranslator } from './translator';
 
 /** The short title of an event's row. */
@@ -47,4 +48,15 @@ export function getEventSource(event: DescribableEvent, language: Language): str
     default:
       return t('eventSources.system');
   }
+}
+
+/** Names the event's source and, if different, the device or member that it concerns. */
+export function formatEventNames(event: DescribableEvent, language: Language): string {
+  const memberName = 'memberName' in event.params && event.params.memberName;
+  const names = [
+    getEventSource(event, language),
+    event.deviceName,
+    memberName && formatPhone(memberName),
+  ];
+  return [...new Set(names)].filter(Boolean).join(' · ');
 }

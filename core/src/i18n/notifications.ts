@@ -55,15 +55,18 @@ export function renderPush(content: NotificationContent, site: Site, language: L
         content.type === 'repeat' ? `${body} ${t('messages.repeat')}` : body,
       );
     }
-    case 'resolved':
+    case 'resolved': {
+      const isEndedBySender = content.actorName === content.senderName;
+      const emergencyKey = isEndedBySender ? 'resolvedBySender' : 'resolvedEmergency';
       return createText(
         t('eventTitles.incident_resolved', { kind: t(`names.incidentKinds.${content.kind}`) }),
-        t(content.kind === 'emergency' ? 'messages.resolvedEmergency' : 'messages.resolved', {
+        t(`messages.${content.kind === 'emergency' ? emergencyKey : 'resolved'}`, {
           sender: content.senderName ?? t('names.formerMember'),
           actor: content.actorName ?? t('names.panel'),
           time: formatTime(content.resolvedAt),
         }),
       );
+    }
     case 'event': {
       // Pushes can arrive out of order, so each states the time of its event.
       const time = formatTime(content.event.createdAt);

@@ -85,6 +85,20 @@ test.each(LANGUAGES)(
   },
 );
 
+test.each([
+  ['Maja', 'Maja ended the call for help at 02:14.'],
+  ['Erik', 'Erik ended the call for help from Maja at 02:14.'],
+])('names each person once when %s ends an emergency', (actorName, expectedBody) => {
+  const content = {
+    type: 'resolved',
+    kind: 'emergency',
+    senderName: 'Maja',
+    actorName,
+    resolvedAt: '2027-01-07T01:14:00Z',
+  };
+  expect(renderPush(content, SITE, 'en').body).toBe(expectedBody);
+});
+
 test('numbers a default device name that is in use, regardless of case', () => {
   expect(getDefaultDeviceName('door', ['Hall'], 'sv')).toBe('Dörrsensor');
   expect(getDefaultDeviceName('door', ['door sensor', 'Door sensor 2'], 'en')).toBe(

@@ -1,6 +1,7 @@
 import {
   describeEvent,
   EVENT_TYPE_BY_CODE,
+  formatEventNames,
   getEventSource,
   getEventSubtitle,
   getEventTitle,
@@ -135,4 +136,18 @@ test.each([
   ['Erik removed Maja.', createEvent('member_removed', {}, ERIK)],
 ])('omits from a subtitle only what the title states: %j', (expected, event) => {
   expect(getEventSubtitle(event, 'en', 'Europe/Stockholm')).toBe(expected);
+});
+
+test.each([
+  ['device_added', {}, { actorName: 'Anna', deviceName: 'Siren' }, 'Anna · Siren'],
+  [
+    'member_invited',
+    { memberName: '+46701740605' },
+    { actorName: 'Anna' },
+    'Anna · +46 70 174 06 05',
+  ],
+  ['member_left', { memberName: 'Maja' }, { actorName: 'Maja' }, 'Maja'],
+  ['alarm_raised', {}, { deviceName: 'Front door' }, 'Front door'],
+])('names the source and the subject of %s once each', (code, params, fields, expectedNames) => {
+  expect(formatEventNames({ ...createEvent(code, {}, fields), params }, 'en')).toBe(expectedNames);
 });

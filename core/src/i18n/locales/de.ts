@@ -216,7 +216,7 @@ export const de: Translation<typeof en> = {
     emergency: '{{actor}} braucht Hilfe und hat um {{time}} Uhr die SOS-Taste gedrückt.',
     repeat: 'Noch hat niemand den Alarm bestätigt.',
     resolved: 'Um {{time}} Uhr von {{actor}} beendet.',
-    resolvedEmergency: 'Der Hilferuf von {{sender}} wurde um {{time}} Uhr durch {{actor}} beendet.',
+    resolvedEmergency: '{{actor}} hat den Hilferuf von {{sender}} um {{time}} Uhr beendet.',
     contact: 'Vakta. {{title}}. {{body}}',
     activityTitle: '{{site}} um {{time}}',
     entryTitle: 'Jetzt unscharf schalten',
@@ -242,5 +242,6 @@ export const de: Translation<typeof en> = {
       password_reset: 'Dein Code für ein neues Vakta-Passwort',
     },
     code: '{{subject}} lautet {{code}}. Er gilt {{validityMinutes}} Minuten. Gib ihn niemals weiter.',
+    resolvedBySender: '{{actor}} hat den Hilferuf um {{time}} Uhr beendet.',
   },
 };

@@ -209,7 +209,7 @@ export const en = {
     emergency: '{{actor}} needs help and pressed the emergency button at {{time}}.',
     repeat: 'Nobody has acknowledged it yet.',
     resolved: 'Ended by {{actor}} at {{time}}.',
-    resolvedEmergency: 'The call for help from {{sender}} was ended by {{actor}} at {{time}}.',
+    resolvedEmergency: '{{actor}} ended the call for help from {{sender}} at {{time}}.',
     contact: 'Vakta. {{title}}. {{body}}',
     activityTitle: '{{site}} at {{time}}',
     entryTitle: 'Disarm now',
@@ -234,5 +234,6 @@ export const en = {
       password_reset: 'Your Vakta password reset code',
     },
     code: '{{subject}} is {{code}}. It is valid for {{validityMinutes}} minutes. Never share it with anyone.',
+    resolvedBySender: '{{actor}} ended the call for help at {{time}}.',
   },
 } as const;

@@ -218,7 +218,7 @@ export const sv: Translation<typeof en> = {
     emergency: '{{actor}} behöver hjälp och tryckte på nödknappen klockan {{time}}.',
     repeat: 'Ingen har kvitterat larmet än.',
     resolved: 'Avslutat av {{actor}} klockan {{time}}.',
-    resolvedEmergency: 'Nödlarmet från {{sender}} avslutades av {{actor}} klockan {{time}}.',
+    resolvedEmergency: '{{actor}} avslutade nödlarmet från {{sender}} klockan {{time}}.',
     contact: 'Vakta. {{title}}. {{body}}',
     activityTitle: '{{site}} kl. {{time}}',
     entryTitle: 'Larma av nu',
@@ -243,5 +243,6 @@ export const sv: Translation<typeof en> = {
       password_reset: 'Din kod för nytt lösenord i Vakta',
     },
     code: '{{subject}} är {{code}}. Den gäller i {{validityMinutes}} minuter. Lämna aldrig ut den till någon.',
+    resolvedBySender: '{{actor}} avslutade nödlarmet klockan {{time}}.',
   },
 };

@@ -1,4 +1,4 @@
-import { getEventSource, getEventTitle, type Language, type SystemEvent } from '@vakta/core';
+import { formatEventNames, getEventTitle, type Language, type SystemEvent } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../content/Row';
 import { getEventAppearance } from './appearance';
@@ -7,7 +7,7 @@ interface EventRowProps {
   event: SystemEvent;
   /** `event.createdAt`, formatted. */
   time: string;
-  /** Replaces the name of the actor or device. */
+  /** Replaces the names of the actor and the device or member. */
   subtitle?: string;
   onPress?: () => void;
 }
@@ -18,7 +18,7 @@ export function EventRow({ event, time, subtitle, onPress }: EventRowProps) {
     <Row
       {...getEventAppearance(event)}
       title={getEventTitle(event, language)}
-      subtitle={subtitle ?? getEventSource(event, language)}
+      subtitle={subtitle ?? formatEventNames(event, language)}
       value={time}
       onPress={onPress}
       testID="event-row"
