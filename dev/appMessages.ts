@@ -7,6 +7,7 @@ import type { NotificationPermission } from '@vakta/mobile/src/platform/push/pus
 /** What the console and the browser tests send to the dev app's window with `postMessage`. */
 export type AppMessage =
   | { type: 'scan_code'; text: string }
+  | { type: 'set_connectivity'; isConnected: boolean }
   | { type: 'set_camera_permission'; isGranted: boolean }
   | ({ type: 'move_phone' } & Coordinates)
   | { type: 'set_location_access'; access: Partial<LocationAccess> }

@@ -2,11 +2,15 @@ import { createExpoDeviceService } from '@vakta/mobile/src/platform/expoDeviceSe
 import type { DeviceService } from '@vakta/mobile/src/platform/platformServices';
 import type { AppChannel } from './appChannel';
 
-/** On a phone, changing a permission means leaving for Settings and returning to the app. */
 export function createDevDeviceService(channel: AppChannel): DeviceService {
   const device = createExpoDeviceService();
   return {
     ...device,
+    addConnectivityListener(listener) {
+      device.addConnectivityListener(listener);
+      channel.addListener('set_connectivity', ({ isConnected }) => listener(isConnected));
+    },
+    // On a phone, changing a permission means leaving for Settings and returning to the app.
     addForegroundListener(listener) {
       function simulateReturn(): void {
         listener(false);

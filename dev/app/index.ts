@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import type { AppMessage } from '../appMessages';
 import { createAppChannel } from './appChannel';
 import { createDevDeviceService } from './devDeviceService';
+import { createDevFetch } from './devFetch';
 import { createFakeServices } from './fakeServices';
 import { NotificationOverlay } from './push/NotificationOverlay';
 
@@ -21,7 +22,7 @@ if (Platform.OS === 'web') {
 
 const environment = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,
-  fetch: fetch.bind(globalThis),
+  fetch: createDevFetch(channel),
   storage: AsyncStorage,
 };
 const fakeServices = createFakeServices({ ...environment, channel });

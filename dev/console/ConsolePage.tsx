@@ -51,6 +51,10 @@ export function ConsolePage({ appUrl }: { appUrl: string | null }) {
           ))}
           <button onClick={addPanel}>Add unclaimed panel</button>
         </header>
+        <small>
+          This page simulates the panel, sensors and phone. To see an alarm, sign in with a test
+          login, open Villa Ekbacken and tap Away arm. When it is armed, open the Front door below.
+        </small>
         {errorMessage && (
           <p role="alert" className="pill error">
             {errorMessage}

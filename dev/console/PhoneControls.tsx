@@ -14,6 +14,10 @@ function createLocationMessage(change: LocationAccessChange): AppMessage {
 }
 
 const MESSAGES_BY_SETTING: Record<string, Record<string, AppMessage>> = {
+  Network: {
+    Online: { type: 'set_connectivity', isConnected: true },
+    Offline: { type: 'set_connectivity', isConnected: false },
+  },
   Location: {
     Always: createLocationMessage({}),
     'While in use': createLocationMessage({ permission: 'foreground' }),

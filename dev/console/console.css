@@ -144,6 +144,10 @@ button {
   cursor: pointer;
   white-space: nowrap;
 }
+button:disabled {
+  cursor: progress;
+  opacity: 0.5;
+}
 button:hover {
   border-color: var(--color);
 }

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 const POLL_INTERVAL_MS = 500;
 
 /** Posts to a control route. The console shows a refusal. */
-export type SendAction = (path: string, body?: object) => void;
+export type SendAction = (path: string, body?: object) => Promise<unknown>;
 
 export async function postControlRequest<Result>(
   path: string,

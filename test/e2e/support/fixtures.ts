@@ -3,7 +3,7 @@ import { test as baseTest, expect, type BrowserContext } from '@playwright/test'
 import { createStoredSession } from '../../support/storedSession';
 import { startTestServer } from '../../support/testServer';
 
-const WEB_DIRECTORY = fileURLToPath(new URL('../../../dev/dist', import.meta.url));
+export const WEB_DIRECTORY = fileURLToPath(new URL('../../../dev/dist', import.meta.url));
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
 
 /** Records console errors, uncaught exceptions and requests that leave loopback in `problems`. */
