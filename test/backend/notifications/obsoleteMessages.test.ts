@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createVerifiedUser } from '../../support/accountFixtures';
 import { createSimulatorScenario } from '../../support/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createIncidentScenario } from './incidentScenario';
@@ -20,6 +21,31 @@ test.each([
     server.fakeGateways.setBehavior('push', members.owner.pushToken, 'succeed');
     await server.advanceClock(60);
     expect(getPushes('entry_delay')).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  { isCancelled: false, expectedChannels: ['push', 'sms'] },
+  { isCancelled: true, expectedChannels: [] },
+])(
+  'retries a failed invitation only while it is pending (cancelled: $isCancelled)',
+  async ({ isCancelled, expectedChannels }) => {
+    const { clients } = await server.createScenario({ startSimulator: false });
+    const { phone, pushToken } = await createVerifiedUser(server);
+    const setBehavior = (behavior) => {
+      server.fakeGateways.setBehavior('sms', phone, behavior);
+      server.fakeGateways.setBehavior('push', pushToken, behavior);
+    };
+    setBehavior('fail');
+    const { body } = await clients.owner.post('/members', { inviteTarget: phone, role: 'arm' });
+    await server.waitUntilIdle();
+    if (isCancelled) await clients.owner.delete(`/members/${body.id}`);
+    await server.waitUntilIdle();
+    setBehavior('succeed');
+    await server.advanceClock(60);
+
+    const channels = server.getMessages(phone, pushToken).map(({ channel }) => channel);
+    expect(channels.sort()).toEqual(expectedChannels);
   },
 );
 

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context';
+import { isInvitationPending } from '../../models/accounts/invitations';
 import type { ClaimedJob } from '../../models/jobs';
 import { findSystem } from '../../models/systemViews';
 import { getRetryTimeMs } from '../../services/notifications/callGateway';
@@ -9,9 +10,14 @@ import {
 } from '../../services/notifications/messages';
 import { defineJobHandler } from '../jobHandler';
 
-async function isMessageObsolete({ pool, clock }: ServerContext, { offlineSystemId }: MessageJob) {
+async function isMessageObsolete(
+  { pool, clock }: ServerContext,
+  { offlineSystemId, invitationId }: MessageJob,
+) {
+  const now = new Date(clock.now());
+  if (invitationId) return !(await isInvitationPending(pool, invitationId, now));
   if (!offlineSystemId) return false;
-  const system = await findSystem(pool, offlineSystemId, 'viewer', new Date(clock.now()));
+  const system = await findSystem(pool, offlineSystemId, 'viewer', now);
   return !system || system.online;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context';
+import { isInvitationPending } from '../../models/accounts/invitations';
 import { findIncidentRecord } from '../../models/incidents';
 import type { ClaimedJob } from '../../models/jobs';
 import { insertDeliveries } from '../../models/notifications/deliveries';
@@ -14,10 +15,12 @@ import { defineJobHandler } from '../jobHandler';
 
 async function isPushObsolete(
   { pool, clock }: ServerContext,
-  { content, data, expiresAtMs, retry }: PushJob,
+  { content, data, expiresAtMs, invitationId, retry }: PushJob,
 ) {
+  const now = new Date(clock.now());
+  if (invitationId) return !(await isInvitationPending(pool, invitationId, now));
   if (content.type === 'entry_delay' && retry) {
-    const system = await findSystem(pool, data.systemId, 'viewer', new Date(clock.now()));
+    const system = await findSystem(pool, data.systemId, 'viewer', now);
     if (system?.entryDeadline !== content.deadline) return true;
   }
   if (content.type !== 'repeat') return clock.now() >= (expiresAtMs ?? Infinity);

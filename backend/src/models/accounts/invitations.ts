@@ -9,6 +9,9 @@ import {
 } from './memberships';
 import { buildVerifiedAddressesSql } from './users';
 
+/** `$2` is the current time. */
+const PENDING_INVITATION_SQL = `status = 'invited' AND ${MEMBERSHIP_DEADLINE_SQL} > $2`;
+
 /** Returns the invitations to the user's verified addresses, from systems that the user is not in. */
 export async function listInvitations(
   database: Queryable,
@@ -19,7 +22,7 @@ export async function listInvitations(
     `SELECT ${MEMBERSHIP_COLUMNS_SQL}, systems.name AS "systemName", site_type AS "siteType",
             time_zone AS "timeZone", (SELECT name FROM users WHERE id = invited_by) AS "inviterName"
      FROM memberships JOIN systems ON systems.id = system_id
-     WHERE status = 'invited' AND ${MEMBERSHIP_DEADLINE_SQL} > $2
+     WHERE ${PENDING_INVITATION_SQL}
        AND invite_target IN ${buildVerifiedAddressesSql('$1')}
        AND system_id NOT IN (SELECT system_id FROM memberships
                              WHERE user_id = $1 AND ${buildActiveMembershipSql('$2')})
@@ -27,4 +30,17 @@ export async function listInvitations(
     [userId, now],
   );
   return rows.map(mapMembershipRow);
+}
+
+/** False once the invitation has been answered, been cancelled or expired. */
+export async function isInvitationPending(
+  database: Queryable,
+  invitationId: string,
+  now: Date,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `SELECT FROM memberships WHERE id = $1 AND ${PENDING_INVITATION_SQL}`,
+    [invitationId, now],
+  );
+  return rowCount === 1;
 }

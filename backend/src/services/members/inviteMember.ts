@@ -12,7 +12,7 @@ import { insertMembership } from '../../models/accounts/memberships';
 import { findAccountsByAddress, type Account } from '../../models/accounts/users';
 import { recordEvents } from '../events/recordEvents';
 import { queueInvitationPush } from '../notifications/memberPushes';
-import { queueMessages } from '../notifications/messages';
+import { queueMessages, type Message } from '../notifications/messages';
 import { consumeRateLimit } from '../rateLimits';
 import { getSystem } from '../systems/getSystem';
 import { assertValidExpiry, scheduleNextExpiry } from './expiry';
@@ -40,17 +40,19 @@ function assertCanInvite(
 async function notifyInvitee(
   { transaction, now }: MemberChange,
   requester: Requester,
-  { systemId, inviteTarget: address, role }: Membership,
+  invitation: Membership,
   invitee: Account | undefined,
 ): Promise<void> {
+  const { id: invitationId, inviteTarget: address, role } = invitation;
   const inviterName = requester.name;
   const { name: systemName } = await getSystem(transaction, requester, now);
   const { language } = invitee ?? requester;
   const content = renderInvitationMessage({ inviterName, systemName, role, address }, language);
   const channel = isEmailAddress(address) ? 'email' : 'sms';
-  await queueMessages(transaction, [{ channel, recipient: address, language, ...content }], now);
+  const message: Message = { channel, recipient: address, language, invitationId, ...content };
+  await queueMessages(transaction, [message], now);
   if (invitee)
-    await queueInvitationPush(transaction, systemId, { userId: invitee.id, inviterName }, now);
+    await queueInvitationPush(transaction, invitation, { userId: invitee.id, inviterName }, now);
 }
 
 export async function inviteMember(

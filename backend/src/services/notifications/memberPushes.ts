@@ -1,4 +1,4 @@
-import { ROLES, VaktaError } from '@vakta/core';
+import { ROLES, VaktaError, type Membership } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/pool';
 import { enqueueJobs } from '../../models/jobs';
@@ -11,7 +11,7 @@ const TEST_ALARM_EXPIRY_MS = 60_000;
 
 export function queueInvitationPush(
   database: Queryable,
-  systemId: string,
+  { id: invitationId, systemId }: Membership,
   { userId, inviterName }: { userId: string; inviterName: string },
   now: Date,
 ): Promise<void> {
@@ -20,6 +20,7 @@ export function queueInvitationPush(
     data: { type: 'invitation', systemId },
     channel: 'activity',
     audience: { inviteeId: userId },
+    invitationId,
   };
   return enqueueJobs(database, [createPushJob(push, now)]);
 }

@@ -5,7 +5,7 @@ import type { CallOutcome, Gateways } from '../../gateways/interfaces';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
 import { callGateway } from './callGateway';
 
-interface Message {
+export interface Message {
   channel: 'sms' | 'voice' | 'email';
   /** A phone number or email address. */
   recipient: string;
@@ -14,6 +14,8 @@ interface Message {
   language: Language;
   /** A queued message is dropped once this system's panel is online. */
   offlineSystemId?: string;
+  /** A queued message is dropped once this invitation is no longer pending. */
+  invitationId?: string;
 }
 
 export type MessageJob = Message & { retryCount: number };

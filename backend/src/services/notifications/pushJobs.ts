@@ -21,6 +21,8 @@ export interface Push {
   audience?: PushAudience;
   /** The push is dropped once this time has passed. */
   expiresAtMs?: number;
+  /** The push is dropped once this invitation is no longer pending. */
+  invitationId?: string;
 }
 
 export interface PushJob extends Push {
