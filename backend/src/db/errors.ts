@@ -1,6 +1,8 @@
 import pg from 'pg';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
+const USER_FOREIGN_KEY_PATTERN = /_(issued_by|user_id)_fkey$/;
 // SQLSTATE classes: connection exception, invalid authorization, invalid catalog name, transaction
 // rollback, insufficient resources, object not in prerequisite state, operator intervention, system
 // error. Codes: read-only transaction (during a failover), idle transaction timeout.
@@ -14,6 +16,15 @@ export function isUniqueViolation(error: unknown, constraint: string): boolean {
     error instanceof pg.DatabaseError &&
     error.code === UNIQUE_VIOLATION &&
     error.constraint === constraint
+  );
+}
+
+/** True if a statement referenced a user whose row has been deleted. */
+export function isMissingUserError(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === FOREIGN_KEY_VIOLATION &&
+    USER_FOREIGN_KEY_PATTERN.test(error.constraint ?? '')
   );
 }
 

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, MAX_MESSAGE_BYTES, VaktaError } from '@vakta/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isTransientDatabaseError } from '../db/errors';
+import { isMissingUserError, isTransientDatabaseError } from '../db/errors';
 
 function toVaktaError(error: unknown): VaktaError {
   if (error instanceof VaktaError) return error;
@@ -14,6 +14,8 @@ function toVaktaError(error: unknown): VaktaError {
       'malformed_request',
       'path must be URL-encoded and body must be a UTF-8 JSON object',
     );
+  if (isMissingUserError(error))
+    return new VaktaError('invalid_session', 'account was deleted during the request');
   if (isTransientDatabaseError(error))
     return new VaktaError('service_unavailable', 'database is unavailable; retry the request');
   return new VaktaError('internal_error', 'unexpected server error');

@@ -8,6 +8,7 @@ import {
   listEvents,
   verifyAddress,
 } from '../../support/accountFixtures';
+import { lockSystemRow } from '../../support/lockSystemRow';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -34,6 +35,43 @@ test('a concurrent transfer and account deletion leave exactly one owner', async
   const { items } = (await clients.admin.get('/members')).body;
   expect(items.filter(({ role }) => role === 'owner')).toHaveLength(1);
 });
+
+test.each([
+  ['POST /commands', { action: 'arm', payload: { mode: 'home' } }, 401],
+  ['POST /commands', { action: 'emergency' }, 401],
+  ['POST /commands', { action: 'camera_bind', payload: { name: 'Porch' } }, 401],
+  ['POST /events/:eventId/acknowledge', {}, 401],
+  ['POST /incidents/:eventId/resolve', {}, 404],
+  ['POST /sensor-test', {}, 404],
+  ['PATCH /devices/:deviceId', { name: 'Attic' }, 404],
+  ['PUT /contacts', { items: [] }, 404],
+  ['POST /schedules', { weekdays: [1], time: '22:00', mode: 'home' }, 404],
+])(
+  'refuses %s %j of a concurrently deleted account with %i',
+  async (route, body, expectedStatus) => {
+    const { systemId, members, clients, devices } = await server.createScenario();
+    const { incidentId } = (await clients.owner.post('/commands', { action: 'emergency' })).body;
+    await server.waitUntilIdle();
+    const [method, path] = route
+      .replace(':eventId', incidentId)
+      .replace(':deviceId', devices.frontDoor.id)
+      .split(' ');
+
+    const { waitForWriters, releaseLock } = await lockSystemRow(server, systemId);
+    const deletion = server.createClient(members.admin.token).delete('/me');
+    await waitForWriters(1);
+    const write = clients.admin.sendRequest(method, path, body);
+    await waitForWriters(2);
+    await releaseLock();
+
+    expect((await deletion).status).toBe(204);
+    expect((await write).status).toBe(expectedStatus);
+    await server.waitUntilIdle();
+    expect(JSON.stringify((await clients.owner.get('/events')).body)).not.toContain(
+      members.admin.name,
+    );
+  },
+);
 
 test("history keeps a deleted user's events, and no table keeps the name or addresses", async () => {
   const { systemId, clients } = await server.createScenario();

@@ -1,19 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createRawPanelScenario } from '../../support/alarmScenario';
+import { lockSystemRow } from '../../support/lockSystemRow';
 import { connectRawPanel } from '../../support/rawPanel';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer();
-
-/** Stalls the system's frames. Returns the function that resumes them. */
-async function lockSystemRow(systemId) {
-  const client = await server.context.pool.connect();
-  onTestFinished(() => client.release(true));
-  await client.query('BEGIN');
-  await client.query('SELECT FROM systems WHERE id = $1 FOR UPDATE', [systemId]);
-  return () => client.query('COMMIT');
-}
 
 async function raiseSmokeAlarm({ rawPanel, getPushes }) {
   rawPanel.socket.send(rawPanel.createFrame('event', { zone: 'd-5', code: 'smoke' }));
@@ -23,7 +15,7 @@ async function raiseSmokeAlarm({ rawPanel, getPushes }) {
 test('refuses a panel that reconnects faster than its frames commit, and delays no other', async () => {
   const { systemId, panel } = await server.createScenario({ startSimulator: false });
   const other = await createRawPanelScenario(server);
-  const unlockSystemRow = await lockSystemRow(systemId);
+  const { releaseLock } = await lockSystemRow(server, systemId);
   const refusals = [];
   for (let index = 0; index < 20; index += 1) {
     await connectRawPanel({ url: server.url }, panel).then(
@@ -34,7 +26,7 @@ test('refuses a panel that reconnects faster than its frames commit, and delays 
   expect(refusals).toEqual(Array(17).fill('Unexpected server response: 503'));
   await raiseSmokeAlarm(other);
 
-  await unlockSystemRow();
+  await releaseLock();
   await server.waitUntilIdle();
   await expect(connectRawPanel(server, panel)).resolves.toBeDefined();
 });
@@ -42,7 +34,7 @@ test('refuses a panel that reconnects faster than its frames commit, and delays 
 test('leaves a flood in the sending panel instead of buffering it', async () => {
   const { systemId, rawPanel } = await createRawPanelScenario(server);
   const other = await createRawPanelScenario(server);
-  await lockSystemRow(systemId);
+  await lockSystemRow(server, systemId);
   onTestFinished(() => rawPanel.socket.terminate());
   const frame = rawPanel.createFrame('event', { zone: 'd-3', code: 'restore' }).padEnd(32_000);
   const frameCount = 2000;

@@ -6,6 +6,8 @@ import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
 export const createStreamRouter: RouterFactory = (context) =>
   Router().get(`${SYSTEM_PATH}/devices/:deviceId/stream`, async (request, response) => {
-    const member = await requirePermission(context, request, 'view');
-    response.json(await createCameraStream(context, member, getIdParameter(request, 'deviceId')));
+    const requester = await requirePermission(context, request, 'view');
+    response.json(
+      await createCameraStream(context, requester, getIdParameter(request, 'deviceId')),
+    );
   });

@@ -15,17 +15,12 @@ export const createContactRouter: RouterFactory = (context) =>
       response.json({ items: await listContacts(context.pool, systemId) });
     })
     .put(CONTACTS_PATH, async (request, response) => {
-      const member = await requirePermission(context, request, 'manageSettings');
+      const requester = await requirePermission(context, request, 'manageSettings');
       const contacts = parseContactList(request.body);
-      response.json({ items: await saveContacts(context, member.systemId, contacts, member) });
+      response.json({ items: await saveContacts(context, requester, contacts) });
     })
     .post(`${CONTACTS_PATH}/:contactId/test`, async (request, response) => {
-      const member = await requirePermission(context, request, 'manageSettings');
-      await queueContactTest(
-        context,
-        member.systemId,
-        getIdParameter(request, 'contactId'),
-        member,
-      );
+      const requester = await requirePermission(context, request, 'manageSettings');
+      await queueContactTest(context, requester, getIdParameter(request, 'contactId'));
       response.status(202).end();
     });

@@ -1,7 +1,7 @@
 import { acknowledgeSchema, parseInput, positionSchema, type Permission } from '@vakta/core';
 import { Router, type Request } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { endAlarm } from '../../services/alarm/endAlarm';
+import { commitMemberInput } from '../../services/alarm/commitMemberInput';
 import { getIncident } from '../../services/incidents/incidentAccess';
 import { acknowledgeIncident, sharePosition } from '../../services/incidents/respondToIncident';
 import { queueTestAlarm } from '../../services/notifications/memberPushes';
@@ -12,9 +12,9 @@ const INCIDENT_PATH = `${SYSTEM_PATH}/incidents/:eventId`;
 
 export const createIncidentRouter: RouterFactory = (context) => {
   async function authorizeRequest(request: Request, permission: Permission) {
-    const member = await requirePermission(context, request, permission);
-    const key = { systemId: member.systemId, incidentId: getIdParameter(request, 'eventId') };
-    return { member, key };
+    const requester = await requirePermission(context, request, permission);
+    const key = { systemId: requester.systemId, incidentId: getIdParameter(request, 'eventId') };
+    return { requester, key };
   }
 
   return Router()
@@ -23,21 +23,22 @@ export const createIncidentRouter: RouterFactory = (context) => {
       response.json(await getIncident(context, key));
     })
     .post(`${SYSTEM_PATH}/events/:eventId/acknowledge`, async (request, response) => {
-      const { member, key } = await authorizeRequest(request, 'acknowledge');
+      const { requester, key } = await authorizeRequest(request, 'acknowledge');
       const { isResponding } = parseInput(acknowledgeSchema, request.body);
-      response.json(await acknowledgeIncident(context, key, member, isResponding));
+      response.json(await acknowledgeIncident(context, key, requester, isResponding));
     })
     .post(`${INCIDENT_PATH}/resolve`, async (request, response) => {
-      const { member, key } = await authorizeRequest(request, 'disarm');
-      await endAlarm(context, key.systemId, key.incidentId, {
-        userId: member.userId,
-        name: member.name,
-      });
+      const { requester, key } = await authorizeRequest(request, 'disarm');
+      await commitMemberInput(context, requester, 'disarm', (actor) => ({
+        type: 'end_incident',
+        incidentId: key.incidentId,
+        actor,
+      }));
       response.json(await getIncident(context, key));
     })
     .put(`${INCIDENT_PATH}/position`, async (request, response) => {
-      const { member, key } = await authorizeRequest(request, 'emergency');
-      await sharePosition(context, key, member.userId, parseInput(positionSchema, request.body));
+      const { requester, key } = await authorizeRequest(request, 'emergency');
+      await sharePosition(context, key, requester.userId, parseInput(positionSchema, request.body));
       response.status(204).end();
     })
     .post(`${SYSTEM_PATH}/test-alarm`, async (request, response) => {

@@ -1,7 +1,7 @@
 import { detectorTestSchema, parseInput, type Actor, type AlarmInput } from '@vakta/core';
 import { Router, type RequestHandler } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { commitSystemChange } from '../../services/alarm/applySystemChange';
+import { commitMemberInput } from '../../services/alarm/commitMemberInput';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
 const SENSOR_TEST_PATH = `${SYSTEM_PATH}/sensor-test`;
@@ -9,8 +9,10 @@ const SENSOR_TEST_PATH = `${SYSTEM_PATH}/sensor-test`;
 export const createSensorTestRouter: RouterFactory = (context) => {
   function createHandler(createInput: (actor: Actor, body: unknown) => AlarmInput): RequestHandler {
     return async (request, response) => {
-      const { systemId, userId, name } = await requirePermission(context, request, 'manageDevices');
-      await commitSystemChange(context, systemId, createInput({ userId, name }, request.body));
+      const requester = await requirePermission(context, request, 'manageDevices');
+      await commitMemberInput(context, requester, 'manageDevices', (actor) =>
+        createInput(actor, request.body),
+      );
       response.status(204).end();
     };
   }

@@ -7,15 +7,15 @@ import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
 export const createStatusRouter: RouterFactory = (context) =>
   Router().get(`${SYSTEM_PATH}/status`, async (request, response) => {
-    let member = await requirePermission(context, request, 'view');
+    let requester = await requirePermission(context, request, 'view');
     const { afterVersion } = parseInput(statusQuerySchema, { ...request.query });
     if (afterVersion !== undefined) {
-      await waitForNewVersion(context, member.systemId, afterVersion);
+      await waitForNewVersion(context, requester.systemId, afterVersion);
       if (request.socket.destroyed) return;
       // The session or the membership may have ended during the wait.
-      member = await requirePermission(context, request, 'view');
+      requester = await requirePermission(context, request, 'view');
     }
-    const status = await findSystemStatus(context.pool, member, new Date(context.clock.now()));
+    const status = await findSystemStatus(context.pool, requester, new Date(context.clock.now()));
     if (!status) throw new VaktaError('not_found', 'systemId matches no system');
     response.json(status);
   });

@@ -32,12 +32,12 @@ export function deleteAccount({ pool, clock }: ServerContext, session: Session):
       );
     }
 
-    const change = {
+    const scope = {
       transaction,
       actor: { userId, name: account.name },
       now: new Date(clock.now()),
     };
-    for (const membership of memberships) await endMembership(change, membership, 'member_left');
+    for (const membership of memberships) await endMembership(scope, membership, 'member_left');
     const addresses = [
       account.phone,
       account.isEmailVerified ? account.email : null,

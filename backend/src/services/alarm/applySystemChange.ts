@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { transitionAlarmState, VaktaError, type AlarmEffect, type AlarmInput } from '@vakta/core';
 import type { ServerDependencies } from '../../context';
-import { runInTransaction, type Transaction } from '../../db/transaction';
+import type { Transaction } from '../../db/transaction';
 import { lockAlarmState, updateAlarmState, type LockedAlarmState } from '../../models/alarmStates';
 import { applyEffect } from './applyEffect';
 
@@ -54,15 +54,4 @@ export async function applySystemChange(
 ): Promise<AppliedChange> {
   const locked = await requireLockedState(context, transaction, systemId);
   return applyInput(context, transaction, locked, input);
-}
-
-/** Runs `applySystemChange` in a transaction of its own. */
-export async function commitSystemChange(
-  context: AlarmContext,
-  systemId: string,
-  input: AlarmInput,
-): Promise<void> {
-  await runInTransaction(context.pool, (transaction) =>
-    applySystemChange(context, transaction, systemId, input),
-  );
 }

@@ -1,20 +1,21 @@
-import { VaktaError, type Actor, type Device, type UpdateDeviceRequest } from '@vakta/core';
+import { VaktaError, type Device, type UpdateDeviceRequest } from '@vakta/core';
 import type { ServerContext } from '../../context';
+import type { Requester } from '../../models/access';
 import { findDevice, updateDeviceLabels } from '../../models/devices';
 import { recordEvents } from '../events/recordEvents';
-import { runWithSystemLock } from '../systemTransaction';
+import { runAsMember } from '../members/runAsMember';
 
 const LABEL_FIELDS = ['name', 'room'] as const;
 
 /** Changes a device's name and room. The panel stores neither, so no command is needed. */
 export function relabelDevice(
   context: ServerContext,
-  systemId: string,
+  requester: Requester,
   deviceId: string,
   labels: UpdateDeviceRequest,
-  actor: Actor,
 ): Promise<Device> {
-  return runWithSystemLock(context, systemId, async ({ transaction, now }) => {
+  const { systemId } = requester;
+  return runAsMember(context, requester, 'manageDevices', async ({ transaction, actor, now }) => {
     const stored = await findDevice(transaction, systemId, deviceId, now);
     if (!stored) throw new VaktaError('not_found', 'deviceId matches no device of this system');
 

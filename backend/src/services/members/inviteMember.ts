@@ -17,7 +17,7 @@ import { consumeRateLimit } from '../rateLimits';
 import { getSystem } from '../systems/getSystem';
 import { assertValidExpiry, scheduleNextExpiry } from './expiry';
 import { getMemberEventFields } from './memberEvents';
-import { runAsMember, type MemberChange } from './runAsMember';
+import { runAsMember, type ActorScope } from './runAsMember';
 
 function assertCanInvite(
   memberships: Membership[],
@@ -38,7 +38,7 @@ function assertCanInvite(
 }
 
 async function notifyInvitee(
-  { transaction, now }: MemberChange,
+  { transaction, now }: ActorScope,
   requester: Requester,
   invitation: Membership,
   invitee: Account | undefined,
@@ -62,8 +62,8 @@ export async function inviteMember(
 ): Promise<Membership> {
   const { systemId, userId } = requester;
   await consumeRateLimit(context, 'invitationsPerUser', userId);
-  return runAsMember(context, requester, 'manageMembers', async (change, memberships) => {
-    const { transaction, actor, now } = change;
+  return runAsMember(context, requester, 'manageMembers', async (scope, memberships) => {
+    const { transaction, actor, now } = scope;
     assertValidExpiry(role, expiresAt, now);
     const accounts = await findAccountsByAddress(transaction, inviteTarget);
     const invitee = accounts.find(
@@ -82,7 +82,7 @@ export async function inviteMember(
     const eventFields = getMemberEventFields(invitation, actor);
     await recordEvents(transaction, systemId, [{ code: 'member_invited', ...eventFields }], now);
     await scheduleNextExpiry(transaction, systemId);
-    await notifyInvitee(change, requester, invitation, invitee);
+    await notifyInvitee(scope, requester, invitation, invitee);
     return invitation;
   });
 }

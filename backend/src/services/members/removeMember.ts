@@ -4,7 +4,7 @@ import type { Requester } from '../../models/access';
 import { deleteMembership, deleteMemberInvitations } from '../../models/accounts/memberships';
 import { recordEvents } from '../events/recordEvents';
 import { getMemberEventFields } from './memberEvents';
-import { getMembership, runAsMember, type MemberChange } from './runAsMember';
+import { getMembership, runAsMember, type ActorScope } from './runAsMember';
 
 export function assertNotOwner({ role }: Membership): void {
   if (role === 'owner') {
@@ -14,7 +14,7 @@ export function assertNotOwner({ role }: Membership): void {
 
 /** Cancels the invitations that the member sent, and any with which the member could rejoin. */
 export async function cancelMemberInvitations(
-  { transaction, actor, now }: MemberChange,
+  { transaction, actor, now }: ActorScope,
   membership: Membership,
 ): Promise<void> {
   const invitations = await deleteMemberInvitations(transaction, membership);
@@ -30,15 +30,15 @@ export async function cancelMemberInvitations(
 }
 
 export async function endMembership(
-  change: MemberChange,
+  scope: ActorScope,
   membership: Membership,
   code: 'member_left' | 'member_removed' | 'invitation_cancelled',
 ): Promise<void> {
-  const { transaction, actor, now } = change;
+  const { transaction, actor, now } = scope;
   await deleteMembership(transaction, membership.id);
   const eventFields = getMemberEventFields(membership, actor);
   await recordEvents(transaction, membership.systemId, [{ code, ...eventFields }], now);
-  await cancelMemberInvitations(change, membership);
+  await cancelMemberInvitations(scope, membership);
 }
 
 /** Removes a member, cancels an invitation or, for the requester's own `membershipId`, leaves. */
@@ -52,12 +52,12 @@ export function removeMember(
     context,
     requester,
     isLeaving ? 'leaveSystem' : 'manageMembers',
-    (change, memberships) => {
+    (scope, memberships) => {
       const membership = getMembership(memberships, membershipId);
       assertNotOwner(membership);
       const removalCode =
         membership.status === 'active' ? 'member_removed' : 'invitation_cancelled';
-      return endMembership(change, membership, isLeaving ? 'member_left' : removalCode);
+      return endMembership(scope, membership, isLeaving ? 'member_left' : removalCode);
     },
   );
 }

@@ -9,15 +9,17 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
 import type { Requester } from '../../models/access';
 import { listMemberships } from '../../models/accounts/memberships';
-import { runWithSystemLock } from '../systemTransaction';
+import { runWithSystemLock, type SystemScope } from '../systemTransaction';
 import { endExpiredMemberships } from './expiry';
 
 /** A transaction that holds the system's lock on behalf of `actor`. */
-export interface MemberChange {
+export interface ActorScope {
   transaction: Transaction;
   actor: Actor;
   now: Date;
 }
+
+export type MemberScope = ActorScope & SystemScope;
 
 export function getMembership(memberships: Membership[], membershipId: string): Membership {
   const membership = memberships.find(({ id }) => id === membershipId);
@@ -34,12 +36,12 @@ export function runAsMember<Result>(
   context: ServerContext,
   { systemId, membershipId, userId, name }: Requester,
   permission: Permission,
-  operation: (change: MemberChange, memberships: Membership[]) => Promise<Result>,
+  operation: (scope: MemberScope, memberships: Membership[]) => Promise<Result>,
 ): Promise<Result> {
-  return runWithSystemLock(context, systemId, async ({ transaction, now }) => {
+  return runWithSystemLock(context, systemId, async ({ transaction, system, now }) => {
     await endExpiredMemberships(transaction, systemId, now);
     const memberships = await listMemberships(transaction, systemId, now);
     assertPermission(getMembership(memberships, membershipId).role, permission);
-    return operation({ transaction, actor: { userId, name }, now }, memberships);
+    return operation({ transaction, system, actor: { userId, name }, now }, memberships);
   });
 }

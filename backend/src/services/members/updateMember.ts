@@ -21,8 +21,8 @@ export function updateMember(
   membershipId: string,
   input: UpdateMemberRequest,
 ): Promise<Membership> {
-  return runAsMember(context, requester, 'manageMembers', async (change, memberships) => {
-    const { transaction, actor, now } = change;
+  return runAsMember(context, requester, 'manageMembers', async (scope, memberships) => {
+    const { transaction, actor, now } = scope;
     const previous = getMembership(memberships, membershipId);
     assertNotOwner(previous);
     const { role = previous.role, expiresAt = canRoleExpire(role) ? previous.expiresAt : null } =
@@ -44,7 +44,7 @@ export function updateMember(
       events.push({ ...fields, code: 'member_expiry_changed', params: { ...params, expiresAt } });
     }
     await recordEvents(transaction, membership.systemId, events, now);
-    if (!hasPermission(role, 'manageMembers')) await cancelMemberInvitations(change, membership);
+    if (!hasPermission(role, 'manageMembers')) await cancelMemberInvitations(scope, membership);
     await scheduleNextExpiry(transaction, membership.systemId);
     return membership;
   });

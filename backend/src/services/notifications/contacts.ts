@@ -3,16 +3,16 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   renderContactMessage,
   VaktaError,
-  type Actor,
   type AlarmContact,
   type ContactRequest,
   type ContactSnapshot,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
+import type { Requester } from '../../models/access';
 import { listContacts, replaceContacts } from '../../models/contacts';
 import { recordEvents } from '../events/recordEvents';
+import { runAsMember } from '../members/runAsMember';
 import { consumeRateLimit } from '../rateLimits';
-import { runWithSystemLock } from '../systemTransaction';
 import { queueMessages } from './messages';
 
 function toSnapshot({ label, phone, channels }: ContactSnapshot): ContactSnapshot {
@@ -22,11 +22,11 @@ function toSnapshot({ label, phone, channels }: ContactSnapshot): ContactSnapsho
 /** Replaces a system's ordered contacts. A contact keeps its id as long as it keeps its number. */
 export function saveContacts(
   context: ServerContext,
-  systemId: string,
+  requester: Requester,
   requests: ContactRequest[],
-  actor: Actor,
 ): Promise<AlarmContact[]> {
-  return runWithSystemLock(context, systemId, async ({ transaction, now }) => {
+  const { systemId } = requester;
+  return runAsMember(context, requester, 'manageSettings', async ({ transaction, actor, now }) => {
     const storedContacts = await listContacts(transaction, systemId);
     const params = {
       oldContacts: storedContacts.map(toSnapshot),
@@ -49,15 +49,16 @@ export function saveContacts(
 /** Queues a message marked as a test on each of a contact's channels. */
 export async function queueContactTest(
   context: ServerContext,
-  systemId: string,
+  requester: Requester,
   contactId: string,
-  actor: Actor,
 ): Promise<void> {
+  const { systemId } = requester;
   const contact = (await listContacts(context.pool, systemId)).find(({ id }) => id === contactId);
   if (!contact) throw new VaktaError('not_found', 'contactId matches no contact of this system');
   await consumeRateLimit(context, 'contactTestsPerSystem', systemId);
 
-  await runWithSystemLock(context, systemId, async ({ transaction, system, now }) => {
+  await runAsMember(context, requester, 'manageSettings', async (scope) => {
+    const { transaction, system, actor, now } = scope;
     const { language } = system;
     const text = renderContactMessage(
       { type: 'contact_test', actorName: actor.name },

@@ -4,13 +4,14 @@ import {
   ISO_WEEKDAYS,
   MAX_SCHEDULE_COUNT,
   VaktaError,
-  type Actor,
   type Schedule,
   type ScheduleRequest,
 } from '@vakta/core';
+import type { ServerContext } from '../../context';
+import type { Requester } from '../../models/access';
 import { deleteSchedule, listSchedules, type ScheduleRecord } from '../../models/schedules';
 import { recordEvents } from '../events/recordEvents';
-import type { SystemScope } from '../systemTransaction';
+import { runAsMember, type MemberScope } from '../members/runAsMember';
 import {
   findSchedule,
   getNextOccurrence,
@@ -19,18 +20,16 @@ import {
   toSchedule,
 } from './scheduleRecords';
 
-export type ScheduleScope = SystemScope & { actor: Actor };
-
 type ChangeCode = `schedule_${'created' | 'updated' | 'deleted' | 'skipped' | 'resumed'}`;
 
-async function getSchedule({ transaction, system }: ScheduleScope, scheduleId: string) {
+async function getSchedule({ transaction, system }: MemberScope, scheduleId: string) {
   const record = await findSchedule(transaction, system.id, scheduleId);
   if (!record) throw new VaktaError('not_found', `scheduleId ${scheduleId} is not in this system`);
   return record;
 }
 
 async function recordChange(
-  { transaction, system, actor, now }: ScheduleScope,
+  { transaction, system, actor, now }: MemberScope,
   code: ChangeCode,
   record: ScheduleRecord,
 ): Promise<void> {
@@ -39,7 +38,7 @@ async function recordChange(
 
 /** Stores and logs nothing if `record` equals `previous`. */
 async function storeChange(
-  scope: ScheduleScope,
+  scope: MemberScope,
   code: ChangeCode,
   record: ScheduleRecord,
   previous?: ScheduleRecord,
@@ -55,69 +54,94 @@ function normalizeWeekdays(weekdays: number[]): number[] {
   return ISO_WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
 }
 
-export async function createSchedule(
-  scope: ScheduleScope,
+export function createSchedule(
+  context: ServerContext,
+  requester: Requester,
   { isEnabled = true, name = null, weekdays, ...fields }: ScheduleRequest,
 ): Promise<Schedule> {
-  const { id: systemId, timeZone } = scope.system;
-  if ((await listSchedules(scope.transaction, systemId)).length >= MAX_SCHEDULE_COUNT) {
-    throw new VaktaError(
-      'schedule_limit_reached',
-      `a system has at most ${MAX_SCHEDULE_COUNT} schedules`,
-    );
-  }
-  const record = {
-    ...fields,
-    id: randomUUID(),
-    systemId,
-    name,
-    weekdays: normalizeWeekdays(weekdays),
-    timeZone,
-    isSkipped: false,
-  };
-  const dueAt = isEnabled ? getNextOccurrence(record, scope.now) : null;
-  return storeChange(scope, 'schedule_created', { ...record, dueAt });
+  return runAsMember(context, requester, 'manageSchedules', async (scope) => {
+    const { id: systemId, timeZone } = scope.system;
+    if ((await listSchedules(scope.transaction, systemId)).length >= MAX_SCHEDULE_COUNT) {
+      throw new VaktaError(
+        'schedule_limit_reached',
+        `a system has at most ${MAX_SCHEDULE_COUNT} schedules`,
+      );
+    }
+    const record = {
+      ...fields,
+      id: randomUUID(),
+      systemId,
+      name,
+      weekdays: normalizeWeekdays(weekdays),
+      timeZone,
+      isSkipped: false,
+    };
+    const dueAt = isEnabled ? getNextOccurrence(record, scope.now) : null;
+    return storeChange(scope, 'schedule_created', { ...record, dueAt });
+  });
 }
 
 /** A skip survives only an edit that leaves the next occurrence where it is. */
-export async function updateSchedule(
-  scope: ScheduleScope,
+export function updateSchedule(
+  context: ServerContext,
+  requester: Requester,
   scheduleId: string,
   changes: Partial<ScheduleRequest>,
 ): Promise<Schedule> {
-  const previous = await getSchedule(scope, scheduleId);
-  const { isEnabled = previous.dueAt !== null, weekdays = previous.weekdays, ...fields } = changes;
-  const record = { ...previous, ...fields, weekdays: normalizeWeekdays(weekdays) };
-  const hasSameTimes =
-    record.time === previous.time && isDeepStrictEqual(record.weekdays, previous.weekdays);
-  // Keeping `dueAt` keeps a run that is due and has yet to execute.
-  const nextOccurrence = (hasSameTimes && previous.dueAt) || getNextOccurrence(record, scope.now);
-  const dueAt = isEnabled ? nextOccurrence : null;
-  const isSkipped = previous.isSkipped && isDeepStrictEqual(dueAt, previous.dueAt);
-  return storeChange(scope, 'schedule_updated', { ...record, dueAt, isSkipped }, previous);
+  return runAsMember(context, requester, 'manageSchedules', async (scope) => {
+    const previous = await getSchedule(scope, scheduleId);
+    const {
+      isEnabled = previous.dueAt !== null,
+      weekdays = previous.weekdays,
+      ...fields
+    } = changes;
+    const record = { ...previous, ...fields, weekdays: normalizeWeekdays(weekdays) };
+    const hasSameTimes =
+      record.time === previous.time && isDeepStrictEqual(record.weekdays, previous.weekdays);
+    // Keeping `dueAt` keeps a run that is due and has yet to execute.
+    const nextOccurrence = (hasSameTimes && previous.dueAt) || getNextOccurrence(record, scope.now);
+    const dueAt = isEnabled ? nextOccurrence : null;
+    const isSkipped = previous.isSkipped && isDeepStrictEqual(dueAt, previous.dueAt);
+    return storeChange(scope, 'schedule_updated', { ...record, dueAt, isSkipped }, previous);
+  });
 }
 
-export async function removeSchedule(scope: ScheduleScope, scheduleId: string): Promise<void> {
-  const record = await getSchedule(scope, scheduleId);
-  await deleteSchedule(scope.transaction, scheduleId);
-  await recordChange(scope, 'schedule_deleted', record);
+export function removeSchedule(
+  context: ServerContext,
+  requester: Requester,
+  scheduleId: string,
+): Promise<void> {
+  return runAsMember(context, requester, 'manageSchedules', async (scope) => {
+    const record = await getSchedule(scope, scheduleId);
+    await deleteSchedule(scope.transaction, scheduleId);
+    await recordChange(scope, 'schedule_deleted', record);
+  });
 }
 
-export async function skipNextRun(
-  scope: ScheduleScope,
+export function skipNextRun(
+  context: ServerContext,
+  requester: Requester,
   scheduleId: string,
   expectedRunAt?: string,
 ): Promise<Schedule> {
-  const previous = await getSchedule(scope, scheduleId);
-  const runAt = previous.dueAt?.toISOString();
-  if (!runAt) throw new VaktaError('conflict', 'a disabled schedule has no run to skip');
-  if (expectedRunAt && expectedRunAt !== runAt) {
-    throw new VaktaError('conflict', `runAt must be ${runAt}; received ${expectedRunAt}`);
-  }
-  return storeChange(scope, 'schedule_skipped', { ...previous, isSkipped: true }, previous);
+  return runAsMember(context, requester, 'manageSchedules', async (scope) => {
+    const previous = await getSchedule(scope, scheduleId);
+    const runAt = previous.dueAt?.toISOString();
+    if (!runAt) throw new VaktaError('conflict', 'a disabled schedule has no run to skip');
+    if (expectedRunAt && expectedRunAt !== runAt) {
+      throw new VaktaError('conflict', `runAt must be ${runAt}; received ${expectedRunAt}`);
+    }
+    return storeChange(scope, 'schedule_skipped', { ...previous, isSkipped: true }, previous);
+  });
 }
 
-export async function resumeNextRun(scope: ScheduleScope, scheduleId: string): Promise<Schedule> {
-  const previous = await getSchedule(scope, scheduleId);
-  return storeChange(scope, 'schedule_resumed', { ...previous, isSkipped: false }, previous);
+export function resumeNextRun(
+  context: ServerContext,
+  requester: Requester,
+  scheduleId: string,
+): Promise<Schedule> {
+  return runAsMember(context, requester, 'manageSchedules', async (scope) => {
+    const previous = await getSchedule(scope, scheduleId);
+    return storeChange(scope, 'schedule_resumed', { ...previous, isSkipped: false }, previous);
+  });
 }

@@ -16,8 +16,8 @@ export function transferOwnership(
   membershipId: string,
 ): Promise<void> {
   const { systemId } = requester;
-  return runAsMember(context, requester, 'transferOwnership', async (change, memberships) => {
-    const { transaction, actor, now } = change;
+  return runAsMember(context, requester, 'transferOwnership', async (scope, memberships) => {
+    const { transaction, actor, now } = scope;
     const recipient = getMembership(memberships, membershipId);
     if (recipient.role === 'owner')
       throw new VaktaError('conflict', 'membershipId is already the owner');
