@@ -43,6 +43,7 @@ test('a 3 s hold reaches another member while the panel is offline, and the send
   await expect(positionLink).toContainText('59.33');
   await saveScreenshot(senderPage, 'emergency-sender');
   await saveScreenshot(responderPage, 'emergency-responder');
+  await checkAccessibility(responderPage);
 
   await senderPage.getByRole('button', { name: 'I’m safe' }).click();
   await senderPage.getByRole('dialog').getByRole('button', { name: 'I’m safe' }).click();

@@ -26,6 +26,7 @@ test('acceptance check 4: learn mode times out after 60 s, and Retry pairs a sen
   await checkAccessibility(page);
   await clickButton(page, /^Motion sensor/);
   await expect(page.getByRole('timer')).toBeVisible();
+  await checkAccessibility(page);
   await saveScreenshot(page, 'add-sensor');
 
   await server.advanceClock(60);

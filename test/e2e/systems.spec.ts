@@ -1,18 +1,7 @@
 import { generateLogin } from '../../dev/server/scenarios/members';
-import {
-  checkAccessibility,
-  expect,
-  openTab,
-  saveScreenshot,
-  sendAppMessage,
-  test,
-} from './support';
+import { expect, openTab, saveScreenshot, sendAppMessage, test } from './support';
+import { inspectScreen } from './support/formActions';
 import { hideNotifications } from './support/notifications';
-
-async function checkScreen(page, name) {
-  await checkAccessibility(page);
-  await saveScreenshot(page, name);
-}
 
 test('acceptance check 1: a new account adds its first system and sees it disarmed', async ({
   server,
@@ -29,12 +18,12 @@ test('acceptance check 1: a new account adds its first system and sees it disarm
   await getField('Password').fill(password);
   await page.getByRole('button', { name: 'Create account' }).click();
   await expect(page.getByText('No systems yet')).toBeVisible();
-  await checkScreen(page, 'system-list-empty');
+  await inspectScreen(page, 'system-list-empty');
 
   await page.getByRole('button', { name: 'Add your first system' }).click();
   await getField('Panel serial').fill(serial.toLowerCase());
   await getField('System name').fill('Summer house');
-  await checkScreen(page, 'add-panel');
+  await inspectScreen(page, 'add-panel');
   await page.getByRole('button', { name: 'Add system' }).click();
 
   await expect(page.getByTestId('arm-state')).toHaveText('Disarmed');
@@ -54,13 +43,13 @@ test('scans a serial and picks a time zone on a small phone', async ({ server, o
   await page.getByRole('button', { name: 'Skanna etiketten' }).click();
   await page.getByRole('button', { name: 'Fortsätt' }).click();
   await expect(page.getByRole('dialog', { name: 'Skanna etiketten' })).toBeVisible();
-  await saveScreenshot(page, 'scanner');
+  await inspectScreen(page, 'scanner');
   await sendAppMessage(page, { type: 'scan_code', text: serial });
 
   await page.getByLabel('Systemets namn').fill('Stugan');
   await page.getByRole('button', { name: 'Tidszon: Stockholm' }).click();
   await page.getByLabel('Sök efter en stad').fill('hel');
-  await checkScreen(page, 'time-zone');
+  await inspectScreen(page, 'time-zone');
   await page.getByRole('button', { name: 'Helsinki' }).click();
   await saveScreenshot(page, 'add-panel-small');
   await page.getByRole('button', { name: 'Lägg till system' }).click();
@@ -91,12 +80,12 @@ test('shows an incident on the System list and on the Settings tab', async ({
   const banner = page.getByTestId('incident-banner').filter({ visible: true });
   await expect(banner).toContainText('Maja');
   await expect(page.getByTestId('system-card')).toContainText('1 okvitterat larm');
-  await checkScreen(page, 'system-list-incident');
+  await inspectScreen(page, 'system-list-incident');
 
   await page.getByTestId('system-card').click();
   await openTab(page, 'Inställningar');
   await expect(page.getByTestId('settings-screen').locator(banner)).toContainText('Maja');
-  await checkScreen(page, 'settings-incident');
+  await inspectScreen(page, 'settings-incident');
 });
 
 test('opens the last known state after a cold start without a connection', async ({
@@ -120,7 +109,7 @@ test('opens the last known state after a cold start without a connection', async
   await expect(banner).toContainText('Last known');
   await expect(page.getByTestId('arm-state')).toHaveText('Disarmed');
   await expect(page.getByRole('radio', { name: 'Away arm' })).toBeDisabled();
-  await checkScreen(page, 'last-known');
+  await inspectScreen(page, 'last-known');
 
   await page.unroute('**/api/**');
   await expect(page.getByTestId('arm-state')).toHaveText('Armed home');

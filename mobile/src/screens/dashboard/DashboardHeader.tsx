@@ -1,5 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { FontScaleLimit, Icon, Inline, Pill, Text, Touchable } from '../../components';
+import {
+  FontScaleLimit,
+  Icon,
+  Inline,
+  Pill,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../components';
 import { useConnection, useDataAgeLabel, useSystemStatus } from '../../hooks';
 import { LAYOUT } from '../../theme';
 
@@ -8,13 +16,25 @@ export function DashboardHeader({ onSwitchSystem }: { onSwitchSystem: () => void
   const { system } = useSystemStatus();
   const { isLastKnown } = useConnection();
   const ageLabel = useDataAgeLabel(system.id);
+  const isLargeText = useIsLargeText();
+  const ageText = <Text variant="secondary">{ageLabel}</Text>;
+  const statusPill = !isLastKnown && (
+    <Pill
+      hasDot
+      tone={system.online ? 'success' : 'warning'}
+      label={t(system.online ? 'common.online' : 'common.offline')}
+    />
+  );
   return (
     <FontScaleLimit maxScale={1.3}>
-      <Inline gap={8}>
+      <Inline gap={0} justify="space-between" isWrapping={isLargeText} style={{ columnGap: 8 }}>
         <Touchable
           aria-label={t('dashboard.switchSystem', { name: system.name })}
           onPress={onSwitchSystem}
-          style={{ flex: 1, minHeight: LAYOUT.minTargetSize }}
+          style={[
+            { minHeight: LAYOUT.minTargetSize, justifyContent: 'center' },
+            isLargeText ? { width: '100%', marginTop: -12 } : { flex: 1 },
+          ]}
         >
           <Inline gap={4}>
             <Text variant="title" role="heading" numberOfLines={1}>
@@ -22,15 +42,10 @@ export function DashboardHeader({ onSwitchSystem }: { onSwitchSystem: () => void
             </Text>
             <Icon name="chevron-down" color="textSecondary" />
           </Inline>
-          <Text variant="secondary">{ageLabel}</Text>
+          {!isLargeText && ageText}
         </Touchable>
-        {!isLastKnown && (
-          <Pill
-            hasDot
-            tone={system.online ? 'success' : 'warning'}
-            label={t(system.online ? 'common.online' : 'common.offline')}
-          />
-        )}
+        {isLargeText && ageText}
+        {statusPill}
       </Inline>
     </FontScaleLimit>
   );

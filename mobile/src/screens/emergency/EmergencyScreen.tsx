@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { useFormatters, useRuntime } from '../../hooks';
 import { selectIsPositionShared } from '../../store/emergencySlice';
+import { toastDismissed } from '../../store/toastSlice';
 import { sharePosition } from '../../tasks/emergency/sharePosition';
 import type { ScreenProps } from '../routeTypes';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -32,6 +33,11 @@ export function EmergencyScreen({ navigation, route }: ScreenProps<'Emergency'>)
   usePreventRemove(state.status === 'sending', ({ data: { action } }) => {
     if (action.type !== 'GO_BACK' && action.type !== 'POP') navigation.dispatch(action);
   });
+
+  // An earlier toast would cover the call button.
+  useEffect(() => {
+    runtime.store.dispatch(toastDismissed());
+  }, [runtime]);
 
   useEffect(() => {
     if (!incidentId) return;

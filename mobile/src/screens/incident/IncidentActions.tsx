@@ -49,7 +49,7 @@ export function IncidentActions({ summary, incident }: IncidentActionsProps) {
             <AcknowledgeButton
               summary={summary}
               answer="onMyWay"
-              variant={mainAction === 'disarm' ? 'outline' : 'filled'}
+              variant={mainAction === 'disarm' || summary.kind === 'smoke' ? 'outline' : 'filled'}
             />
           ))}
         {mainAction !== 'call' && <EmergencyCallButton kind={summary.kind} variant="destructive" />}

@@ -70,7 +70,11 @@ export function IncidentSurface({
           {title}
         </Text>
         <Inline gap={0} isWrapping style={{ columnGap: 8 }}>
-          <Text variant="secondaryStrong" color={color} numberOfLines={onPress ? 1 : undefined}>
+          <Text
+            variant="secondaryStrong"
+            color={color}
+            numberOfLines={onPress && (isCompact ? 1 : 2)}
+          >
             {source}
           </Text>
           <Text variant="secondary" color={color}>
