@@ -1,6 +1,12 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Card, Dropdown, FormNumberField, Text } from '../../../mobile/src/components';
+import {
+  Card,
+  Dropdown,
+  FontScaleLimit,
+  FormNumberField,
+  Text,
+} from '../../../mobile/src/components';
 import { AppThemeProvider } from '../../../mobile/src/theme';
 
 const renderThemed = (element) => render(element, { wrapper: AppThemeProvider });
@@ -21,6 +27,21 @@ test('compiles the theme to native styles', () => {
     fontSize: 24,
     lineHeight: 30,
   });
+});
+
+test('applies the lower of the font scale limits of a text style and of its container', () => {
+  renderThemed(
+    <>
+      <Text variant="secondary">Content</Text>
+      <FontScaleLimit>
+        <Text variant="secondary">Footer</Text>
+        <Text variant="title">Title</Text>
+      </FontScaleLimit>
+    </>,
+  );
+  expect(screen.getByText('Content')).toHaveProp('maxFontSizeMultiplier', 2);
+  expect(screen.getByText('Footer')).toHaveProp('maxFontSizeMultiplier', 1.5);
+  expect(screen.getByText('Title')).toHaveProp('maxFontSizeMultiplier', 1.4);
 });
 
 test('shows and speaks the selected option of a dropdown', async () => {
