@@ -114,7 +114,7 @@ test('smoke during a burglary makes two incidents, of which Disarm ends one', as
   await expect(viewerBanners).toHaveText([/Fire alarm/]);
 
   await page.getByRole('button', { name: /^Fire alarm\./ }).click();
-  await expect(page.getByText('Still detecting')).toBeVisible();
+  await expect(page.getByTestId('incident-triggers').getByText('Still detecting')).toBeVisible();
   await saveScreenshot(page, 'incident-fire');
   await page.getByRole('button', { name: 'End alarm' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'End alarm' }).click();
