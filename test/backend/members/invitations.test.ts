@@ -1,3 +1,4 @@
+import { formatPhone } from '@vakta/core';
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
 import {
@@ -70,7 +71,7 @@ test("declining deletes the invitation without revealing the invitee's name", as
   expect(event).toMatchObject({
     code: 'invitation_declined',
     actorName: null,
-    detail: expect.stringContaining(invitee.phone),
+    detail: expect.stringContaining(formatPhone(invitee.phone)),
   });
 });
 

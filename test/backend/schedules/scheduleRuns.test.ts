@@ -62,7 +62,7 @@ test.each([
 
 test.each([
   ['arm_blocked', 'Patio door', (scenario) => scenario.triggerSensor('patioDoor')],
-  ['timeout', 'did not answer', ({ simulator }) => simulator.setIgnoringCommands(true)],
+  ['timeout', 'did not respond', ({ simulator }) => simulator.setIgnoringCommands(true)],
   ['panel_offline', 'was offline', ({ simulator }) => simulator.disconnect()],
 ])('tells the members who can arm about %s', async (reason, expectedText, causeFailure) => {
   const time = formatSiteTime(server.clock.now() + 180_000, 'Asia/Tokyo');
