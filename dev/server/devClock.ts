@@ -62,5 +62,7 @@ export function createDevClock() {
     } while (stepMs < targetMs);
   }
 
-  return { now, setTimer, jumpToTime, advanceTime };
+  const jumpByDuration = (durationMs: number) => jumpToTime(now() + durationMs);
+
+  return { now, setTimer, jumpToTime, jumpByDuration, advanceTime };
 }

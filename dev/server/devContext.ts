@@ -1,7 +1,7 @@
 import type { ServerContext } from '@vakta/backend/context';
 import type { createDevClock } from './devClock';
 import type { createFakeGateways } from './fakeGateways';
-import type { Simulator } from './simulators/simulator';
+import type { Simulator } from './simulator';
 
 export interface DevContext {
   /** The backend's loopback URL. */

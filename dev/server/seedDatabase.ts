@@ -3,10 +3,10 @@ import { issueCommand } from '@vakta/backend/services/commands/issueCommand';
 import { SITE_TYPES, type CommandRequest } from '@vakta/core';
 import { TEST_LOGINS } from '../testLogins';
 import type { DevContext } from './devContext';
+import type { PanelSimulator } from './panels/panelSimulator';
 import { createScenario } from './scenarios/createScenario';
 import { createScenarioUser, type ScenarioUser } from './scenarios/members';
 import { seedReadings } from './seedReadings';
-import type { PanelSimulator } from './simulators/panelSimulator';
 
 /** Runs a real command, then moves all of the system's events `ageMin` minutes into the past. */
 async function seedCommand(

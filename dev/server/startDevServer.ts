@@ -14,7 +14,8 @@ import { createDevClock } from './devClock';
 import { createDevConfig } from './devConfig';
 import type { DevContext } from './devContext';
 import { createFakeGateways } from './fakeGateways';
-import { resumeSimulatedPanels } from './panels/simulatedPanels';
+import { resumePanelSimulators } from './panels/panelSetup';
+import { stopSimulators } from './simulator';
 
 const POOL_SIZE = 8;
 
@@ -86,13 +87,13 @@ export async function startDevServer(options: DevServerOptions) {
   app.use('/dev', createControlRouter(devContext));
   if (options.pageHandler) app.use(options.pageHandler);
   app.use(server.app);
-  await resumeSimulatedPanels(devContext);
+  await resumePanelSimulators(devContext);
   await resumeCameraSimulators(devContext);
 
   return {
     ...devContext,
     async stop(): Promise<void> {
-      await Promise.all([...simulators.values()].map((simulator) => simulator.stop()));
+      await stopSimulators(simulators);
       httpServer.close();
       await server.stop();
       httpServer.closeAllConnections();

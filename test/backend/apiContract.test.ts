@@ -54,9 +54,9 @@ function normalizeResponse({ status, body }) {
 }
 
 async function runAccountRequests(target) {
-  const anonymous = target.createClient();
+  const anonymousClient = target.createClient();
   const login = { name: 'Sara', email: `${randomUUID()}@example.com`, password: 'correct horse' };
-  const signUp = await anonymous.post('/auth/sign-up', login);
+  const signUp = await anonymousClient.post('/auth/sign-up', login);
   const client = target.createClient(signUp.body.token);
   const claim = {
     panelSerial: (await target.createPanel()).serial,
@@ -66,9 +66,9 @@ async function runAccountRequests(target) {
   };
   return [
     [200, signUp],
-    [409, await anonymous.post('/auth/sign-up', login)],
-    [401, await anonymous.post('/auth/sign-in', { ...login, password: 'incorrect' })],
-    [200, await anonymous.post('/auth/sign-in', login)],
+    [409, await anonymousClient.post('/auth/sign-up', login)],
+    [401, await anonymousClient.post('/auth/sign-in', { ...login, password: 'incorrect' })],
+    [200, await anonymousClient.post('/auth/sign-in', login)],
     [204, await client.put('/me/push-token', { token: randomUUID(), platform: 'ios' })],
     [200, await client.patch('/me', { language: 'sv' })],
     [200, await client.get('/invitations')],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSimulatorScenario } from '../support/alarmScenario';
+import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -106,7 +106,7 @@ test('pairs a sensor, and reports its readings and its absence', async () => {
   await server.waitUntilIdle();
   simulator.setZoneReadings(zone, { battery: 12 });
   simulator.setZoneMissing(zone, true);
-  server.clock.jumpToTime(server.clock.now() + 1800_000);
+  server.clock.jumpByDuration(1800_000);
   await server.waitUntilIdle();
   expect(await getDevice((await getCommand(command.id)).deviceId)).toMatchObject({
     zone,

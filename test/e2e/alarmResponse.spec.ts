@@ -1,4 +1,4 @@
-import { createSimulatorScenario } from '../support/alarmScenario';
+import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
 import { checkAccessibility, expect, saveScreenshot, test } from './support';
 import { completeHold, getEmergencyButton, startHold } from './support/emergencyButton';
 import { hideNotifications, tapNotification } from './support/notifications';

@@ -1,4 +1,7 @@
-import { createRawPanelScenario, createSimulatorScenario } from '../support/alarmScenario';
+import {
+  createRawPanelScenario,
+  createSimulatorScenario,
+} from '../support/scenarios/alarmScenario';
 import { checkAccessibility, expect, openTab, saveScreenshot, test } from './support';
 import { hideNotifications } from './support/notifications';
 
@@ -6,14 +9,26 @@ import { hideNotifications } from './support/notifications';
 async function expectAlarmDeliveries(server, scenario) {
   const [firstPhone, secondPhone] = scenario.contacts.map(({ phone }) => phone);
   await expect
-    .poll(() => server.getMessages(firstPhone, secondPhone).map(({ channel, recipient }) => [channel, recipient]))
-    .toEqual([['sms', firstPhone], ['sms', secondPhone], ['voice', firstPhone], ['voice', secondPhone]]);
+    .poll(() =>
+      server
+        .getMessages(firstPhone, secondPhone)
+        .map(({ channel, recipient }) => [channel, recipient]),
+    )
+    .toEqual([
+      ['sms', firstPhone],
+      ['sms', secondPhone],
+      ['voice', firstPhone],
+      ['voice', secondPhone],
+    ]);
   for (const role of ['admin', 'arm', 'viewer']) {
     expect(scenario.getPushes('alarm', role)).toHaveLength(1);
   }
 }
 
-test('acceptance check 2: an open door gives the fault list, and Bypass arms after the exit delay', async ({ server, openApp }) => {
+test('acceptance check 2: an open door gives the fault list, and Bypass arms after the exit delay', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createSimulatorScenario(server);
   await scenario.triggerSensor('patioDoor');
   const page = await openApp({ scenario });
@@ -36,7 +51,10 @@ test('acceptance check 2: an open door gives the fault list, and Bypass arms aft
   await expect(page.getByText('1 sensor bypassed')).toBeVisible();
 });
 
-test('acceptance check 3: an intrusion alarms after the entry delay, with push, SMS, call and history', async ({ server, openApp }) => {
+test('acceptance check 3: an intrusion alarms after the entry delay, with push, SMS, call and history', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createSimulatorScenario(server, { exitDelaySec: 0 });
   await scenario.runCommand('arm', { mode: 'away' });
   const page = await openApp({ scenario });
@@ -63,7 +81,10 @@ test('acceptance check 3: an intrusion alarms after the entry delay, with push, 
   await expect(page.getByRole('button', { name: /^Burglar alarm/ })).toContainText('Front door');
 });
 
-test('acceptance check 3: also with a panel that sends only the minimal message fields', async ({ server, openApp }) => {
+test('acceptance check 3: also with a panel that sends only the minimal message fields', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createRawPanelScenario(server, { exitDelaySec: 0 });
   const { rawPanel } = scenario;
   const page = await openApp({ scenario });
@@ -83,7 +104,10 @@ test('acceptance check 3: also with a panel that sends only the minimal message 
   await rawPanel.close();
 });
 
-test('acceptance check 7: after 90 s without a report the panel is offline and arming is disabled', async ({ server, openApp }) => {
+test('acceptance check 7: after 90 s without a report the panel is offline and arming is disabled', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await server.createScenario();
   const page = await openApp({ scenario });
   await expect(page.getByText('Online', { exact: true })).toBeVisible();
@@ -91,7 +115,9 @@ test('acceptance check 7: after 90 s without a report the panel is offline and a
   await scenario.simulator.disconnect();
   await server.advanceClock(90);
 
-  await expect(page.getByTestId('panel-offline-banner')).toContainText(/offline.*Last seen .*\d\d:\d\d/);
+  await expect(page.getByTestId('panel-offline-banner')).toContainText(
+    /offline.*Last seen .*\d\d:\d\d/,
+  );
   for (const name of ['Disarmed', 'Home arm', 'Away arm']) {
     await expect(page.getByRole('radio', { name })).toBeDisabled();
   }
@@ -100,7 +126,10 @@ test('acceptance check 7: after 90 s without a report the panel is offline and a
   await saveScreenshot(page, 'dashboard-panel-offline');
 });
 
-test('acceptance check 8: a command without an ack times out after 15 s and changes nothing', async ({ server, openApp }) => {
+test('acceptance check 8: a command without an ack times out after 15 s and changes nothing', async ({
+  server,
+  openApp,
+}) => {
   const scenario = await createSimulatorScenario(server);
   scenario.simulator.setIgnoringCommands(true);
   const page = await openApp({ scenario });

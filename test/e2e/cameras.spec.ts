@@ -2,8 +2,8 @@ import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 import { addScenarioCamera } from '../../dev/server/cameras/cameraSetup';
 import { decodeSetupCode } from '../../dev/server/cameras/decodeSetupCode';
-import { createSimulatorScenario } from '../support/alarmScenario';
 import { createApiClient } from '../support/apiClient';
+import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
 import { checkAccessibility, expect, openTab, saveScreenshot, test } from './support';
 import { hideNotifications, tapNotification } from './support/notifications';
 

@@ -1,6 +1,6 @@
+import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
 import { checkAccessibility, expect, openTab, saveScreenshot, test } from './support';
 import { completeHold, getEmergencyButton, startHold } from './support/emergencyButton';
-import { createSimulatorScenario } from '../support/alarmScenario';
 
 function recordCommandRequests(page) {
   const requests = [];

@@ -1,4 +1,4 @@
-import { createSimulatorScenario } from '../support/alarmScenario';
+import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
 import { expect, openTab, test } from './support';
 import { getEmergencyButton } from './support/emergencyButton';
 import { inspectScreen, pressButton } from './support/formActions';

@@ -1,5 +1,5 @@
 import { toSiteTime } from '@vakta/core';
-import { createVerifiedUser, jumpClock } from '../support/accountFixtures';
+import { createVerifiedUser, jumpClock } from '../support/scenarios/accountFixtures';
 import { expect, openTab, test } from './support';
 import {
   confirmAction,

@@ -1,5 +1,5 @@
 import { SITE_FIXTURES } from '../../dev/server/scenarios/sites';
-import { createSimulatorScenario } from '../support/alarmScenario';
+import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
 import {
   checkAccessibility,
   expect,

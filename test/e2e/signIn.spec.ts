@@ -5,7 +5,7 @@ import {
   getIncorrectCode,
   getLatestCode,
   signUpUser,
-} from '../support/accountFixtures';
+} from '../support/scenarios/accountFixtures';
 import { expect, test } from './support';
 import {
   confirmAction,

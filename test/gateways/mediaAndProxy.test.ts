@@ -2,8 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { findFreePort } from '@vakta/backend/gateways/voice/findFreePort';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient } from '../support/apiClient';
-import { createCameraScenario } from '../support/cameraScenario';
 import { connectRawPanel } from '../support/rawPanel';
+import { createCameraScenario } from '../support/scenarios/cameraScenario';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { readDeployFile, setUpPrograms } from './support/programs';
 

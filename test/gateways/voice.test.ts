@@ -127,7 +127,7 @@ test('rejects when the trunk fails', async () => {
 test('cancels after 40 s of ringing and reports no_answer', async () => {
   const { outcome, trunk, clock } = await placeCall(ringUntilCancel);
   await waitForRinging();
-  clock.jumpToTime(clock.now() + 40_000);
+  clock.jumpByDuration(40_000);
   expect(await outcome).toBe('no_answer');
   expect(await trunk.exitCode).toBe(0);
 });

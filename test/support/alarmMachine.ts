@@ -31,16 +31,7 @@ export function createTestDevice(id, fields) {
   return createAlarmDevice({ id, zone: id, name: id, addedAt: getTimeAt(0), ...fields });
 }
 
-/** Returns what `runAction` throws, or undefined. */
-export function catchError(runAction) {
-  try {
-    runAction();
-  } catch (error) {
-    return error;
-  }
-}
-
-export const filterEffects = (effects, type) => effects.filter((effect) => effect.type === type);
+const filterEffects = (effects, type) => effects.filter((effect) => effect.type === type);
 
 /**
  * Drives `transitionAlarmState` in simulated time, with one timer as the backend has.
@@ -82,8 +73,8 @@ export function createAlarmMachine({ settings = {}, ...fields } = {}) {
       timerMs = filterEffects(effects, 'schedule_deadline')[0]?.deadlineMs ?? timerMs;
       return effects;
     },
-    advanceTime(seconds) {
-      const endMs = machine.nowMs + seconds * 1000;
+    advanceTime(durationSec) {
+      const endMs = machine.nowMs + durationSec * 1000;
       while (timerMs !== null && timerMs <= endMs) {
         machine.nowMs = Math.max(machine.nowMs, timerMs);
         timerMs = null;

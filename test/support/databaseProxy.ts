@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline, Transform } from 'node:stream';
+import { listenOnLoopback } from './listenOnLoopback';
 
 /** A loopback TCP proxy in front of the test database, whose connections a test can cut. */
 export async function startDatabaseProxy(databaseUrl) {
@@ -23,8 +24,7 @@ export async function startDatabaseProxy(databaseUrl) {
       isResponseDropped ||= blockingText !== undefined && chunk.includes(blockingText);
     });
   });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  url.host = `127.0.0.1:${proxy.address().port}`;
+  url.host = await listenOnLoopback(proxy);
 
   function blockConnections() {
     isBlocked = true;

@@ -1,14 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 import { afterAll, beforeAll } from 'vitest';
-import { dropDatabase, getDatabaseUrl } from '../../dev/server/database';
+import { dropDatabase } from '../../dev/server/database';
 import { startDatabaseProxy } from './databaseProxy';
-import { startTestServer } from './testServer';
+import { generateDatabaseUrl, startTestServer } from './testServer';
 import { waitUntil } from './waitUntil';
 
 /** One server for the calling test file, whose database connections pass through `proxy`. */
 export function setUpOutageServer() {
-  const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl = generateDatabaseUrl();
   const server = {
     async startOutage() {
       await server.waitUntilIdle();
@@ -16,7 +15,7 @@ export function setUpOutageServer() {
       await waitUntil(() => !server.context.subscriptions.isListening());
     },
     async endOutage(durationSec = 0) {
-      server.clock.jumpToTime(server.clock.now() + durationSec * 1000);
+      server.clock.jumpByDuration(durationSec * 1000);
       server.proxy.allowConnections();
       await waitUntil(() => server.context.subscriptions.isListening());
       await server.waitUntilIdle();

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { waitUntil } from './waitUntil';
 
-const MINIMAL_STATUS = { battery: 87, signal: 4, tempC: 21.5, mains: true, arm: 'disarmed' };
+export const MINIMAL_STATUS = { battery: 87, signal: 4, tempC: 21.5, mains: true, arm: 'disarmed' };
 
 /**
  * Connects a panel that has no logic and sends only what the test tells it to.

@@ -1,4 +1,5 @@
 import { afterAll, afterEach, beforeAll } from 'vitest';
+import { stopSimulators } from '../../dev/server/simulator';
 import { startTestServer } from './testServer';
 
 /** One server for the calling test file. Its fields are set before the first test runs. */
@@ -7,10 +8,7 @@ export function setUpTestServer(options = {}) {
   beforeAll(async () => {
     Object.assign(server, await startTestServer(options));
   });
-  afterEach(async () => {
-    await Promise.all([...server.simulators.values()].map((simulator) => simulator.stop()));
-    server.simulators.clear();
-  });
+  afterEach(() => stopSimulators(server.simulators));
   afterAll(() => server.stop());
   return server;
 }

@@ -2,14 +2,18 @@ import { randomUUID } from 'node:crypto';
 import express from 'express';
 import { pino } from 'pino';
 import { dropDatabase, getDatabaseUrl } from '../../dev/server/database';
-import { addUnclaimedPanel } from '../../dev/server/panels/simulatedPanels';
+import { addUnclaimedPanel } from '../../dev/server/panels/panelSetup';
 import { createScenario } from '../../dev/server/scenarios/createScenario';
 import { startDevServer } from '../../dev/server/startDevServer';
 import { createApiClient } from './apiClient';
 
+export function generateDatabaseUrl() {
+  return getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
+}
+
 /** Starts the backend in this process, on a new database. `options` go to `startDevServer`. */
 export async function startTestServer({ webDirectory = undefined, ...options } = {}) {
-  const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl = generateDatabaseUrl();
   const server = await startDevServer({
     logger: pino({ level: 'error' }),
     databaseUrl,

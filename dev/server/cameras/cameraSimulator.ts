@@ -2,7 +2,7 @@ import type { CancelTimer } from '@vakta/backend/clock';
 import { MEDIA_AUTH_PATH } from '@vakta/backend/routes/cameras/mediaAuth';
 import { CAMERA_PATH, HEARTBEAT_INTERVAL_SEC } from '@vakta/core';
 import type { DevContext } from '../devContext';
-import type { Simulator } from '../simulators/simulator';
+import type { Simulator } from '../simulator';
 import { postJson } from './postJson';
 
 const SIGNAL_LEVEL = 4;

@@ -13,7 +13,7 @@ export function createClockRouter({ clock, advanceClock, waitUntilIdle }: DevCon
   return Router().post('/clock/advance', async (request, response) => {
     const { seconds, isSingleStep } = parseInput(advanceSchema, request.body);
     if (isSingleStep) {
-      clock.jumpToTime(clock.now() + seconds * 1000);
+      clock.jumpByDuration(seconds * 1000);
       await waitUntilIdle();
     } else {
       await advanceClock(seconds);

@@ -1,9 +1,9 @@
 import { createErrorHandler } from '@vakta/backend/middleware/handleError';
 import cors from 'cors';
 import express, { Router } from 'express';
-import { createCameraControlRouter } from '../cameras/controlRouter';
 import { createMediaRouter } from '../cameras/mediaRouter';
 import type { DevContext } from '../devContext';
+import { createCameraRouter } from './cameras';
 import { createClockRouter } from './clock';
 import { createMessageRouter } from './messages';
 import { createPanelRouter } from './panels';
@@ -21,7 +21,7 @@ export function createControlRouter(devContext: DevContext): Router {
     createPanelRouter(devContext),
     createScenarioRouter(devContext),
     createSimulatorRouter(devContext),
-    createCameraControlRouter(devContext),
+    createCameraRouter(devContext),
     createMediaRouter(devContext),
     createErrorHandler(logger),
   );

@@ -2,7 +2,7 @@ import { parseInput } from '@vakta/core';
 import { Router } from 'express';
 import { boolean, object } from 'yup';
 import type { DevContext } from '../devContext';
-import { addUnclaimedPanel } from '../panels/simulatedPanels';
+import { addUnclaimedPanel } from '../panels/panelSetup';
 
 const panelSchema = object({ startSimulator: boolean().default(false) });
 

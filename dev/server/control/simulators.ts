@@ -12,7 +12,7 @@ import { Router } from 'express';
 import { boolean, object, string, type AnySchema, type InferType } from 'yup';
 import type { SimulatedSite } from '../../controlApi';
 import type { DevContext } from '../devContext';
-import { PanelSimulator } from '../simulators/panelSimulator';
+import { PanelSimulator } from '../panels/panelSimulator';
 
 const emptySchema = object();
 const zoneSchema = object({ zone: string().required() });

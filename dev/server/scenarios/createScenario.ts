@@ -18,7 +18,7 @@ import {
 import { boolean, object, type InferType } from 'yup';
 import { addScenarioCamera } from '../cameras/cameraSetup';
 import type { DevContext } from '../devContext';
-import { addSimulatedPanel } from '../panels/simulatedPanels';
+import { addSimulatedPanel } from '../panels/panelSetup';
 import { insertRow } from './insertRow';
 import { createScenarioUser, generateLogin, generatePhone, type ScenarioUser } from './members';
 import { SITE_FIXTURES, type SensorFixture } from './sites';

@@ -9,7 +9,7 @@ export interface SensorFixture extends ZoneReadings {
   params?: DeviceParams;
 }
 
-export interface SiteFixture {
+interface SiteFixture {
   name: string;
   homeLat: number;
   homeLng: number;

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
+import { lockSystemRow } from '../../support/lockSystemRow';
+import { createErrorMatcher } from '../../support/responses';
 import {
-  createErrorMatcher,
   createVerifiedUser,
   dumpDatabase,
   listEvents,
   verifyAddress,
-} from '../../support/accountFixtures';
-import { lockSystemRow } from '../../support/lockSystemRow';
+} from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -1,12 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-  countStatuses,
-  createErrorMatcher,
-  dumpDatabase,
-  jumpClock,
-  runConcurrently,
-  signUpUser,
-} from '../../support/accountFixtures';
+import { countStatuses, createErrorMatcher, runConcurrently } from '../../support/responses';
+import { dumpDatabase, jumpClock, signUpUser } from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -7,12 +7,16 @@ import { hashSecret } from '@vakta/backend/services/secrets';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { expect, onTestFinished, test } from 'vitest';
-import { claimPanel, createVerifiedUser, listEvents } from '../../support/accountFixtures';
+import {
+  claimPanel,
+  createVerifiedUser,
+  listEvents,
+} from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
 
-function runCommand(name, ...commandArguments) {
+function runCliCommand(name, ...commandArguments) {
   return promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', `backend/src/cli/${name}.ts`, ...commandArguments],
@@ -25,7 +29,7 @@ function runCommand(name, ...commandArguments) {
 test('provisioning registers the printed secret and writes a label that scans as the serial', async () => {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'vakta-labels-'));
   onTestFinished(() => rm(outputDirectory, { recursive: true }));
-  const { stdout } = await runCommand('provisionPanel', '--output-directory', outputDirectory);
+  const { stdout } = await runCliCommand('provisionPanel', '--output-directory', outputDirectory);
   const { serial, secret, label } = Object.fromEntries(
     stdout.split('\n').map((line) => line.split(': ')),
   );
@@ -41,13 +45,13 @@ test('provisioning registers the printed secret and writes a label that scans as
 
 test('a released panel can be claimed again, without the previous sensors and remotes', async () => {
   const { panel, clients } = await server.createScenario();
-  await runCommand('releasePanel', ...panel.serial.toLowerCase().split('-'));
+  await runCliCommand('releasePanel', ...panel.serial.toLowerCase().split('-'));
   expect((await clients.owner.get('/status')).body.system).toMatchObject({
     panelSerial: null,
     online: false,
   });
   expect(await listEvents(clients.owner, 'setting')).toMatchObject([{ code: 'panel_released' }]);
-  await expect(runCommand('releasePanel', panel.serial)).rejects.toMatchObject({
+  await expect(runCliCommand('releasePanel', panel.serial)).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining(`panel ${panel.serial} is not claimed`),
   });

@@ -1,14 +1,13 @@
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
+import { createErrorMatcher, runConcurrently } from '../../support/responses';
 import {
   claimPanel,
-  createErrorMatcher,
   createVerifiedUser,
   getLatestCode,
-  runConcurrently,
   signUpUser,
   verifyAddress,
-} from '../../support/accountFixtures';
+} from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -59,7 +58,7 @@ test('an unverified email resets an empty account and becomes verified', async (
   expect((await client.get('/me')).status).toBe(401);
 });
 
-test('an unverified email never resets an account that has a phone number', async () => {
+test('refuses a reset by unverified email if the account has a phone number', async () => {
   const { email, client } = await signUpUser(server);
   const confirmReset = await requestReset(email);
   await verifyAddress(server, client, { phone: generatePhone() });

@@ -3,8 +3,9 @@ import { generateSerial } from '@vakta/backend/services/secrets';
 import { expect, onTestFinished, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
 import { startDevServer } from '../../../dev/server/startDevServer';
-import { claimPanel, countStatuses, runConcurrently } from '../../support/accountFixtures';
 import { createApiClient } from '../../support/apiClient';
+import { countStatuses, runConcurrently } from '../../support/responses';
+import { claimPanel } from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const limit = { maxCount: 2, windowSec: 600 };

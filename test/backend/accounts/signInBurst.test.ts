@@ -1,11 +1,7 @@
 import { verify } from '@node-rs/argon2';
 import { expect, test, vi } from 'vitest';
-import {
-  countStatuses,
-  createVerifiedUser,
-  getLatestCode,
-  runConcurrently,
-} from '../../support/accountFixtures';
+import { countStatuses, runConcurrently } from '../../support/responses';
+import { createVerifiedUser, getLatestCode } from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 

@@ -1,15 +1,13 @@
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
+import { countStatuses, createErrorMatcher, runConcurrently } from '../../support/responses';
 import {
-  countStatuses,
-  createErrorMatcher,
   createVerifiedUser,
   dumpDatabase,
   getIncorrectCode,
   getLatestCode,
   jumpClock,
-  runConcurrently,
-} from '../../support/accountFixtures';
+} from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

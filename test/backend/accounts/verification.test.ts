@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
+import { createErrorMatcher } from '../../support/responses';
 import {
-  createErrorMatcher,
   createVerifiedUser,
   getLatestCode,
   signUpUser,
   verifyAddress,
-} from '../../support/accountFixtures';
+} from '../../support/scenarios/accountFixtures';
+import { blockGateway } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { blockGateway } from '../notifications/incidentScenario';
 
 const server = setUpTestServer();
 const postAnonymously = (path, body) => server.createClient().post(path, body);
@@ -121,7 +121,7 @@ test.each([
     const gateway = blockGateway(server, channel);
     const response = client.post('/me/verifications', address);
     await gateway.waitForCalls();
-    server.clock.jumpToTime(server.clock.now() + 10_000);
+    server.clock.jumpByDuration(10_000);
     expect(gateway.calls[0].signal.aborted).toBe(true);
     expect(await response).toMatchObject(createErrorMatcher(503, 'code_not_sent'));
   },

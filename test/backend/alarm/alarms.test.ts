@@ -1,6 +1,9 @@
 import { ROLES } from '@vakta/core';
 import { expect, test } from 'vitest';
-import { createRawPanelScenario, createSimulatorScenario } from '../../support/alarmScenario';
+import {
+  createRawPanelScenario,
+  createSimulatorScenario,
+} from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { createRawPanelScenario, createSimulatorScenario } from '../../support/alarmScenario';
+import {
+  createRawPanelScenario,
+  createSimulatorScenario,
+} from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
 import { connectRawPanel } from '../../support/rawPanel';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -153,7 +153,7 @@ test('deletes a command 30 days after its completion and keeps its event', async
     [29, 200],
     [2, 404],
   ]) {
-    server.clock.jumpToTime(server.clock.now() + dayCount * 86_400_000);
+    server.clock.jumpByDuration(dayCount * 86_400_000);
     await server.waitUntilIdle();
     expect((await clients.owner.get(`/commands/${id}`)).status).toBe(expectedStatus);
   }

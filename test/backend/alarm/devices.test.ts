@@ -1,7 +1,10 @@
 import { insertDevice } from '@vakta/backend/models/devices';
 import { expect, test } from 'vitest';
-import { createRawPanelScenario, createSimulatorScenario } from '../../support/alarmScenario';
 import { createApiClient } from '../../support/apiClient';
+import {
+  createRawPanelScenario,
+  createSimulatorScenario,
+} from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

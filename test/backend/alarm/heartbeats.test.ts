@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { createRawPanelScenario, createSimulatorScenario } from '../../support/alarmScenario';
+import {
+  createRawPanelScenario,
+  createSimulatorScenario,
+} from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -75,7 +78,7 @@ test('marks a panel offline once after 90 s, refuses commands and announces the 
   expect(await getEvents('fault_started', 'fault_cleared')).toHaveLength(2);
 });
 
-test('texts the contacts once when an armed panel has been offline for 5 minutes', async () => {
+test('sends the contacts one SMS when an armed panel has been offline for 5 minutes', async () => {
   const { runCommand, contacts } = await createRawPanelScenario(server);
   await runCommand('arm', { mode: 'home' });
   await server.advanceClock(270);

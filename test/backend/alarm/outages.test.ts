@@ -1,9 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../../../dev/server/startDevServer';
-import { createRawPanelScenario } from '../../support/alarmScenario';
 import { createApiClient } from '../../support/apiClient';
 import { setUpOutageServer } from '../../support/outageServer';
 import { connectRawPanel } from '../../support/rawPanel';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 
 const server = setUpOutageServer();
 const { startOutage, endOutage } = server;
@@ -42,7 +42,7 @@ test('stores the events sent during a database outage once, after it ends', asyn
 
 test('reports only the panels that stay silent for 90 s after an outage', async () => {
   const reporting = await createRawPanelScenario(server);
-  const silent = await createRawPanelScenario(server);
+  const silentScenario = await createRawPanelScenario(server);
   await startOutage();
   await endOutage(3600);
   await server.advanceClock(70);
@@ -50,27 +50,27 @@ test('reports only the panels that stay silent for 90 s after an outage', async 
   await reporting.rawPanel.sendStatus({ zones });
   await server.advanceClock(25);
   expect(await reporting.getEvents('fault_started')).toEqual([]);
-  expect(await silent.getEvents('fault_started')).toMatchObject([
+  expect(await silentScenario.getEvents('fault_started')).toMatchObject([
     { params: { fault: 'panel_offline' } },
   ]);
 });
 
 test('lets a buffered disarm cancel an overdue entry deadline, and fires one without it', async () => {
-  const disarmed = await createRawPanelScenario(server);
-  const intruded = await createRawPanelScenario(server);
-  for (const { rawPanel } of [disarmed, intruded]) {
+  const disarmScenario = await createRawPanelScenario(server);
+  const intrusionScenario = await createRawPanelScenario(server);
+  for (const { rawPanel } of [disarmScenario, intrusionScenario]) {
     await rawPanel.sendStatus({ arm: 'away' });
     await rawPanel.sendEvent({ zone: 'd-3', code: 'intrusion' });
   }
   await startOutage();
-  sendEvents(disarmed.rawPanel, [
+  sendEvents(disarmScenario.rawPanel, [
     ['d-1', 'intrusion'],
     ['d-8', 'disarm'],
   ]);
   await endOutage(120);
   await server.advanceClock(2);
-  expect(await disarmed.getEvents('alarm_raised')).toEqual([]);
-  expect(await intruded.getEvents('alarm_raised')).toHaveLength(1);
+  expect(await disarmScenario.getEvents('alarm_raised')).toEqual([]);
+  expect(await intrusionScenario.getEvents('alarm_raised')).toHaveLength(1);
 });
 
 test('delivers a command that was issued while LISTEN was disconnected', async () => {

@@ -1,17 +1,12 @@
 import { provisionPanel } from '@vakta/backend/services/panels/provisionPanel';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
 import { connectRawPanel } from '../../support/rawPanel';
+import { createRawPanelScenario, raiseSmokeAlarm } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer({ logger: pino({ level: 'silent' }) });
-
-async function waitForSmokeAlarm({ rawPanel, getPushes }) {
-  rawPanel.socket.send(rawPanel.createFrame('event', { zone: 'd-5', code: 'smoke' }));
-  await waitUntil(() => getPushes('alarm').length > 0);
-}
 
 test('closes the connection with 1009 on a frame over 64 KiB', async () => {
   const { rawPanel } = await createRawPanelScenario(server);
@@ -20,16 +15,18 @@ test('closes the connection with 1009 on a frame over 64 KiB', async () => {
 });
 
 test('throttles a flooding panel, loses none of its frames and delays no other panel', async () => {
-  const flooding = await createRawPanelScenario(server);
-  const other = await createRawPanelScenario(server);
+  const floodingScenario = await createRawPanelScenario(server);
+  const otherScenario = await createRawPanelScenario(server);
   const startMs = Date.now();
-  for (let index = 0; index < 600; index += 1) flooding.rawPanel.socket.send('invalid');
-  await Promise.all([waitForSmokeAlarm(flooding), waitForSmokeAlarm(other)]);
-  // A burst of 200 frames is free; the other 400 take 2 s at 200 per second.
+  for (let index = 0; index < 600; index += 1) floodingScenario.rawPanel.socket.send('invalid');
+  await Promise.all([raiseSmokeAlarm(floodingScenario), raiseSmokeAlarm(otherScenario)]);
+  // The token bucket admits 200 frames at once; the other 400 take 2 s at 200 per second.
   expect(Date.now() - startMs).toBeGreaterThan(1900);
-  await flooding.rawPanel.flushFrames();
-  expect(flooding.rawPanel.getFrames('error')).toHaveLength(600);
-  const pushTokens = [other, flooding].map(({ members }) => members.owner.pushToken);
+  await floodingScenario.rawPanel.flushFrames();
+  expect(floodingScenario.rawPanel.getFrames('error')).toHaveLength(600);
+  const pushTokens = [otherScenario, floodingScenario].map(
+    ({ members }) => members.owner.pushToken,
+  );
   expect(server.getMessages(...pushTokens).map(({ recipient }) => recipient)).toEqual(pushTokens);
 });
 
@@ -71,7 +68,7 @@ test('delivers an alarm while more handshakes are waiting than the pool has conn
     return rowCount > 0;
   });
 
-  await waitForSmokeAlarm(scenario);
+  await raiseSmokeAlarm(scenario);
   await lockHolder.query('COMMIT');
   expect(await handshakes).toHaveLength(30);
 });

@@ -2,8 +2,8 @@ import { commitPanelMessage } from '@vakta/backend/services/panels/commitPanelMe
 import { provisionPanel } from '@vakta/backend/services/panels/provisionPanel';
 import { generateSerial } from '@vakta/backend/services/secrets';
 import { expect, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
 import { connectRawPanel } from '../../support/rawPanel';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

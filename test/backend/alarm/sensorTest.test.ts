@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSimulatorScenario } from '../../support/alarmScenario';
+import { createSimulatorScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 

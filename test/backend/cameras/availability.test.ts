@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCameraScenario } from '../../support/cameraScenario';
+import { createCameraScenario } from '../../support/scenarios/cameraScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -54,7 +54,7 @@ test('reports one fault per episode for a camera missing two supervision cycles'
 test('reports no fault for a camera that returns within 90 s of a backend outage', async () => {
   const scenario = await createCameraScenario(server);
   const camera = await scenario.bindCamera();
-  server.clock.jumpToTime(server.clock.now() + 3_600_000);
+  server.clock.jumpByDuration(3_600_000);
   server.context.outageMonitor.recordOutage();
   await server.advanceClock(60);
   await scenario.postHeartbeat(camera);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { resumeCameraSimulators } from '../../../dev/server/cameras/cameraSetup';
 import { createApiClient } from '../../support/apiClient';
-import { createCameraScenario } from '../../support/cameraScenario';
+import { createCameraScenario } from '../../support/scenarios/cameraScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

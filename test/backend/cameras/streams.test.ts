@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCameraScenario } from '../../support/cameraScenario';
+import { createCameraScenario } from '../../support/scenarios/cameraScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -1,5 +1,5 @@
 import { generateLogin, generatePhone } from '../../../dev/server/scenarios/members';
-import { createVerifiedUser, getLatestCode } from '../../support/accountFixtures';
+import { createVerifiedUser, getLatestCode } from '../../support/scenarios/accountFixtures';
 
 const PASSWORD = 'correct horse battery';
 

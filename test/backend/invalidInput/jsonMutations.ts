@@ -73,7 +73,7 @@ const jsonTextArbitrary = fc.oneof(
 );
 
 /** The path of `value` itself and of everything in it. */
-export function listPaths(value, path = []) {
+function listPaths(value, path = []) {
   if (typeof value !== 'object' || value === null) return [path];
   return [path, ...Object.entries(value).flatMap(([key, item]) => listPaths(item, [...path, key]))];
 }

@@ -1,16 +1,10 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
 import { lockSystemRow } from '../../support/lockSystemRow';
 import { connectRawPanel } from '../../support/rawPanel';
+import { createRawPanelScenario, raiseSmokeAlarm } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpTestServer();
-
-async function raiseSmokeAlarm({ rawPanel, getPushes }) {
-  rawPanel.socket.send(rawPanel.createFrame('event', { zone: 'd-5', code: 'smoke' }));
-  await waitUntil(() => getPushes('alarm').length > 0);
-}
 
 test('refuses a panel that reconnects faster than its frames commit, and delays no other', async () => {
   const { systemId, panel } = await server.createScenario({ startSimulator: false });

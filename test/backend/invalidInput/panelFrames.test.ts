@@ -1,8 +1,8 @@
 import { PANEL_EVENT_CODES } from '@vakta/core';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
 import { connectRawPanel, MINIMAL_STATUS } from '../../support/rawPanel';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { SEED, startAuditedServer } from './auditedServer';
 import { applyJsonMutation, createMutationArbitrary, listFixedMutations } from './jsonMutations';
 

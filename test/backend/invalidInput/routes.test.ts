@@ -5,7 +5,7 @@ import { routerFactories } from '@vakta/backend/routes/index';
 import { ERROR_STATUS } from '@vakta/core';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { createCameraScenario } from '../../support/cameraScenario';
+import { createCameraScenario } from '../../support/scenarios/cameraScenario';
 import { ACCOUNT_SAMPLES } from './accountSamples';
 import { SEED, startAuditedServer } from './auditedServer';
 import {

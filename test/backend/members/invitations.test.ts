@@ -1,16 +1,14 @@
 import { formatPhone } from '@vakta/core';
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
+import { countStatuses, createErrorMatcher, runConcurrently } from '../../support/responses';
 import {
-  countStatuses,
-  createErrorMatcher,
   createVerifiedUser,
   jumpClock,
   listEvents,
-  runConcurrently,
   signUpUser,
   verifyAddress,
-} from '../../support/accountFixtures';
+} from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -121,11 +119,11 @@ test.each([
   ['removal', (clients, path) => clients.owner.delete(path)],
   ['leaving', (clients, path) => clients.admin.delete(path)],
   ['demotion', (clients, path) => clients.owner.patch(path, { role: 'arm' })],
-])('%s voids the invitations that the member sent', async (_title, endRights) => {
+])('%s voids the invitations that the member sent', async (_title, revokePermission) => {
   const { members, clients } = await server.createScenario();
   await inviteMember(clients.admin, generatePhone(), 'admin');
   const ownerInvitation = await inviteMember(clients.owner, generatePhone());
-  await endRights(clients, `/members/${members.admin.membershipId}`);
+  await revokePermission(clients, `/members/${members.admin.membershipId}`);
   const { items } = (await clients.owner.get('/members')).body;
   expect(items.filter(({ status }) => status === 'invited')).toEqual([ownerInvitation.body]);
 });

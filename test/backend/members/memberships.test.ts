@@ -1,18 +1,13 @@
 import { expect, test } from 'vitest';
-import {
-  countStatuses,
-  createErrorMatcher,
-  createVerifiedUser,
-  jumpClock,
-  listEvents,
-} from '../../support/accountFixtures';
+import { countStatuses, createErrorMatcher } from '../../support/responses';
+import { createVerifiedUser, jumpClock, listEvents } from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
 const getMemberPath = ({ membershipId }) => `/members/${membershipId}`;
-const getTimeAfter = (seconds) => new Date(server.clock.now() + seconds * 1000).toISOString();
+const getTimeAfter = (delaySec) => new Date(server.clock.now() + delaySec * 1000).toISOString();
 
-async function receivesEmergencyPush(clients, member) {
+async function isEmergencyPushReceived(clients, member) {
   await clients.owner.post('/commands', { action: 'emergency' });
   await server.waitUntilIdle();
   return server.getMessages(member.pushToken).some(({ data }) => data.type === 'emergency');
@@ -51,7 +46,7 @@ test('removal ends API access, a pending poll and push', async () => {
   const pendingPoll = clients.arm.get(`/status?afterVersion=${version}`);
   expect((await clients.admin.delete(getMemberPath(members.arm))).status).toBe(204);
   expect((await pendingPoll).status).toBe(404);
-  expect(await receivesEmergencyPush(clients, members.arm)).toBe(false);
+  expect(await isEmergencyPushReceived(clients, members.arm)).toBe(false);
   expect(await listEvents(clients.owner, 'member')).toMatchObject([
     { code: 'member_removed', actorName: 'Erik', params: { memberName: 'Maja' } },
   ]);
@@ -95,7 +90,7 @@ test('time-limited access ends API access and push at its end date, with a membe
     params: { memberName: 'Sara' },
   });
   expect((await guest.client.get(`/systems/${systemId}/status`)).status).toBe(404);
-  expect(await receivesEmergencyPush(clients, guest)).toBe(false);
+  expect(await isEmergencyPushReceived(clients, guest)).toBe(false);
 });
 
 test('time-limited access ends on time when the expiry job is late', async () => {
@@ -104,7 +99,7 @@ test('time-limited access ends on time when the expiry job is late', async () =>
   await server.context.pool.query(`DELETE FROM jobs WHERE type = 'membership_expiry'`);
   await jumpClock(server, 600);
   expect((await clients.arm.get('/status')).status).toBe(404);
-  expect(await receivesEmergencyPush(clients, members.arm)).toBe(false);
+  expect(await isEmergencyPushReceived(clients, members.arm)).toBe(false);
 });
 
 test('each end date applies in turn, and a removed one never does', async () => {
@@ -122,7 +117,7 @@ test('each end date applies in turn, and a removed one never does', async () => 
     ({ code }) => code === 'member_expired',
   );
   expect(events.map(({ params }) => params.memberName)).toEqual(['Maja', 'Nils']);
-  expect(await receivesEmergencyPush(clients, members.admin)).toBe(true);
+  expect(await isEmergencyPushReceived(clients, members.admin)).toBe(true);
 });
 
 test('an end date must be in the future, and an admin has none', async () => {

@@ -1,14 +1,12 @@
-import { generateSerial } from '@vakta/backend/services/secrets';
 import { provisionPanel } from '@vakta/backend/services/panels/provisionPanel';
+import { generateSerial } from '@vakta/backend/services/secrets';
 import { expect, test } from 'vitest';
+import { countStatuses, createErrorMatcher, runConcurrently } from '../../support/responses';
 import {
   claimPanel,
-  countStatuses,
-  createErrorMatcher,
   createVerifiedUser,
   listEvents,
-  runConcurrently,
-} from '../../support/accountFixtures';
+} from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

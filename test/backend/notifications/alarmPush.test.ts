@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { queueEntryWarning } from '@vakta/backend/services/notifications/warnings';
 import { ROLES } from '@vakta/core';
 import { expect, test } from 'vitest';
+import { blockGateway, createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
-import { blockGateway, createIncidentScenario } from './incidentScenario';
 
 const server = setUpTestServer();
 

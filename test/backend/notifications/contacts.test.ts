@@ -1,8 +1,8 @@
 import { queueOutageSms } from '@vakta/backend/services/notifications/warnings';
 import { runWithSystemLock } from '@vakta/backend/services/systemTransaction';
 import { expect, test } from 'vitest';
+import { createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createIncidentScenario } from './incidentScenario';
 
 const server = setUpTestServer();
 const CONTACT = { label: 'Mormor', phone: '+46701740605', channels: ['sms'] };

@@ -1,8 +1,8 @@
 import { recordSmsReport } from '@vakta/backend/services/incidents/recordSmsReport';
 import { expect, test } from 'vitest';
+import { blockGateway, createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
-import { blockGateway, createIncidentScenario } from './incidentScenario';
 
 const server = setUpTestServer();
 const FULL_SEQUENCE = ['sms:0', 'sms:1', 'voice:0', 'voice:1'];
@@ -79,7 +79,7 @@ test('aborts a hanging SMS at its timeout, continues, and retries it with the sa
   const gateway = blockGateway(server, 'sms', ({ phone }) => phone === contact.phone);
   const incidentId = await site.openIncident();
   await gateway.waitForCalls();
-  server.clock.jumpToTime(server.clock.now() + 5000);
+  server.clock.jumpByDuration(5000);
   await waitUntil(() => site.getContactSequence().length === 3);
   expect(gateway.calls[0].signal.aborted).toBe(true);
 
@@ -132,7 +132,7 @@ test('sends one repeat for those that became due during an outage', async () => 
   const site = await createIncidentScenario(server);
   await site.openIncident();
   await server.waitUntilIdle();
-  server.clock.jumpToTime(server.clock.now() + 3600_000);
+  server.clock.jumpByDuration(3600_000);
   await server.advanceClock(60);
   expect(site.getPushes('owner')).toHaveLength(2);
 });
@@ -158,7 +158,7 @@ test('an acknowledgement cancels a repeated call that has not started', async ()
   const incidentId = await site.openIncident();
   await server.waitUntilIdle();
   const gateway = blockGateway(server, 'voice');
-  server.clock.jumpToTime(server.clock.now() + 120_000);
+  server.clock.jumpByDuration(120_000);
   await gateway.waitForCalls();
   await site.clients.arm.post(`/events/${incidentId}/acknowledge`);
   gateway.releaseCalls();

@@ -1,7 +1,7 @@
 import { ROLES } from '@vakta/core';
 import { expect, test } from 'vitest';
+import { createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createIncidentScenario } from './incidentScenario';
 
 const server = setUpTestServer();
 const OTHER_ROLES = ['owner', 'arm', 'viewer'];

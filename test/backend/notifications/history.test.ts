@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eraseUserFromEvents } from '@vakta/backend/models/events';
 import { expect, test } from 'vitest';
+import { createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createIncidentScenario } from './incidentScenario';
 
 const server = setUpTestServer();
 const DAY_MS = 24 * 3600 * 1000;
@@ -113,7 +113,7 @@ test("removes all of a deleted system's history after 90 days, and no other syst
   expect((await deletedSite.clients.owner.delete('')).status).toBe(204);
 
   async function countEventsAfterDays(dayCount, { systemId }) {
-    server.clock.jumpToTime(server.clock.now() + dayCount * DAY_MS);
+    server.clock.jumpByDuration(dayCount * DAY_MS);
     await server.waitUntilIdle();
     return (await server.context.pool.query('SELECT FROM events WHERE system_id = $1', [systemId]))
       .rowCount;

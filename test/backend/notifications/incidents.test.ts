@@ -1,7 +1,7 @@
 import { ROLES } from '@vakta/core';
 import { expect, test } from 'vitest';
+import { blockGateway, createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { blockGateway, createIncidentScenario } from './incidentScenario';
 
 const server = setUpTestServer();
 

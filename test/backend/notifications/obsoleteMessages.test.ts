@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { createVerifiedUser } from '../../support/accountFixtures';
-import { createSimulatorScenario } from '../../support/alarmScenario';
+import { createVerifiedUser } from '../../support/scenarios/accountFixtures';
+import { createSimulatorScenario } from '../../support/scenarios/alarmScenario';
+import { createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createIncidentScenario } from './incidentScenario';
 
 const server = setUpTestServer();
 

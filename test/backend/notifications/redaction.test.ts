@@ -1,7 +1,7 @@
 import { ROLES } from '@vakta/core';
 import { expect, test } from 'vitest';
 import { generatePhone } from '../../../dev/server/scenarios/members';
-import { createVerifiedUser } from '../../support/accountFixtures';
+import { createVerifiedUser } from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import { dropDatabase, getDatabaseUrl } from '../../../dev/server/database';
-import { startTestServer } from '../../support/testServer';
-import { blockGateway, createIncidentScenario } from './incidentScenario';
+import { dropDatabase } from '../../../dev/server/database';
+import { blockGateway, createIncidentScenario } from '../../support/scenarios/incidentScenario';
+import { generateDatabaseUrl, startTestServer } from '../../support/testServer';
 
 /** Stops a backend during an incident's first call, and returns whom its successor calls. */
 async function listCallsAfterRestart({ isResolved }) {
-  const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl = generateDatabaseUrl();
   let server = await startTestServer({ databaseUrl });
   onTestFinished(async () => {
     await server.stop();

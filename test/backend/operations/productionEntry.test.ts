@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '../../../dev/server/database';
+import { createDatabaseIfAbsent, dropDatabase } from '../../../dev/server/database';
 import { createApiClient } from '../../support/apiClient';
 import { spawnBackendProcess, startBackendProcess } from '../../support/backendProcess';
 import { startDatabaseProxy } from '../../support/databaseProxy';
+import { generateDatabaseUrl } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
 
-const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
+const databaseUrl = generateDatabaseUrl();
 
 beforeAll(async () => {
   execFileSync(process.execPath, ['build.js'], { cwd: 'backend' });

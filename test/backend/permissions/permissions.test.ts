@@ -3,7 +3,8 @@ import { routerFactories } from '@vakta/backend/routes/index';
 import { API_PATH } from '@vakta/backend/routes/routerFactory';
 import { ERROR_STATUS, PERMISSION_BY_ACTION, ROLES } from '@vakta/core';
 import { describe, expect, test } from 'vitest';
-import { createVerifiedUser, runConcurrently } from '../../support/accountFixtures';
+import { runConcurrently } from '../../support/responses';
+import { createVerifiedUser } from '../../support/scenarios/accountFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { PUBLIC_ROUTES, SCHEDULE_BODY, SESSION_ROUTES, SYSTEM_ROUTES } from './permissionTable';
 

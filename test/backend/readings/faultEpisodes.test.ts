@@ -1,6 +1,6 @@
 import { SUPERVISION_CYCLE_SEC } from '@vakta/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const FRONT_DOOR_ZONE = 'd-3';
@@ -17,7 +17,7 @@ const sendPanelValue = (field) => (value) => scenario.rawPanel.sendStatus({ [fie
 const sendZoneValue = (field) => (value) =>
   scenario.rawPanel.sendStatus({ zones: [{ zone: FRONT_DOOR_ZONE, [field]: value }] });
 const sendZoneEvent = (code) => scenario.rawPanel.sendEvent({ zone: FRONT_DOOR_ZONE, code });
-const missingAgeSec = 2 * SUPERVISION_CYCLE_SEC;
+const MISSING_AGE_SEC = 2 * SUPERVISION_CYCLE_SEC;
 
 test.each([
   ['low_battery', 'panel', [19, 20, 19, 21, 18], [25, 24, 20], sendPanelValue('battery')],
@@ -28,7 +28,7 @@ test.each([
   [
     'device_missing',
     'sensor',
-    [missingAgeSec + 1, missingAgeSec + 31],
+    [MISSING_AGE_SEC + 1, MISSING_AGE_SEC + 31],
     [0, 30],
     sendZoneValue('lastSeenAgeSec'),
   ],

@@ -32,8 +32,8 @@ function createReading(minute, overrides = {}) {
 
 const storeReadings = (...readings) => recordReadings(server.context.pool, readings);
 
-async function getHistory(metric, range = '24h', client = scenario.clients.viewer) {
-  return (await client.get(`/readings?metric=${metric}&range=${range}`)).body;
+async function getHistory(metric, range = '24h') {
+  return (await scenario.clients.viewer.get(`/readings?metric=${metric}&range=${range}`)).body;
 }
 
 async function getStoredRows() {

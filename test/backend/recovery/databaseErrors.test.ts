@@ -3,7 +3,7 @@ import { runInTransaction } from '@vakta/backend/db/transaction';
 import pg from 'pg';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer({ logger: pino({ level: 'silent' }) });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
 import { setUpOutageServer } from '../../support/outageServer';
 import { connectRawPanel } from '../../support/rawPanel';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpOutageServer();
@@ -12,7 +12,7 @@ async function createOutageScenario() {
   const rawPanel = await connectRawPanel({ url: server.url }, scenario.panel);
   async function sendTimeline(...rows) {
     for (const [delaySec, zone, code] of rows) {
-      server.clock.jumpToTime(server.clock.now() + delaySec * 1000);
+      server.clock.jumpByDuration(delaySec * 1000);
       await rawPanel.sendEvent({ zone, code });
     }
   }
@@ -28,7 +28,7 @@ test('raises no alarm for an exit that was queued until after the exit deadline'
   expect(await getSystem()).toMatchObject({ armState: 'away', entryDeadline: null });
 });
 
-test('raises the alarm for a break-in that was queued behind the arming', async () => {
+test('raises the alarm for an intrusion that was queued behind the arming', async () => {
   const { sendTimeline, getStatus } = await createOutageScenario();
   await server.startOutage();
   await sendTimeline([0, 'd-8', 'arm_away'], [120, 'd-3', 'intrusion'], [2, 'd-3', 'restore']);
@@ -45,7 +45,7 @@ test('holds an entry deadline that is overdue when it is stored, for the disarm 
   await lockHolder.query('BEGIN');
   await lockHolder.query('SELECT FROM systems WHERE id = $1 FOR UPDATE', [systemId]);
   await sendTimeline([0, 'd-3', 'intrusion']);
-  server.clock.jumpToTime(server.clock.now() + 40_000);
+  server.clock.jumpByDuration(40_000);
   const releasedAtMs = server.clock.now();
   lockHolder.release(true);
   await server.advanceClock(2);

@@ -1,6 +1,6 @@
 import { MAX_SCHEDULE_COUNT, toSiteTime } from '@vakta/core';
 import { expect, test } from 'vitest';
-import { createSimulatorScenario } from '../../support/alarmScenario';
+import { createSimulatorScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -2,7 +2,7 @@ import { formatSiteTime, ISO_WEEKDAYS } from '@vakta/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { runSchedule } from '../../../backend/src/services/schedules/runSchedule';
 import { startDevServer } from '../../../dev/server/startDevServer';
-import { createSimulatorScenario } from '../../support/alarmScenario';
+import { createSimulatorScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -70,13 +70,17 @@ test.each([
   await causeFailure(scenario);
   await scenario.advancePastRun();
 
-  const wasTold = (role) =>
+  const hasExpectedPush = (role) =>
     server
       .getMessages(scenario.members[role].pushToken)
       .some(({ text }) => text.includes(expectedText));
   expect((await scenario.getSystem()).armMode).toBe('disarmed');
   expect(await scenario.getEvents('schedule_failed')).toMatchObject([{ params: { reason } }]);
-  expect(['owner', 'admin', 'arm', 'viewer'].filter(wasTold)).toEqual(['owner', 'admin', 'arm']);
+  expect(['owner', 'admin', 'arm', 'viewer'].filter(hasExpectedPush)).toEqual([
+    'owner',
+    'admin',
+    'arm',
+  ]);
 });
 
 test('skips one run, however often that is requested', async () => {

@@ -2,13 +2,13 @@ import { deriveArmState, findArmFaults, findArmWarnings } from '@vakta/core';
 import { describe, expect, it } from 'vitest';
 import {
   ANNA,
-  catchError,
   createAlarmMachine,
   createTestDevice,
   getTimeAt,
   SENSORS,
   START_MS,
 } from '../../support/alarmMachine';
+import { catchError } from '../../support/catchError';
 
 describe('deriveArmState', () => {
   it.each([

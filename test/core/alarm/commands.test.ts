@@ -1,11 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  ANNA,
-  catchError,
-  createAlarmMachine,
-  createTestDevice,
-  ERIK,
-} from '../../support/alarmMachine';
+import { ANNA, createAlarmMachine, createTestDevice, ERIK } from '../../support/alarmMachine';
+import { catchError } from '../../support/catchError';
 
 const PANEL_COMMANDS = [
   ['arm', { mode: 'away' }],
@@ -79,7 +74,7 @@ describe('disarm', () => {
   it.each([
     [[0, 1], 'done'],
     [[1, 0], 'failed'],
-  ])('wins over a delivered arm command with acks in order %j', (order, expectedArmStatus) => {
+  ])('supersedes a delivered arm command with acks in order %j', (order, expectedArmStatus) => {
     const machine = createAlarmMachine();
     const commandIds = [
       machine.issueCommand('arm', { mode: 'away' }),

@@ -17,7 +17,7 @@ it('ignores motion from the exit delay after another process has fired the exit 
   expect(machine.getIncidentKinds()).toEqual(['intrusion']);
 });
 
-it('sounds the siren and notifies once for a backlog of triggers', () => {
+it('starts the siren and notifies once for a backlog of triggers', () => {
   const machine = createAlarmMachine();
   machine.advanceTime(600);
   applyDelayedEvent(machine, 0, 'smoke', 'smoke');

@@ -61,7 +61,7 @@ describe('supervision', () => {
     expect(machine.getDevice(zone).online).toBe(expected.at(-1) !== 'started');
   });
 
-  it('misses a sensor that the zone list omits, but none if the panel sends no list', () => {
+  it('marks a sensor missing that the zone list omits, but none without a zone list', () => {
     const machine = createAlarmMachine();
     machine.advanceTime(1800);
     expect(machine.sendStatus()).toEqual([]);

@@ -24,7 +24,7 @@ describe('incidents', () => {
     expect(machine.getView()).toMatchObject({ armState: 'alarm', armMode: 'away' });
   });
 
-  it('opens a second incident for fire during a burglary, which disarm leaves active', () => {
+  it('opens a second incident for smoke during an intrusion, which disarm leaves active', () => {
     const machine = createAlarmMachine({ armMode: 'away' });
     machine.sendEvent('motion', 'intrusion');
     machine.sendEvent('smoke', 'smoke');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseCommandRequest, parsePanelMessage } from '@vakta/core';
 import { describe, expect, it } from 'vitest';
-import { catchError } from '../../support/alarmMachine';
+import { catchError } from '../../support/catchError';
 
 const SERIAL = 'VK-0123-4567-89AB-CDEF';
 const deviceId = randomUUID();

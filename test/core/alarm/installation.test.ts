@@ -2,12 +2,12 @@ import { getInstallationView, MAX_DEVICE_COUNT } from '@vakta/core';
 import { describe, expect, it } from 'vitest';
 import {
   ANNA,
-  catchError,
   createAlarmMachine,
   createTestDevice,
   ERIK,
   getTimeAt,
 } from '../../support/alarmMachine';
+import { catchError } from '../../support/catchError';
 
 function createLearningMachine(kind, fields = {}) {
   const machine = createAlarmMachine(fields);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createAlarmMachine, getTimeAt } from '../../support/alarmMachine';
 
-function createEnteredMachine() {
+function createEntryDelayMachine() {
   const machine = createAlarmMachine({ armMode: 'away' });
   machine.sendEvent('door', 'intrusion');
   return machine;
@@ -44,7 +44,7 @@ describe('a trigger', () => {
 
 describe('the entry delay', () => {
   it('warns once, and neither closing nor reopening the door moves the alarm', () => {
-    const machine = createEnteredMachine();
+    const machine = createEntryDelayMachine();
     machine.advanceTime(29);
     for (const code of ['restore', 'intrusion', 'restore']) machine.sendEvent('door', code);
     expect(machine.getView().armState).toBe('away');
@@ -56,13 +56,13 @@ describe('the entry delay', () => {
   });
 
   it('ends earlier if a door with a shorter delay opens', () => {
-    const machine = createEnteredMachine();
+    const machine = createEntryDelayMachine();
     machine.sendEvent('patio', 'intrusion');
     expect(machine.getView().entryDeadline).toBe(getTimeAt(10));
   });
 
-  it('holds back a motion sensor with followsEntryDelay, and records both sensors', () => {
-    const machine = createEnteredMachine();
+  it('delays a motion sensor with followsEntryDelay, and records both sensors', () => {
+    const machine = createEntryDelayMachine();
     machine.sendEvent('hall', 'intrusion');
     expect(machine.getView().armState).toBe('away');
     machine.advanceTime(30);
@@ -70,7 +70,7 @@ describe('the entry delay', () => {
   });
 
   it('becomes part of the alarm that another motion sensor raises', () => {
-    const machine = createEnteredMachine();
+    const machine = createEntryDelayMachine();
     machine.sendEvent('motion', 'intrusion');
     expect(getTriggerZones(machine)).toEqual(['motion', 'door']);
     machine.endIncident('intrusion');
@@ -79,7 +79,7 @@ describe('the entry delay', () => {
   });
 
   it('is cancelled by a disarm request that gets no ack', () => {
-    const machine = createEnteredMachine();
+    const machine = createEntryDelayMachine();
     machine.issueCommand('disarm');
     machine.advanceTime(60);
     expect(machine.getView().armState).toBe('away');
@@ -88,7 +88,7 @@ describe('the entry delay', () => {
   });
 
   it('ignores the hall sensor only while the disarm awaits its ack', () => {
-    const machine = createEnteredMachine();
+    const machine = createEntryDelayMachine();
     machine.issueCommand('disarm');
     machine.sendEvent('hall', 'intrusion');
     expect(machine.getView().armState).toBe('away');
@@ -98,7 +98,7 @@ describe('the entry delay', () => {
   });
 
   it('does nothing after disarm and re-arm', () => {
-    const machine = createEnteredMachine();
+    const machine = createEntryDelayMachine();
     machine.sendEvent('door', 'restore');
     machine.sendEvent('remote', 'disarm');
     machine.armSystem('home');
@@ -106,7 +106,7 @@ describe('the entry delay', () => {
   });
 
   it('yields, when overdue, to a buffered disarm but not to a new disarm request', () => {
-    const [buffered, requested] = [createEnteredMachine(), createEnteredMachine()];
+    const [buffered, requested] = [createEntryDelayMachine(), createEntryDelayMachine()];
     buffered.nowMs = requested.nowMs += 600_000;
     buffered.sendEvent('remote', 'disarm', { replayed: true });
     buffered.advanceTime(2);
@@ -138,7 +138,7 @@ describe("the panel's own alarm report", () => {
     ['deadline disarm rearm report', 2],
     ['deadline end outage status report', 2],
   ])('in the order "%s" notifies %i time(s)', (order, expectedCount) => {
-    const machine = createEnteredMachine();
+    const machine = createEntryDelayMachine();
     for (const step of order.split(' ')) STEPS[step](machine);
     expect(machine.getEffects('open_incident')).toHaveLength(expectedCount);
     expect(machine.getEffects('join_incident')).toEqual([]);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { catchError, createAlarmMachine, getTimeAt } from '../../support/alarmMachine';
+import { createAlarmMachine, getTimeAt } from '../../support/alarmMachine';
+import { catchError } from '../../support/catchError';
 
 describe('duplicate events', () => {
   it.each([

@@ -1,7 +1,8 @@
 import { ARM_MODES, ARMED_MODES, isAlwaysActive, SENSOR_KINDS, VaktaError } from '@vakta/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ANNA, catchError, createAlarmMachine, SENSORS } from '../../support/alarmMachine';
+import { ANNA, createAlarmMachine, SENSORS } from '../../support/alarmMachine';
+import { catchError } from '../../support/catchError';
 
 const RUN_OPTIONS = { seed: 20270111, numRuns: 300 };
 
@@ -99,7 +100,7 @@ function runHistory({ fields, steps }, checkMachine = () => {}) {
 const assertProperty = (...parameters) => fc.assert(fc.property(...parameters), RUN_OPTIONS);
 
 describe('after any history', () => {
-  it('no sensor input or timer changes the mode, extends an entry deadline or resolves an incident', () => {
+  it('sensor steps preserve armMode and active incidents, and never postpone an entry deadline', () => {
     let entryDelayCount = 0;
     assertProperty(history, fc.array(sensorStep, { minLength: 5 }), (input, steps) => {
       const machine = runHistory(input);

@@ -8,14 +8,9 @@ import {
 } from '@vakta/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { catchError } from '../../support/catchError';
 
-function getRefusal(schema, input) {
-  try {
-    parseInput(schema, input);
-  } catch (error) {
-    return error;
-  }
-}
+const getRefusal = (schema, input) => catchError(() => parseInput(schema, input));
 
 test('names every invalid field and never repeats a password', () => {
   const { details, message } = getRefusal(signUpSchema, { email: 'anna', password: ['hunter2'] });

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { stopSimulators } from '../../../dev/server/simulator';
 import { createStoredSession } from '../../support/storedSession';
 import { startTestServer } from '../../support/testServer';
 
@@ -69,8 +70,7 @@ export const test = baseTest.extend({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    await Promise.all([...server.simulators.values()].map((simulator) => simulator.stop()));
-    server.simulators.clear();
+    await stopSimulators(server.simulators);
     expect(problems).toEqual([]);
   },
 });

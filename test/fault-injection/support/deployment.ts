@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '../../../dev/server/database';
+import { createDatabaseIfAbsent, dropDatabase } from '../../../dev/server/database';
 import { startBackendProcess } from '../../support/backendProcess';
 import { startDatabaseProxy } from '../../support/databaseProxy';
+import { generateDatabaseUrl } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
 import { startGatewayStandIns } from './gatewayStandIns';
 import { startPanelProxy } from './panelProxy';
@@ -12,7 +12,7 @@ import { startPanelProxy } from './panelProxy';
  * `databaseProxy`. Panels connect to the oldest running process, and phones to the newest.
  */
 export async function startDeployment() {
-  const databaseUrl = getDatabaseUrl(`vakta_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl = generateDatabaseUrl();
   await createDatabaseIfAbsent(databaseUrl);
   const pool = new pg.Pool({ connectionString: databaseUrl, max: 1 });
   const databaseProxy = await startDatabaseProxy(databaseUrl);

@@ -1,8 +1,8 @@
 import { systemClock } from '@vakta/backend/clock';
+import { PanelSimulator } from '../../../dev/server/panels/panelSimulator';
 import { createScenario } from '../../../dev/server/scenarios/createScenario';
-import { PanelSimulator } from '../../../dev/server/simulators/panelSimulator';
-import { addSystemQueries } from '../../support/alarmScenario';
 import { createApiClient } from '../../support/apiClient';
+import { addSystemQueries } from '../../support/scenarios/alarmScenario';
 import { waitUntil } from '../../support/waitUntil';
 
 /** Long enough for a test to inject its fault first, also on a loaded machine. */

@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { createAlarmDevice, DEFAULT_PANEL_SETTINGS } from '@vakta/core';
 import { SITE_FIXTURES } from '../../../dev/server/scenarios/sites';
+import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createAccountRoutes } from './accountRoutes';
 import { createAlarmRoutes } from './alarmRoutes';
 import { createRouter } from './router';
 import { createStore } from './store';
 import { applyInput, getCurrentTime, incrementVersion } from './systemRecord';
 
-const NAME_BY_ROLE = { owner: 'Anna', admin: 'Erik', arm: 'Maja', viewer: 'Nils' };
-
 const mapValues = (record, mapValue) =>
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value, key)]));
 
-/** The dev server's scenario: a panel, its sensors, and a signed-in member of each role. */
+/** The in-memory equivalent of the dev server's `createScenario`. */
 function createScenario(store, options) {
   const {
     siteType = 'home',
@@ -35,8 +34,8 @@ function createScenario(store, options) {
       addedAt: getCurrentTime(),
     }),
   );
-  const users = mapValues(NAME_BY_ROLE, (userName) =>
-    store.addUser({ name: userName, language, isEmailVerified: true }),
+  const users = mapValues(TEST_LOGINS, (login) =>
+    store.addUser({ name: login.name, language, isEmailVerified: true }),
   );
   const system = store.addSystem(
     store.addPanel(),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { assertPermission, normalizeSerial, VaktaError } from '@vakta/core';
+import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { createPanel } from './panel';
 import { createSystemRecord, getCurrentTime } from './systemRecord';
 
@@ -37,7 +38,7 @@ export function createStore() {
       return membership;
     },
 
-    addUser({ password = 'vakta-test', ...fields } = {}) {
+    addUser({ password = TEST_PASSWORD, ...fields } = {}) {
       const user = {
         id: randomUUID(),
         name: 'Anna',

@@ -1,9 +1,4 @@
-import { createScenarioUser, generateLogin } from '../../dev/server/scenarios/members';
-
-/** The shape of a refusal, for `toMatchObject`. */
-export function createErrorMatcher(status, code) {
-  return { status, body: { error: { code } } };
-}
+import { createScenarioUser, generateLogin } from '../../../dev/server/scenarios/members';
 
 /** Returns the one-time code in the newest message to `recipient`. */
 export function getLatestCode(server, recipient) {
@@ -39,19 +34,9 @@ export async function verifyAddress(server, client, address) {
 }
 
 /** Moves the clock in one step and runs the jobs that are then due. */
-export async function jumpClock(server, seconds) {
-  server.clock.jumpToTime(server.clock.now() + seconds * 1000);
+export async function jumpClock(server, durationSec) {
+  server.clock.jumpByDuration(durationSec * 1000);
   await server.waitUntilIdle();
-}
-
-export function countStatuses(responses) {
-  const countByStatus = {};
-  for (const { status } of responses) countByStatus[status] = (countByStatus[status] ?? 0) + 1;
-  return countByStatus;
-}
-
-export function runConcurrently(count, sendRequest) {
-  return Promise.all(Array.from({ length: count }, (_item, index) => sendRequest(index)));
 }
 
 /** Returns the text of every row of every table. */

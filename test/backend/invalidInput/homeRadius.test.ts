@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createRawPanelScenario } from '../support/alarmScenario';
-import { setUpTestServer } from '../support/setUpTestServer';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
+import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
 

@@ -1,4 +1,5 @@
-import { connectRawPanel } from './rawPanel';
+import { connectRawPanel } from '../rawPanel';
+import { waitUntil } from '../waitUntil';
 
 export function addSystemQueries(server, scenario) {
   const { owner } = scenario.clients;
@@ -56,4 +57,10 @@ export async function createRawPanelScenario(server, options = {}) {
       return scenario.getCommand(body.id);
     },
   };
+}
+
+/** Resolves at the alarm's push, without waiting for other panels' frames. */
+export async function raiseSmokeAlarm({ rawPanel, getPushes }) {
+  rawPanel.socket.send(rawPanel.createFrame('event', { zone: 'd-5', code: 'smoke' }));
+  await waitUntil(() => getPushes('alarm').length > 0);
 }

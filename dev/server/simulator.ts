@@ -7,3 +7,8 @@ export interface Simulator {
   flushMessages(): Promise<boolean>;
   stop(): Promise<void>;
 }
+
+export async function stopSimulators(simulators: Map<string, Simulator>): Promise<void> {
+  await Promise.all([...simulators.values()].map((simulator) => simulator.stop()));
+  simulators.clear();
+}

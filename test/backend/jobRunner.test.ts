@@ -3,8 +3,8 @@ import { createJobRunner } from '@vakta/backend/jobs/jobRunner';
 import { claimDueJobs, createJob, deleteClaimedJob, enqueueJobs } from '@vakta/backend/models/jobs';
 import { callGateway } from '@vakta/backend/services/notifications/callGateway';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { waitUntil } from '../../support/waitUntil';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { waitUntil } from '../support/waitUntil';
 
 const server = setUpTestServer();
 
@@ -54,7 +54,7 @@ test('runs a job once at its due time, and deletes it', async () => {
   await runner.drainJobs();
   expect(runJob).not.toHaveBeenCalled();
 
-  server.clock.jumpToTime(server.clock.now() + 60_000);
+  server.clock.jumpByDuration(60_000);
   await waitUntil(async () => (await queue.listRows()).length === 0);
   expect(listJobs(runJob)).toMatchObject([{ payload: 'payload', attemptCount: 1 }]);
 });

@@ -5,7 +5,7 @@ import { openIncident } from '@vakta/backend/services/incidents/openIncident';
 import { resolveIncident } from '@vakta/backend/services/incidents/resolveIncident';
 import { runWithSystemLock } from '@vakta/backend/services/systemTransaction';
 import { onTestFinished, vi } from 'vitest';
-import { waitUntil } from '../../support/waitUntil';
+import { waitUntil } from '../waitUntil';
 
 const METHOD_BY_CHANNEL = {
   push: 'sendPush',

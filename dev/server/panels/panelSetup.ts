@@ -1,7 +1,7 @@
 import { provisionPanel } from '@vakta/backend/services/panels/provisionPanel';
 import type { ArmMode } from '@vakta/core';
 import type { DevContext } from '../devContext';
-import { PanelSimulator, type PanelSimulatorOptions } from '../simulators/panelSimulator';
+import { PanelSimulator, type PanelSimulatorOptions } from './panelSimulator';
 
 type SimulatedPanel = Pick<PanelSimulatorOptions, 'serial' | 'secret' | 'zoneReadings' | 'armMode'>;
 
@@ -32,7 +32,7 @@ export async function addUnclaimedPanel(devContext: DevContext, startSimulator: 
 }
 
 /** Reconnects the stored simulators, each in the mode that a real panel keeps across a reboot. */
-export async function resumeSimulatedPanels(devContext: DevContext): Promise<void> {
+export async function resumePanelSimulators(devContext: DevContext): Promise<void> {
   const { pool } = devContext.context;
   await pool.query(
     `CREATE TABLE IF NOT EXISTS dev_simulated_panels

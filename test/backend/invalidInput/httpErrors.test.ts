@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { setUpTestServer } from '../support/setUpTestServer';
+import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
 

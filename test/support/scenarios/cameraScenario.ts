@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createApiClient } from '../apiClient';
 import { createRawPanelScenario } from './alarmScenario';
-import { createApiClient } from './apiClient';
 
 /** A scenario with functions that speak the camera protocol and MediaMTX's hook. */
 export async function createCameraScenario(server) {

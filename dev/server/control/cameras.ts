@@ -1,10 +1,10 @@
 import { createStringField, createUuidField, parseInput, VaktaError } from '@vakta/core';
 import { Router } from 'express';
 import { object } from 'yup';
+import { bindCameraSimulator, reissuePendingBindToken } from '../cameras/cameraSetup';
+import { CameraSimulator, listCameraSimulators } from '../cameras/cameraSimulator';
+import { decodeSetupCode } from '../cameras/decodeSetupCode';
 import type { DevContext } from '../devContext';
-import { bindCameraSimulator, reissuePendingBindToken } from './cameraSetup';
-import { CameraSimulator, listCameraSimulators } from './cameraSimulator';
-import { decodeSetupCode } from './decodeSetupCode';
 
 const bindSchema = object({
   /** Without a setup code, the camera takes the newest pending bind, of `systemId` if given. */
@@ -14,7 +14,7 @@ const bindSchema = object({
   serial: createStringField((value) => value.trim().toUpperCase()),
 });
 
-export function createCameraControlRouter(devContext: DevContext): Router {
+export function createCameraRouter(devContext: DevContext): Router {
   function getSimulator(serial: string): CameraSimulator {
     const simulator = devContext.simulators.get(serial);
     if (simulator instanceof CameraSimulator) return simulator;

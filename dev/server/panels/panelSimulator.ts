@@ -9,12 +9,12 @@ import {
   type PanelEventBody,
 } from '@vakta/core';
 import type { PanelReadings, PanelSimulatorState, ZoneReadings } from '../../controlApi';
+import type { Simulator } from '../simulator';
 import { executePanelCommand } from './panelCommands';
 import { createPanelConnection, type PanelCredentials } from './panelConnection';
 import { createPanelEventBuffer } from './panelEventBuffer';
 import { createPanelReadings, type InitialReadings } from './panelReadings';
 import { createPanelRules } from './panelRules';
-import type { Simulator } from './simulator';
 
 export interface PanelSimulatorOptions extends PanelCredentials, InitialReadings {
   clock: Clock;
