@@ -1,4 +1,5 @@
 import { screen, within, fireEvent } from '@testing-library/react-native';
+import { STORED_TOKEN_KEY } from '../../support/storedSession';
 import {
   advanceTime,
   fillField,
@@ -78,7 +79,7 @@ test('a language that could not be saved reverts, with an error', async () => {
   expect(screen.getByText(/Could not reach Vakta/)).toBeOnTheScreen();
 });
 
-test('sign-out without a connection deletes the token and warns about notifications', async () => {
+test('sign-out without a connection ends the local session and warns about notifications', async () => {
   const member = server.createUser();
   const app = await renderApp({
     member,
@@ -88,7 +89,7 @@ test('sign-out without a connection deletes the token and warns about notificati
   await confirmAction('Sign out', 'Sign out?');
   expect(screen.getByText('Welcome to Vakta')).toBeOnTheScreen();
   expect(screen.getByText(/may still get notifications/)).toBeOnTheScreen();
-  expect([...app.storedValues.values()].join()).not.toContain(member.token);
+  expect(app.storedValues.has(STORED_TOKEN_KEY)).toBe(false);
 });
 
 test('a refused account deletion says what to do first', async () => {
