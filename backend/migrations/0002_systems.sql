@@ -14,8 +14,10 @@ CREATE TABLE panel_status (
   battery smallint,
   signal smallint,
   temperature_c double precision,
-  mains_power boolean
-) WITH (fillfactor = 70);
+  mains_power boolean,
+  -- [battery, signal, tempC, last seen in Unix seconds] by zone, so a heartbeat writes one row.
+  zone_readings jsonb NOT NULL DEFAULT '{}'
+) WITH (fillfactor = 50);
 
 CREATE TABLE systems (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -47,9 +49,8 @@ CREATE TABLE devices (
   zone text,
   name text NOT NULL,
   room text NOT NULL,
-  battery smallint,
+  -- A camera's. The readings of sensors are in panel_status.
   signal smallint,
-  temperature_c double precision,
   last_seen_at timestamptz,
   is_open boolean NOT NULL DEFAULT false,
   is_bypassed boolean NOT NULL DEFAULT false,

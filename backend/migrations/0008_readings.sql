@@ -17,4 +17,6 @@ CREATE TABLE reading_buckets (
   mains_max smallint,
   PRIMARY KEY (system_id, duration_sec, started_at)
 ) WITH (fillfactor = 85);
-CREATE INDEX ON reading_buckets (duration_sec, started_at);
+-- Serves retention. On the plain column, a planner without statistics would also use it to find
+-- one system's bucket, and read that of every system.
+CREATE INDEX ON reading_buckets (duration_sec, (started_at AT TIME ZONE 'UTC'));

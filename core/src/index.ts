@@ -16,7 +16,6 @@ export * from './schemas/events';
 export * from './schemas/incidents';
 export * from './schemas/lists';
 export * from './schemas/members';
-export * from './schemas/panelMessages';
 export * from './schemas/panelProtocol';
 export * from './schemas/push';
 export * from './schemas/readings';

@@ -9,12 +9,16 @@ export async function runInTransaction<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  const socket = client.connection.stream;
   let firstError: unknown;
   let isBroken = false;
 
   // Statements pipelined behind a failed one fail with 25P02, which would hide a transient cause.
   const query = (async (...parameters: [string, unknown[]?]) => {
     if (firstError) throw firstError;
+    // Statements issued in one tick share a system call.
+    socket.cork();
+    process.nextTick(() => socket.uncork());
     try {
       return await client.query(...parameters);
     } catch (error) {

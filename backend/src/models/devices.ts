@@ -11,28 +11,29 @@ import type { Queryable } from '../db/pool';
 import type { Transaction } from '../db/transaction';
 import { buildIsoTimeSql } from './isoTime';
 import { buildJsonArraySql } from './jsonArray';
+import { buildZoneReportsSql } from './panelLink/heartbeats';
 
-export type DeviceRow = Omit<Device, 'online'>;
+/** A camera's `online` depends on the time, so `toDevice` derives it. */
+export type DeviceRow = Device;
 
 type NewDevice = Pick<Device, 'systemId' | 'kind' | 'zone' | 'name' | 'room'> &
   Partial<Pick<Device, 'id' | 'open'>>;
 
 /** A scalar subquery that yields the system's `DeviceRow[]`, oldest first. */
 export function buildDevicesSql(systemIdSql: string): string {
+  const serialSql = `(SELECT panel_serial FROM systems AS site WHERE site.id = ${systemIdSql})`;
   return buildJsonArraySql(`
-    SELECT id, system_id AS "systemId", kind, zone, name, room, battery, signal,
-           temperature_c AS "temperatureC", ${buildIsoTimeSql('last_seen_at')} AS "lastSeen",
-           is_open AS open, is_bypassed AS bypassed, faults, params,
-           ${buildIsoTimeSql('added_at')} AS "addedAt"
-    FROM devices WHERE system_id = ${systemIdSql} ORDER BY added_at, zone, id`);
+    SELECT id, system_id AS "systemId", kind, zone, name, room, battery,
+           coalesce(report.signal, to_jsonb(devices.signal)) AS signal, temperature_c AS "temperatureC",
+           ${buildIsoTimeSql('greatest(last_seen_at, seen_at)')} AS "lastSeen",
+           'device_missing' <> ALL (faults) AS online, is_open AS open, is_bypassed AS bypassed,
+           faults, params, ${buildIsoTimeSql('added_at')} AS "addedAt"
+    FROM devices LEFT JOIN ${buildZoneReportsSql(serialSql)} USING (zone)
+    WHERE system_id = ${systemIdSql} ORDER BY added_at, zone, id`);
 }
 
 export function toDevice(row: DeviceRow, now: Date): Device {
-  const online =
-    row.kind === 'camera'
-      ? isOnline(row.lastSeen, now.getTime())
-      : !row.faults.includes('device_missing');
-  return { ...row, online };
+  return row.kind === 'camera' ? { ...row, online: isOnline(row.lastSeen, now.getTime()) } : row;
 }
 
 export async function listDevices(
@@ -102,5 +103,10 @@ export async function updateDeviceState(
 }
 
 export async function deleteDevice(transaction: Transaction, deviceId: string): Promise<void> {
-  await transaction.query('DELETE FROM devices WHERE id = $1', [deviceId]);
+  await transaction.query(
+    `WITH deleted AS (DELETE FROM devices WHERE id = $1 RETURNING system_id, zone)
+     UPDATE panel_status SET zone_readings = zone_readings - zone FROM deleted, systems
+     WHERE systems.id = system_id AND serial = panel_serial AND zone IS NOT NULL`,
+    [deviceId],
+  );
 }

@@ -103,7 +103,9 @@ export async function deleteReadingBuckets(
 ): Promise<number> {
   const { rowCount } = await database.query(
     `DELETE FROM reading_buckets WHERE ctid = ANY (ARRAY(
-       SELECT ctid FROM reading_buckets WHERE duration_sec = $1 AND started_at < $2 LIMIT $3))`,
+       SELECT ctid FROM reading_buckets
+       WHERE duration_sec = $1 AND started_at AT TIME ZONE 'UTC' < $2::timestamptz AT TIME ZONE 'UTC'
+       LIMIT $3))`,
     [bucketSec, cutoff, maxRowCount],
   );
   return rowCount ?? 0;

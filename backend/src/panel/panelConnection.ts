@@ -1,19 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  parsePanelMessage,
-  requiresWritePath,
-  VaktaError,
-  type PanelEventCode,
-  type PanelMessage,
-} from '@vakta/core';
+import { requiresWritePath, VaktaError, type PanelEventCode, type PanelMessage } from '@vakta/core';
 import type { WebSocket } from 'ws';
 import { isTransientDatabaseError } from '../db/errors';
 import type { ConnectionKey } from '../models/panelLink/connections';
 import { BUFFERED_EVENT_GRACE_MS } from '../services/alarm/applyEffect';
+import { createHeartbeat } from '../models/panelLink/heartbeats';
 import { commitPanelMessage } from '../services/panels/commitPanelMessage';
 import { FrameQueue, type Frame } from './frameQueue';
 import { BACKGROUND_PRIORITY, type PanelContext } from './panelContext';
 import { PanelSender } from './panelSender';
+import { parsePanelMessage } from './parsePanelMessage';
 import { SnapshotCache } from './snapshotCache';
 
 type MessageOfType<Type> = Extract<PanelMessage, { type: Type }>;
@@ -110,7 +106,9 @@ export class PanelConnection {
         priority: BACKGROUND_PRIORITY.status,
       });
     }
-    heartbeatBatch.addHeartbeat({ ...this.key, receivedAt, body: message.body });
+    heartbeatBatch.addHeartbeat(
+      createHeartbeat(this.key, message.body, receivedAt, snapshot?.state.devices),
+    );
   }
 
   private async handleEvent(message: MessageOfType<'event'>, receivedAt: Date): Promise<void> {

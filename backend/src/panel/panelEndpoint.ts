@@ -6,15 +6,15 @@ import parseBasicAuth from 'basic-auth';
 import PQueue from 'p-queue';
 import { WebSocketServer } from 'ws';
 import type { ServerContext } from '../context';
-import { startConnectionEpoch } from '../models/panelLink/connections';
-import { hashSecret } from '../services/secrets';
+import type { StartedEpoch } from '../models/panelLink/connections';
+import { createHandshakeBatch } from './handshakeBatch';
 import { createHeartbeatBatch } from './heartbeatBatch';
 import { PanelConnection } from './panelConnection';
 import { BACKGROUND_PRIORITY, type PanelContext } from './panelContext';
 import { createTaskGroup } from './taskGroup';
 
 const BACKGROUND_POOL_FRACTION = 0.4;
-const MAX_BACKGROUND_QUEUE_SIZE = 50_000;
+const MAX_PENDING_HANDSHAKE_COUNT = 50_000;
 /** Each connection of a panel holds a frame queue, and a pool connection while a frame waits. */
 const MAX_CONNECTIONS_PER_PANEL = 3;
 const IDLE_TIMEOUT_MS = 2 * OFFLINE_TIMEOUT_SEC * 1000;
@@ -42,6 +42,7 @@ export function createPanelEndpoint(serverContext: ServerContext) {
   const { pool, logger, metrics } = serverContext;
   const taskGroup = createTaskGroup(serverContext);
   const heartbeatBatch = createHeartbeatBatch(pool, taskGroup);
+  const handshakeBatch = createHandshakeBatch(pool);
   const backgroundQueue = new PQueue({
     concurrency: Math.ceil(pool.options.max * BACKGROUND_POOL_FRACTION),
   });
@@ -49,6 +50,7 @@ export function createPanelEndpoint(serverContext: ServerContext) {
   const webSocketServer = new WebSocketServer(SERVER_OPTIONS);
   /** A closed connection counts until its frames are handled. */
   const connectionCountBySerial = new Map<string, number>();
+  let pendingHandshakeCount = 0;
   let isStopping = false;
 
   function adjustConnectionCount(serial: string, delta: number): void {
@@ -57,19 +59,16 @@ export function createPanelEndpoint(serverContext: ServerContext) {
     else connectionCountBySerial.delete(serial);
   }
 
-  async function acceptPanel(
-    request: IncomingMessage,
-    head: Buffer,
-    serial: string,
-    secret: string,
-  ) {
+  function canAcceptPanel(socket: Socket, serial: string): boolean {
+    const isAtLimit = connectionCountBySerial.get(serial) === MAX_CONNECTIONS_PER_PANEL;
+    return !isStopping && socket.readable && !isAtLimit;
+  }
+
+  async function acceptPanel(request: IncomingMessage, head: Buffer, panel: StartedEpoch) {
     const { socket } = request;
-    const isAtLimit = () => connectionCountBySerial.get(serial) === MAX_CONNECTIONS_PER_PANEL;
-    if (isStopping || !socket.readable || isAtLimit()) return refuseUpgrade(socket, 503);
-    const panel = await startConnectionEpoch(pool, serial, hashSecret(secret));
-    if (!panel) return refuseUpgrade(socket, 401);
+    const { serial } = panel;
     // Concurrent handshakes all pass the first check.
-    if (isAtLimit()) return refuseUpgrade(socket, 503);
+    if (!canAcceptPanel(socket, serial)) return refuseUpgrade(socket, 503);
     let startup = Promise.resolve();
     webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
       socket.setTimeout(IDLE_TIMEOUT_MS, destroySocket);
@@ -91,23 +90,27 @@ export function createPanelEndpoint(serverContext: ServerContext) {
     await startup;
   }
 
-  function handleUpgrade(request: IncomingMessage, socket: Socket, head: Buffer): void {
+  async function handleUpgrade(request: IncomingMessage, socket: Socket, head: Buffer) {
     socket.on('error', destroySocket);
     if (!webSocketServer.shouldHandle(request)) return refuseUpgrade(socket, 404);
     const credentials = parseBasicAuth(request);
     const serial = credentials && normalizeSerial(credentials.name);
     if (!serial) return refuseUpgrade(socket, 401);
-    if (backgroundQueue.size >= MAX_BACKGROUND_QUEUE_SIZE) return refuseUpgrade(socket, 503);
-    const handshake = backgroundQueue.add(
-      () => acceptPanel(request, head, serial, credentials.pass),
-      { priority: BACKGROUND_PRIORITY.handshake },
-    );
-    taskGroup.trackTask(
-      handshake.catch((error: Error) => {
-        logger.warn({ reason: error.message }, 'panel handshake failed');
-        refuseUpgrade(socket, 503);
-      }),
-    );
+    if (pendingHandshakeCount >= MAX_PENDING_HANDSHAKE_COUNT || !canAcceptPanel(socket, serial))
+      return refuseUpgrade(socket, 503);
+    pendingHandshakeCount += 1;
+    try {
+      const panel = await handshakeBatch.startEpoch(serial, credentials.pass);
+      if (!panel) return refuseUpgrade(socket, 401);
+      await backgroundQueue.add(() => acceptPanel(request, head, panel), {
+        priority: BACKGROUND_PRIORITY.handshake,
+      });
+    } catch (error) {
+      logger.warn({ reason: (error as Error).message }, 'panel handshake failed');
+      refuseUpgrade(socket, 503);
+    } finally {
+      pendingHandshakeCount -= 1;
+    }
   }
 
   /** Stores every received frame and heartbeat. Resolves with true if there were any. */
@@ -121,7 +124,9 @@ export function createPanelEndpoint(serverContext: ServerContext) {
   return {
     drainMessages,
     start(httpServer: Server): void {
-      httpServer.on('upgrade', handleUpgrade);
+      httpServer.on('upgrade', (request, socket: Socket, head) =>
+        taskGroup.trackTask(handleUpgrade(request, socket, head)),
+      );
     },
     /** Closes every socket, and stores the frames that arrived before the panel's close frame. */
     async stop(): Promise<void> {

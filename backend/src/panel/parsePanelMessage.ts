@@ -36,13 +36,19 @@ const zoneReportSchema = z.object(
   'must be an object',
 );
 
-function createFrameSchema<Type extends string, Body extends z.ZodRawShape>(type: Type, body: Body) {
+function createFrameSchema<Type extends string, Body extends z.ZodRawShape>(
+  type: Type,
+  body: Body,
+) {
   return z.object({
     serial: z.string('must be text'),
     ts: z.union([z.number(), z.string().regex(ISO_TIME_PATTERN, TIME_ERROR)], TIME_ERROR),
     id: z
       .union(
-        [z.number('must not be negative').min(0).max(Number.MAX_SAFE_INTEGER, 'is too large'), createTextField(0, MAX_ID_LENGTH)],
+        [
+          z.number('must not be negative').min(0).max(Number.MAX_SAFE_INTEGER, 'is too large'),
+          createTextField(0, MAX_ID_LENGTH),
+        ],
         'must be a number or text',
       )
       .optional(),
@@ -77,7 +83,12 @@ const frameSchema = z.discriminatedUnion(
       reason: createTextField(0, MAX_REASON_LENGTH).optional(),
     }),
   ],
-  { error: ({ code }) => code === 'invalid_union' ? 'must be one of status, event, ack' : 'must be an object' },
+  {
+    error: ({ code }) =>
+      code === 'invalid_union'
+        ? 'must be one of status, event, ack'
+        : 'must be an object with a type',
+  },
 );
 
 const compiledFrameSchema = z.compile(frameSchema, { strict: true });

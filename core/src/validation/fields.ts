@@ -5,7 +5,7 @@ import { createRule } from './fieldIssues';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 // PostgreSQL rejects NUL in text and unpaired surrogates in jsonb.
-const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
+export const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
 // Joiners are absent from this list because emoji and several scripts need them.
 const INVISIBLE_CHARACTER_PATTERN = /[\p{Bidi_Control}\u00ad\u200b\u2060]/gu;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
@@ -38,11 +38,14 @@ export function createMaxLengthRule(max: number) {
   );
 }
 
-/** Single-line text, trimmed, with each run of whitespace collapsed to one space. */
+/** Trims `text` and collapses each run of whitespace to one space. */
+export function normalizeText(text: string): string {
+  return text.normalize('NFC').replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim();
+}
+
+/** Single-line text. */
 export function createTextField(maxLength = MAX_NAME_LENGTH) {
-  return createStringField((value) =>
-    value.normalize('NFC').replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim(),
-  )
+  return createStringField(normalizeText)
     .test(createMaxLengthRule(maxLength))
     .test(
       createRule<string>(

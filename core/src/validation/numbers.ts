@@ -18,18 +18,22 @@ function parseInteger(text: string): number {
   return parseDecimal(GROUPED_INTEGER_PATTERN.test(text) ? text.replace(/[^\d-]/g, '') : text);
 }
 
+/** Returns undefined for blank `input`. */
+export function parseNumberText(input: string, isInteger: boolean): number | undefined {
+  const text = normalizePastedText(input).replace(/^[\p{Pd}\u2212]/u, '-');
+  if (text === '') return undefined;
+  return isInteger ? parseInteger(text) : parseDecimal(text);
+}
+
 function createRangeField(
   rule: Extract<FieldRule, 'integerRange' | 'numberRange'>,
   { min, max }: NumericRange,
 ) {
   const isInteger = rule === 'integerRange';
   return number()
-    .transform((_cast: unknown, original: unknown) => {
-      if (typeof original !== 'string') return original;
-      const text = normalizePastedText(original).replace(/^[\p{Pd}\u2212]/u, '-');
-      if (text === '') return undefined;
-      return isInteger ? parseInteger(text) : parseDecimal(text);
-    })
+    .transform((_cast: unknown, original: unknown) =>
+      typeof original === 'string' ? parseNumberText(original, isInteger) : original,
+    )
     .test(
       createRule<number>(
         rule,

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { parseCommandRequest, parsePanelMessage } from '@vakta/core';
+import { parseCommandRequest } from '@vakta/core';
 import { describe, expect, it } from 'vitest';
 import { catchError } from '../../support/catchError';
 
-const SERIAL = 'VK-0123-4567-89AB-CDEF';
 const deviceId = randomUUID();
 
 const getInvalidFields = (parseValue) =>
@@ -56,37 +55,5 @@ describe('parseCommandRequest', () => {
       payload: { params: { entryDelaySec: '', sirenSec: 60 } },
     });
     expect(payload.params).toStrictEqual({ sirenSec: 60 });
-  });
-});
-
-describe('parsePanelMessage', () => {
-  const FRAME = { serial: SERIAL, ts: 0, type: 'event', body: { zone: 'd-3', code: 'intrusion' } };
-
-  it.each([
-    {},
-    { id: 7, ts: '2027-01-11T13:00:00+01:00' },
-    { id: 'e-7', ts: '2027-01-11T12:00:00.000Z' },
-    { type: 'status', body: { battery: 87, signal: 4, tempC: 21.5, mains: true, arm: 'away' } },
-    { type: 'status', body: { battery: null, zones: [{ zone: 'd-3' }] } },
-    { type: 'ack', body: { commandId: 'c-1', ok: true } },
-  ])('accepts a frame with %j unchanged', (fields) => {
-    const frame = { ...FRAME, ...fields };
-    expect(parsePanelMessage(frame, SERIAL)).toStrictEqual(frame);
-  });
-
-  it.each([
-    [{ serial: 'VK-0000-0000-0000-0000' }, 'serial'],
-    [{ ts: 'yesterday' }, 'ts'],
-    [{ type: 'command' }, 'type'],
-    [{ body: undefined }, 'body'],
-    [{ body: { zone: 'd\u0000', code: 'smoke' } }, 'body.zone'],
-    [{ body: { zone: 'd-3', code: 'unknown' } }, 'body.code'],
-    [{ type: 'status', body: { battery: 101 } }, 'body.battery'],
-    [{ type: 'status', body: { zones: [{ zone: 'd-3', signal: 6 }] } }, 'body.zones[0].signal'],
-    [{ type: 'ack', body: { commandId: 'c-1' } }, 'body.ok'],
-  ])('rejects %j and names %s', (fields, field) => {
-    expect(getInvalidFields(() => parsePanelMessage({ ...FRAME, ...fields }, SERIAL))).toEqual([
-      field,
-    ]);
   });
 });

@@ -1,4 +1,5 @@
-import { HEARTBEAT_INTERVAL_SEC, OFFLINE_TIMEOUT_SEC, parsePanelMessage } from '@vakta/core';
+import { HEARTBEAT_INTERVAL_SEC, OFFLINE_TIMEOUT_SEC } from '@vakta/core';
+import { parsePanelMessage } from '../../../backend/src/panel/parsePanelMessage';
 import { applyInput, getCurrentTime } from './systemRecord';
 
 const ACK_DELAY_MS = 100;

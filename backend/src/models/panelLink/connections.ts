@@ -8,24 +8,30 @@ export interface ConnectionKey {
   epoch: number;
 }
 
+export interface StartedEpoch extends ConnectionKey {
+  systemId: string | null;
+}
+
 /**
- * Returns the new connection's epoch and the panel's system, or null for wrong credentials.
+ * Starts a new epoch for each panel whose credentials are correct.
  * The notification makes the process that holds the previous connection close it.
  */
-export async function startConnectionEpoch(
+export async function startConnectionEpochs(
   database: Queryable,
-  serial: string,
-  secretHash: Buffer,
-) {
-  const { rows } = await database.query<{ epoch: number; systemId: string | null }>({
-    name: 'startConnectionEpoch',
-    text: `UPDATE panels SET connection_epoch = connection_epoch + 1
-           WHERE serial = $1 AND secret_hash = $2
-           RETURNING connection_epoch AS epoch, pg_notify($3, 'panel:' || serial),
-                     (SELECT id FROM systems WHERE panel_serial = $1) AS "systemId"`,
-    values: [serial, secretHash, NOTIFY_CHANNEL],
-  });
-  return rows[0] ?? null;
+  secretHashBySerial: Map<string, Buffer>,
+): Promise<StartedEpoch[]> {
+  // ORDER BY gives concurrent batches one locking order.
+  const { rows } = await database.query<StartedEpoch>(
+    `UPDATE panels SET connection_epoch = connection_epoch + 1
+     WHERE serial = ANY (ARRAY(
+       SELECT serial FROM panels
+       WHERE serial = ANY ($1) AND secret_hash = ($2::bytea[])[array_position($1, serial)]
+       ORDER BY serial FOR NO KEY UPDATE))
+     RETURNING serial, connection_epoch AS epoch, pg_notify($3, 'panel:' || serial),
+               (SELECT id FROM systems WHERE panel_serial = serial) AS "systemId"`,
+    [[...secretHashBySerial.keys()], [...secretHashBySerial.values()], NOTIFY_CHANNEL],
+  );
+  return rows;
 }
 
 export async function isCurrentConnection(

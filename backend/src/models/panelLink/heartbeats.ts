@@ -1,38 +1,63 @@
-import type { PanelStatusBody } from '@vakta/core';
+import type { AlarmDevice, PanelStatusBody } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import type { PanelReading } from '../readings';
 import type { ConnectionKey } from './connections';
 
 export interface Heartbeat extends ConnectionKey {
   receivedAt: Date;
-  body: PanelStatusBody;
+  body: Omit<PanelStatusBody, 'arm' | 'zones'>;
+  zoneReadingsJson: string;
 }
 
-interface SystemHeartbeat extends Heartbeat {
-  systemId: string;
+/** Keeps the reports of `devices` only, so that unknown zones cannot grow the stored row. */
+export function createHeartbeat(
+  { serial, epoch }: ConnectionKey,
+  { battery, signal, tempC, mains, zones = [] }: PanelStatusBody,
+  receivedAt: Date,
+  devices: AlarmDevice[] = [],
+): Heartbeat {
+  const entries = zones
+    .filter(({ zone }) => devices.some((device) => device.zone === zone))
+    .map((report) => {
+      const seenAtSec = Math.max(0, receivedAt.getTime() / 1000 - (report.lastSeenAgeSec ?? 0));
+      return [report.zone, [report.battery, report.signal, report.tempC, Math.floor(seenAtSec)]];
+    });
+  const zoneReadingsJson = JSON.stringify(Object.fromEntries(entries));
+  return { serial, epoch, receivedAt, body: { battery, signal, tempC, mains }, zoneReadingsJson };
 }
 
-/** Unchanged readings rewrite a device row only once `last_seen_at` is this far behind. */
-const LAST_SEEN_RESOLUTION_SEC = 60;
+/** A FROM item named `report`, with a row for each zone that the panel has reported. */
+export function buildZoneReportsSql(serialSql: string): string {
+  return `(SELECT key AS zone, value->0 AS battery, value->1 AS signal, value->2 AS temperature_c,
+                  to_timestamp((value->3)::bigint) AS seen_at
+           FROM jsonb_each((SELECT zone_readings FROM panel_status WHERE serial = ${serialSql}))) AS report`;
+}
 
-async function upsertPanelStatuses(
+/**
+ * Stores `heartbeats`, which hold each serial once. Ignores any from a replaced connection or older
+ * than the stored one. An omitted zone keeps its readings. Returns the readings of claimed panels.
+ */
+export async function storeHeartbeats(
   database: Queryable,
   heartbeats: Heartbeat[],
-): Promise<SystemHeartbeat[]> {
+): Promise<PanelReading[]> {
   const fields = ['battery', 'signal', 'tempC', 'mains'] as const;
   // ORDER BY gives concurrent batches one locking order.
   const { rows } = await database.query<[serial: string, systemId: string | null]>({
-    name: 'upsertPanelStatuses',
+    name: 'storeHeartbeats',
     rowMode: 'array',
-    text: `INSERT INTO panel_status (serial, received_at, battery, signal, temperature_c, mains_power)
-           SELECT serial, received_at, battery, signal, temperature_c, mains_power
-           FROM unnest($1::text[], $2::int[], $3::timestamptz[], $4::smallint[], $5::smallint[],
-                       $6::float8[], $7::boolean[])
-             AS heartbeat (serial, epoch, received_at, battery, signal, temperature_c, mains_power)
+    text: `INSERT INTO panel_status (serial, received_at, battery, signal, temperature_c, mains_power, zone_readings)
+           SELECT serial, received_at, battery, signal, temperature_c, mains_power, zone_readings
+           FROM ROWS FROM (unnest($1::text[], $2::int[], $3::timestamptz[], $4::smallint[],
+                                  $5::smallint[], $6::float8[], $7::boolean[]), jsonb_array_elements($8))
+             AS heartbeat (serial, epoch, received_at, battery, signal, temperature_c, mains_power, zone_readings)
            WHERE epoch = (SELECT connection_epoch FROM panels WHERE serial = heartbeat.serial)
            ORDER BY serial COLLATE "C"
            ON CONFLICT (serial) DO UPDATE
            SET received_at = excluded.received_at, battery = excluded.battery, signal = excluded.signal,
-               temperature_c = excluded.temperature_c, mains_power = excluded.mains_power
+               temperature_c = excluded.temperature_c, mains_power = excluded.mains_power,
+               zone_readings = panel_status.zone_readings || excluded.zone_readings
            WHERE excluded.received_at >= panel_status.received_at
            RETURNING serial, (SELECT id FROM systems WHERE panel_serial = panel_status.serial)`,
     values: [
@@ -40,56 +65,28 @@ async function upsertPanelStatuses(
       heartbeats.map(({ epoch }) => epoch),
       heartbeats.map(({ receivedAt }) => receivedAt),
       ...fields.map((field) => heartbeats.map(({ body }) => body[field])),
+      `[${heartbeats.map(({ zoneReadingsJson }) => zoneReadingsJson).join()}]`,
     ],
   });
   const systemIdBySerial = new Map(rows);
-  return heartbeats.flatMap((heartbeat) => {
-    const systemId = systemIdBySerial.get(heartbeat.serial);
-    return systemId ? [{ ...heartbeat, systemId }] : [];
+  return heartbeats.flatMap(({ serial, receivedAt, body }) => {
+    const systemId = systemIdBySerial.get(serial);
+    return systemId ? { systemId, receivedAt, body } : [];
   });
 }
 
-/** Skips device rows that the write path has locked; the next heartbeat repeats their readings. */
-async function updateZoneReadings(
-  database: Queryable,
-  heartbeats: SystemHeartbeat[],
+/** Removes the sensors' readings from a panel that leaves the system. Their last-seen times stay. */
+export async function clearZoneReadings(
+  transaction: Transaction,
+  systemId: string,
+  serial: string,
 ): Promise<void> {
-  const reports = heartbeats.flatMap(({ systemId, receivedAt, body }) =>
-    (body.zones ?? []).map(({ zone, battery, signal, tempC, lastSeenAgeSec = 0 }) => {
-      const seenAtSec = Math.max(0, receivedAt.getTime() / 1000 - lastSeenAgeSec);
-      return { systemId, zone, battery, signal, tempC, seenAtSec };
-    }),
+  await transaction.query(
+    `WITH cleared AS (UPDATE panel_status SET zone_readings = '{}' WHERE serial = $2)
+     UPDATE devices SET last_seen_at = greatest(last_seen_at, seen_at)
+     FROM ${buildZoneReportsSql('$2')} WHERE system_id = $1 AND devices.zone = report.zone`,
+    [systemId, serial],
   );
-  if (reports.length === 0) return;
-  await database.query({
-    name: 'updateZoneReadings',
-    text: `UPDATE devices
-           SET battery = report.battery, signal = report.signal, temperature_c = "tempC",
-               last_seen_at = greatest(last_seen_at, to_timestamp("seenAtSec"))
-           FROM json_to_recordset($1) AS report ("systemId" uuid, zone text, battery smallint,
-                                                 signal smallint, "tempC" float8, "seenAtSec" float8),
-           LATERAL (
-             SELECT id FROM devices
-             WHERE system_id = "systemId" AND zone = report.zone
-               AND ((battery, signal, temperature_c) IS DISTINCT FROM (report.battery, report.signal, "tempC")
-                    OR (last_seen_at > to_timestamp("seenAtSec" - ${LAST_SEEN_RESOLUTION_SEC})) IS NOT TRUE)
-             FOR NO KEY UPDATE SKIP LOCKED) AS changed
-           WHERE devices.id = changed.id`,
-    values: [JSON.stringify(reports)],
-  });
-}
-
-/**
- * Stores the readings of `heartbeats`, which hold each serial once. Ignores any from a replaced
- * connection or older than the stored one. Returns the stored heartbeats of claimed panels.
- */
-export async function storeHeartbeats(
-  database: Queryable,
-  heartbeats: Heartbeat[],
-): Promise<SystemHeartbeat[]> {
-  const systemHeartbeats = await upsertPanelStatuses(database, heartbeats);
-  await updateZoneReadings(database, systemHeartbeats);
-  return systemHeartbeats;
 }
 
 /**

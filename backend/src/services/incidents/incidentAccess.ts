@@ -38,8 +38,10 @@ export function changeIncident<Result>(
   operation: (scope: IncidentScope, system: LockedSystem) => Promise<Result>,
 ): Promise<Result | null> {
   return runInTransaction(pool, async (transaction) => {
-    const system = await lockSystem(transaction, systemId);
-    const incident = await findIncidentRecord(transaction, systemId, incidentId);
+    const [system, incident] = await Promise.all([
+      lockSystem(transaction, systemId),
+      findIncidentRecord(transaction, systemId, incidentId),
+    ]);
     return (
       system && incident && operation({ transaction, incident, now: new Date(clock.now()) }, system)
     );

@@ -1,6 +1,7 @@
 import { isOnline, OFFLINE_TIMEOUT_SEC, VaktaError } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
 import { lockPanelClaim } from '../../models/panelLink/connections';
+import { clearZoneReadings } from '../../models/panelLink/heartbeats';
 import { updateSystem } from '../../models/systems';
 import { queuePanelConfig } from '../alarm/applyEffect';
 import {
@@ -20,6 +21,7 @@ export async function detachPanel(
   });
   if (!system.panelSerial) return;
   await updateSystem(transaction, systemId, { panelSerial: null });
+  await clearZoneReadings(transaction, systemId, system.panelSerial);
   await queuePanelConfig(transaction, system.panelSerial, null, now);
 }
 

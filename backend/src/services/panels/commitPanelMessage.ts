@@ -2,7 +2,7 @@ import type { PanelMessage } from '@vakta/core';
 import { runInTransaction } from '../../db/transaction';
 import { lockAlarmState } from '../../models/alarmStates';
 import { isCurrentConnection, type ConnectionKey } from '../../models/panelLink/connections';
-import { storeHeartbeats } from '../../models/panelLink/heartbeats';
+import { createHeartbeat, storeHeartbeats } from '../../models/panelLink/heartbeats';
 import { recordReadings } from '../../models/readings';
 import { applyInput, type AlarmContext } from '../alarm/applySystemChange';
 
@@ -31,7 +31,7 @@ export function commitPanelMessage(
     }
     // A fault and the reading that started or cleared it become visible together.
     if (message.type === 'status') {
-      const heartbeat = { ...key, receivedAt, body: message.body };
+      const heartbeat = createHeartbeat(key, message.body, receivedAt, locked?.state.devices);
       await recordReadings(transaction, await storeHeartbeats(transaction, [heartbeat]));
     }
     return { isStaleConnection };
