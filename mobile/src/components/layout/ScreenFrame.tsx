@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, useTheme } from '../../theme';
 import { FontScaleLimit } from '../content/FontScaleLimit';
 import { IconButton } from '../controls/IconButton';
+import { Divider } from './Card';
 
 /** Content that every screen below the provider pins under the status bar. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -80,8 +81,9 @@ export function ScreenFrame({
         </View>
       )}
       {children}
+      {!!footer && <Divider />}
       {!!footer && (
-        <View style={[COLUMN_STYLE, { gap: 8, paddingTop: 8, paddingBottom: bottomPadding }]}>
+        <View style={[COLUMN_STYLE, { gap: 8, paddingTop: 12, paddingBottom: bottomPadding }]}>
           <FontScaleLimit>{footer}</FontScaleLimit>
         </View>
       )}
