@@ -3,10 +3,10 @@ import type {
   PlatformServices,
 } from '@vakta/mobile/src/platform/platformServices';
 import type { AppChannel } from './appChannel';
+import { createFakeLocationService } from './fakeLocationService';
 import { createFakeScannerService } from './fakeScannerService';
 import { createFakeSecureStorage } from './fakeSecureStorage';
 import { fetchAsset } from './fetchAsset';
-import { createFakeLocationService } from './location/fakeLocationService';
 import { createFakePushService } from './push/fakePushService';
 
 export interface FakeServiceOptions extends Pick<PlatformServices, 'apiUrl' | 'fetch'> {

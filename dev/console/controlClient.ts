@@ -23,13 +23,13 @@ export async function postControlRequest<Result>(
 export function useControlList<Item>(path: string): Item[] {
   const [items, setItems] = useState<Item[]>([]);
   useEffect(() => {
-    const loadItems = () =>
+    const pollList = () =>
       fetch(`/dev${path}`)
         .then((response) => response.json())
         .then((list: Partial<ListResponse<Item>>) => setItems(list.items ?? []))
         .catch(() => setItems([]));
-    const timer = setInterval(loadItems, POLL_INTERVAL_MS);
-    void loadItems();
+    const timer = setInterval(pollList, POLL_INTERVAL_MS);
+    void pollList();
     return () => clearInterval(timer);
   }, [path]);
   return items;

@@ -8,10 +8,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import type { AppRuntime } from './appRuntime';
-import { RuntimeContext } from './hooks/useRuntime';
+import { RuntimeContext } from './hooks';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/shared/CrashScreen';
-import { systemCacheCleared } from './store/systemsSlice';
+import { systemCacheCleared } from './store/slices/systemsSlice';
 import { AppThemeProvider, FONT_ASSETS } from './theme';
 
 interface AppProps extends PropsWithChildren {

@@ -1,7 +1,16 @@
 import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
-import { checkAccessibility, expect, saveScreenshot, test } from './support';
-import { completeHold, getEmergencyButton, startHold } from './support/emergencyButton';
-import { hideNotifications, tapNotification } from './support/notifications';
+import {
+  checkAccessibility,
+  completeHold,
+  expect,
+  getEmergencyButton,
+  hideNotifications,
+  inspectScreen,
+  saveScreenshot,
+  startHold,
+  tapNotification,
+  test,
+} from './support';
 
 test('a 3 s hold reaches another member while the panel is offline, and the sender sees who is coming', async ({
   server,
@@ -72,8 +81,7 @@ test('a dropped response shows "Not sent", and its retry makes one emergency', a
   await completeHold(page, page.getByRole('heading', { name: 'Not sent' }));
   await expect(page.getByRole('button', { name: 'Call 112' })).toBeVisible();
   await expect.poll(() => scenario.getEvents('emergency_raised')).toHaveLength(1);
-  await saveScreenshot(page, 'emergency-not-sent');
-  await checkAccessibility(page);
+  await inspectScreen(page, 'emergency-not-sent');
   isDroppingResponses = false;
 
   await expect(page.getByText('Your emergency is sent.')).toBeVisible();
@@ -107,8 +115,7 @@ test('smoke during a burglary makes two incidents, of which Disarm ends one', as
   await expect(page.getByTestId('incident-contact').first()).toContainText(
     /Security company.*SMS.*Call · Answered/,
   );
-  await saveScreenshot(page, 'incident-burglary');
-  await checkAccessibility(page);
+  await inspectScreen(page, 'incident-burglary');
   await page.getByRole('button', { name: 'Disarm', exact: true }).click();
   await expect(page.getByText('Ended by Anna')).toBeVisible();
   await expect(viewerBanners).toHaveText([/Fire alarm/]);

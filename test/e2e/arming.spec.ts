@@ -2,8 +2,7 @@ import {
   createRawPanelScenario,
   createSimulatorScenario,
 } from '../support/scenarios/alarmScenario';
-import { checkAccessibility, expect, openTab, saveScreenshot, test } from './support';
-import { hideNotifications } from './support/notifications';
+import { expect, hideNotifications, inspectScreen, openTab, saveScreenshot, test } from './support';
 
 /** Asserts one push for each member whose app is closed, and SMS before calls for contacts. */
 async function expectAlarmDeliveries(server, scenario) {
@@ -33,14 +32,12 @@ test('acceptance check 2: an open door gives the fault list, and Bypass arms aft
   await scenario.triggerSensor('patioDoor');
   const page = await openApp({ scenario });
   await expect(page.getByText('1 sensor open')).toBeVisible();
-  await saveScreenshot(page, 'dashboard-disarmed');
-  await checkAccessibility(page);
+  await inspectScreen(page, 'dashboard-disarmed');
 
   await page.getByRole('radio', { name: 'Away arm' }).click();
   const faultSheet = page.getByRole('dialog', { name: '1 sensor is not ready' });
   await expect(faultSheet).toContainText('Patio door');
-  await saveScreenshot(page, 'fault-sheet');
-  await checkAccessibility(page);
+  await inspectScreen(page, 'fault-sheet');
   await faultSheet.getByRole('button', { name: 'Bypass and arm' }).click();
 
   await expect(page.getByTestId('arm-state')).toHaveText('Arming');

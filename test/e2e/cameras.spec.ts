@@ -4,12 +4,18 @@ import { addScenarioCamera } from '../../dev/server/cameras/cameraSetup';
 import { decodeSetupCode } from '../../dev/server/cameras/decodeSetupCode';
 import { createApiClient } from '../support/apiClient';
 import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
-import { checkAccessibility, expect, openTab, saveScreenshot, test } from './support';
-import { hideNotifications, tapNotification } from './support/notifications';
+import {
+  expect,
+  hideNotifications,
+  inspectScreen,
+  openTab,
+  pressMatchingButton,
+  saveScreenshot,
+  tapNotification,
+  test,
+} from './support';
 
 const NETWORK = { ssid: ' Åsas; "nät", 🏠', password: String.raw`p\a:s;s,"ö" $& ` };
-
-const clickButton = (container, name) => container.getByRole('button', { name }).click();
 
 async function expectPlayback(page) {
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
@@ -20,14 +26,13 @@ async function expectPlayback(page) {
 
 /** Fills in Add camera, and returns the text decoded from a screenshot of the setup code. */
 async function scanSetupCode(page) {
-  await clickButton(page, 'Add device');
-  await clickButton(page.getByRole('dialog'), 'Add camera');
+  await pressMatchingButton(page, 'Add device');
+  await pressMatchingButton(page.getByRole('dialog'), 'Add camera');
   await page.getByLabel('Camera name').fill('Porch camera');
   await page.getByLabel('Wi-Fi name').fill(NETWORK.ssid);
   await page.getByLabel('Wi-Fi password').fill(NETWORK.password);
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'add-camera');
-  await clickButton(page, 'Show setup code');
+  await inspectScreen(page, 'add-camera');
+  await pressMatchingButton(page, 'Show setup code');
   const image = PNG.sync.read(await page.getByRole('img', { name: 'Setup code' }).screenshot());
   return decodeQrCode(image.data, image.width, image.height).data;
 }
@@ -60,10 +65,9 @@ for (const isColdStart of [false, true]) {
     await expect(cameraScreen.getByRole('button', { name: 'Disarm' })).toBeVisible();
     await expectPlayback(page);
     await hideNotifications(page);
-    await checkAccessibility(page);
-    await saveScreenshot(page, 'camera-alarm');
+    await inspectScreen(page, 'camera-alarm');
 
-    await clickButton(cameraScreen, /^Burglar alarm/);
+    await pressMatchingButton(cameraScreen, /^Burglar alarm/);
     await expect(page.getByTestId('incident-screen')).toBeVisible();
     await expect(page.locator('video')).toHaveCount(0);
   });
@@ -81,10 +85,9 @@ test('binds a camera from its rendered code, reconnects it, deletes it and binds
 
   const setupCode = await scanSetupCode(page);
   expect(decodeSetupCode(setupCode)).toMatchObject({ ...NETWORK, backendUrl: server.url });
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'camera-code');
+  await inspectScreen(page, 'camera-code');
   const { serial } = (await simulatorApi.post('', { setupCode })).body;
-  await clickButton(page, 'Watch live');
+  await pressMatchingButton(page, 'Watch live');
   await expectPlayback(page);
   await expect(cameraScreen.getByText('Online', { exact: true })).toBeVisible();
   await saveScreenshot(page, 'camera');
@@ -93,19 +96,18 @@ test('binds a camera from its rendered code, reconnects it, deletes it and binds
   await server.advanceClock(90);
   await expect(cameraScreen.getByText('Offline', { exact: true })).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'camera-offline');
+  await inspectScreen(page, 'camera-offline');
 
   await simulatorApi.post(`/${serial}/online`);
-  await clickButton(page, 'Reconnect');
+  await pressMatchingButton(page, 'Reconnect');
   await expectPlayback(page);
 
-  await clickButton(page, 'Camera settings');
-  await clickButton(page, 'Remove device');
-  await clickButton(page.getByRole('dialog'), 'Remove');
+  await pressMatchingButton(page, 'Camera settings');
+  await pressMatchingButton(page, 'Remove device');
+  await pressMatchingButton(page.getByRole('dialog'), 'Remove');
   await expect(page.getByText('Porch camera was removed')).toBeVisible();
 
   await simulatorApi.post('', { setupCode: await scanSetupCode(page), serial });
-  await clickButton(page, 'Watch live');
+  await pressMatchingButton(page, 'Watch live');
   await expectPlayback(page);
 });

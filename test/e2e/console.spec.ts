@@ -3,9 +3,14 @@ import { createConsoleRouter } from '../../dev/server/consoleRouter';
 import { seedDatabase } from '../../dev/server/seedDatabase';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { startTestServer } from '../support/testServer';
-import { expect, test as appTest, saveScreenshot } from './support';
-import { WEB_DIRECTORY } from './support/fixtures';
-import { fillFields, pressButton } from './support/formActions';
+import {
+  expect,
+  fillFields,
+  pressButton,
+  saveScreenshot,
+  test as appTest,
+  WEB_DIRECTORY,
+} from './support';
 
 const test = appTest.extend({
   /** A seeded server whose root page is the console, with the web export in its frame. */

@@ -1,6 +1,12 @@
-import { checkAccessibility, expect, openTab, saveScreenshot, test } from './support';
+import {
+  checkAccessibility,
+  expect,
+  inspectScreen,
+  openTab,
+  pressMatchingButton,
+  test,
+} from './support';
 
-const clickButton = (container, name) => container.getByRole('button', { name }).click();
 const getDeviceRow = (page, name) =>
   page.getByTestId('devices-screen').getByRole('button', { name: new RegExp(`^${name},`) });
 
@@ -20,18 +26,17 @@ test('acceptance check 4: learn mode times out after 60 s, and Retry pairs a sen
   const scenario = await server.createScenario();
   const page = await openApp({ scenario });
   await openTab(page, 'Devices');
-  await clickButton(page, 'Add device');
-  await clickButton(page.getByRole('dialog'), 'Add sensor');
+  await pressMatchingButton(page, 'Add device');
+  await pressMatchingButton(page.getByRole('dialog'), 'Add sensor');
   await expect(page.getByText('What are you adding?')).toBeVisible();
   await checkAccessibility(page);
-  await clickButton(page, /^Motion sensor/);
+  await pressMatchingButton(page, /^Motion sensor/);
   await expect(page.getByRole('timer')).toBeVisible();
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'add-sensor');
+  await inspectScreen(page, 'add-sensor');
 
   await server.advanceClock(60);
   await expect(page.getByRole('heading', { name: 'No sensor found' })).toBeVisible();
-  await clickButton(page, 'Retry');
+  await pressMatchingButton(page, 'Retry');
   await expect(page.getByRole('timer')).toBeVisible();
   scenario.simulator.pairSensor();
 
@@ -39,7 +44,7 @@ test('acceptance check 4: learn mode times out after 60 s, and Retry pairs a sen
   await page.getByRole('radio', { name: 'Hall' }).click();
   await page.getByRole('switch', { name: 'Is it on the way in?' }).click();
   await checkAccessibility(page);
-  await clickButton(page, 'Save');
+  await pressMatchingButton(page, 'Save');
   await expect(getDeviceRow(page, 'Stairs')).toBeVisible();
   const { body } = await scenario.clients.owner.get('/status');
   expect(body.devices.at(-1)).toMatchObject({
@@ -79,14 +84,13 @@ test('saves parameters on the panel, and removes devices from the detail screen 
   await openTab(page, 'Devices');
   simulator.triggerZone('d-3');
   await expect(getDeviceRow(page, 'Front door')).toContainText('Open');
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'devices');
+  await inspectScreen(page, 'devices');
 
   await getDeviceRow(page, 'Front door').click();
   await page.getByRole('textbox', { name: 'Entry delay' }).fill('15');
   await page.getByRole('switch', { name: 'Chime' }).click();
   await checkAccessibility(page);
-  await clickButton(page, 'Save');
+  await pressMatchingButton(page, 'Save');
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   const { body } = await scenario.clients.owner.get('/status');
   expect(body.devices.find(({ zone }) => zone === 'd-3').params).toMatchObject({
@@ -95,22 +99,22 @@ test('saves parameters on the panel, and removes devices from the detail screen 
   });
 
   await page.getByRole('switch', { name: 'Chime' }).click();
-  await clickButton(page, 'Remove device');
-  await clickButton(page.getByRole('dialog', { name: 'Remove Front door?' }), 'Remove');
+  await pressMatchingButton(page, 'Remove device');
+  await pressMatchingButton(page.getByRole('dialog', { name: 'Remove Front door?' }), 'Remove');
   await expect(page.getByText('7 of 64')).toBeVisible();
 
   await getDeviceRow(page, 'Hall motion').click();
-  await clickButton(page, 'Sensitivity: Medium');
+  await pressMatchingButton(page, 'Sensitivity: Medium');
   await page.getByRole('radio', { name: 'Low' }).click();
-  await clickButton(page, 'Back');
-  await clickButton(page.getByRole('dialog', { name: 'Discard changes?' }), 'Discard');
+  await pressMatchingButton(page, 'Back');
+  await pressMatchingButton(page.getByRole('dialog', { name: 'Discard changes?' }), 'Discard');
 
   await swipeLeft(page, getDeviceRow(page, 'Hall motion'));
   const confirmation = page.getByRole('dialog', { name: 'Remove Hall motion?' });
-  await clickButton(confirmation, 'Cancel');
+  await pressMatchingButton(confirmation, 'Cancel');
   await expect(page.getByTestId('device-detail-screen')).toHaveCount(0);
   await swipeLeft(page, getDeviceRow(page, 'Hall motion'));
-  await clickButton(confirmation, 'Remove');
+  await pressMatchingButton(confirmation, 'Remove');
   await expect(page.getByText('6 of 64')).toBeVisible();
   expect(simulator.getState().zones).toHaveLength(6);
 });
@@ -123,8 +127,8 @@ test('ticks off sensors in a sensor test, tests a detector without an alarm and 
   const page = await openApp({ scenario });
   const getChecklistRow = (hasText) => page.getByTestId('checklist-row').filter({ hasText });
   await openTab(page, 'Devices');
-  await clickButton(page, 'Sensor test');
-  await clickButton(page, 'Start test');
+  await pressMatchingButton(page, 'Sensor test');
+  await pressMatchingButton(page, 'Start test');
   await expect(getChecklistRow('Front door')).toContainText('Waiting');
   await expect(page.getByText('Smoke, water, panic and 24-hour zones stay live')).toBeVisible();
   scenario.simulator.triggerZone(scenario.devices.frontDoor.zone);
@@ -132,12 +136,11 @@ test('ticks off sensors in a sensor test, tests a detector without an alarm and 
 
   await getChecklistRow('Smoke detector').click();
   await expect(page.getByRole('timer')).toBeVisible();
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'sensor-test');
+  await inspectScreen(page, 'sensor-test');
   scenario.simulator.triggerZone(scenario.devices.smokeDetector.zone);
   await expect(getChecklistRow('Smoke detector')).toContainText('Responded');
 
-  await clickButton(page, 'Finish test');
+  await pressMatchingButton(page, 'Finish test');
   const screen = page.getByTestId('sensor-test-screen');
   await expect(screen).toContainText('2 sensors responded');
   await expect(screen).toContainText('Hall motion, Patio door, Living room motion');

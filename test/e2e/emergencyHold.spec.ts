@@ -1,6 +1,14 @@
 import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
-import { checkAccessibility, expect, openTab, saveScreenshot, test } from './support';
-import { completeHold, getEmergencyButton, startHold } from './support/emergencyButton';
+import {
+  checkAccessibility,
+  completeHold,
+  expect,
+  getEmergencyButton,
+  openTab,
+  saveScreenshot,
+  startHold,
+  test,
+} from './support';
 
 function recordCommandRequests(page) {
   const requests = [];

@@ -1,5 +1,5 @@
 import { seedReadings } from '../../dev/server/seedReadings';
-import { checkAccessibility, expect, saveScreenshot, test } from './support';
+import { expect, inspectScreen, test } from './support';
 
 test('a tile opens its chart, which shows each range with the periods the panel was offline', async ({
   server,
@@ -15,8 +15,7 @@ test('a tile opens its chart, which shows each range with the periods the panel 
   await expect(page.getByRole('img', { name: /^Chart for 24 hours: Lowest 9%/ })).toBeVisible();
   await expect(page.getByTestId('chart-gap')).toHaveCount(1);
   await expect(page.getByText('Warning below 20%')).toBeVisible();
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'health-detail');
+  await inspectScreen(page, 'health-detail');
 
   for (const name of ['7 days', '30 days']) {
     await page.getByRole('radio', { name }).click();

@@ -1,6 +1,5 @@
 import { require as requireTypeScript } from 'tsx/cjs/api';
-import { expect, openTab, saveScreenshot, test } from './support';
-import { expectText, pressButton } from './support/formActions';
+import { expect, expectText, openTab, pressButton, saveScreenshot, test } from './support';
 
 // Playwright's loader cannot import the app's modules, whose package is not of type module.
 const { en } = requireTypeScript('../../mobile/src/i18n/locales/en', import.meta.url);

@@ -1,7 +1,5 @@
 import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
-import { expect, openTab, test } from './support';
-import { getEmergencyButton } from './support/emergencyButton';
-import { inspectScreen, pressButton } from './support/formActions';
+import { expect, getEmergencyButton, inspectScreen, openTab, pressButton, test } from './support';
 
 const LONG_NAME = 'Bostadsrättsföreningen Ekbackens gemensamhetslokal i Uppsala';
 

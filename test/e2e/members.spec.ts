@@ -1,13 +1,15 @@
 import { toSiteTime } from '@vakta/core';
 import { createVerifiedUser, jumpClock } from '../support/scenarios/accountFixtures';
-import { expect, openTab, test } from './support';
 import {
   confirmAction,
+  expect,
   expectText,
   fillFields,
   inspectScreen,
+  openTab,
   pressButton,
-} from './support/formActions';
+  test,
+} from './support';
 
 async function openMembers(page) {
   await openTab(page, 'Settings');

@@ -1,13 +1,6 @@
 import { SITE_FIXTURES } from '../../dev/server/scenarios/sites';
 import { createSimulatorScenario } from '../support/scenarios/alarmScenario';
-import {
-  checkAccessibility,
-  expect,
-  openTab,
-  saveScreenshot,
-  sendAppMessage,
-  test,
-} from './support';
+import { expect, inspectScreen, openTab, sendAppMessage, test } from './support';
 
 const { homeLat, homeLng } = SITE_FIXTURES.home;
 
@@ -39,8 +32,7 @@ test('acceptance check 10: leaving a disarmed home shows the leave reminder', as
   const scenario = await createSimulatorScenario(server, { exitDelaySec: 0 });
   const page = await openApp({ scenario });
   await enableReminder(page, 'When I leave');
-  await checkAccessibility(page);
-  await saveScreenshot(page, 'reminders');
+  await inspectScreen(page, 'reminders');
 
   await movePhone(page, 0.01);
   await expect(page.getByText('Arm Villa Ekbacken?')).toBeVisible();

@@ -6,14 +6,15 @@ import {
   getLatestCode,
   signUpUser,
 } from '../support/scenarios/accountFixtures';
-import { expect, test } from './support';
 import {
   confirmAction,
+  expect,
   expectText,
   fillFields,
   inspectScreen,
   pressButton,
-} from './support/formActions';
+  test,
+} from './support';
 
 async function requestCode(page, server, recipient) {
   await pressButton(page, 'Send code');

@@ -1,7 +1,13 @@
 import { generateLogin } from '../../dev/server/scenarios/members';
-import { expect, openTab, saveScreenshot, sendAppMessage, test } from './support';
-import { inspectScreen } from './support/formActions';
-import { hideNotifications } from './support/notifications';
+import {
+  expect,
+  hideNotifications,
+  inspectScreen,
+  openTab,
+  saveScreenshot,
+  sendAppMessage,
+  test,
+} from './support';
 
 test('acceptance check 1: a new account adds its first system and sees it disarmed', async ({
   server,

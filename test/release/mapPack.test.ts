@@ -15,7 +15,7 @@ import {
   getMetersPerDp,
   getScaleStepM,
   getWorldSizeDp,
-} from '../../mobile/src/map/camera';
+} from '../../mobile/src/map/mapCamera';
 import { openMapPack } from '../../mobile/src/map/mapPack';
 import { findNearestTown } from '../../mobile/src/map/nearestTown';
 import { createScene, isStreetMapMissing } from '../../mobile/src/map/scene';

@@ -187,6 +187,10 @@ export type SystemEvent = EventRecord & { detail: string };
 export type DescribableEvent = EventContent &
   Pick<EventRecord, 'actorUserId' | 'actorName' | 'deviceName'>;
 
+export function isIncidentEvent({ type }: EventRecord): boolean {
+  return type === 'alarm' || type === 'emergency';
+}
+
 export function createEventRecord(
   { actor, device, memberUserId, ...content }: EventDraft,
   identity: Pick<EventRecord, 'id' | 'systemId' | 'createdAt'>,

@@ -14,7 +14,20 @@ import type {
 } from '@vakta/core';
 import { baseApi } from './baseApi';
 
-export const accountsApi = baseApi.injectEndpoints({
+export const {
+  useSignUpMutation,
+  useSignInMutation,
+  useRequestSmsCodeMutation,
+  useVerifySmsCodeMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
+  useSignOutOthersMutation,
+  useUpdateUserMutation,
+  useDeleteAccountMutation,
+  useChangePasswordMutation,
+  useRequestVerificationMutation,
+  useConfirmVerificationMutation,
+} = baseApi.injectEndpoints({
   endpoints(build) {
     const defineMutation = <Result, Body>(method: string, url: string) =>
       build.mutation<Result, Body>({ query: (body) => ({ method, url, body }) });

@@ -1,11 +1,11 @@
 import type { AlarmContact, ContactRequest, ListResponse } from '@vakta/core';
 import { baseApi } from './baseApi';
 
-export const { useGetContactsQuery, useSaveContactsMutation, useTestContactMutation } = baseApi
+export const { useListContactsQuery, useSaveContactsMutation, useTestContactMutation } = baseApi
   .enhanceEndpoints({ addTagTypes: ['Contacts'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      getContacts: build.query<ListResponse<AlarmContact>, string>({
+      listContacts: build.query<ListResponse<AlarmContact>, string>({
         query: (systemId) => `/systems/${systemId}/contacts`,
         providesTags: ['Contacts'],
       }),

@@ -3,13 +3,11 @@ import type {
   InviteMemberRequest,
   ListResponse,
   Membership,
-  ReplacePanelRequest,
-  System,
   UpdateMemberRequest,
 } from '@vakta/core';
 import { baseApi } from './baseApi';
 
-type MembershipKey = Pick<Membership, 'systemId' | 'id'>;
+export type MembershipKey = Pick<Membership, 'systemId' | 'id'>;
 
 export const membersApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['Members', 'Invitations'] })
@@ -42,23 +40,6 @@ export const membersApi = baseApi
         }),
         invalidatesTags: ['Members'],
       }),
-      transferOwnership: build.mutation<void, MembershipKey>({
-        query: ({ systemId, id }) => ({
-          method: 'POST',
-          url: `/systems/${systemId}/transfer`,
-          body: { membershipId: id },
-        }),
-      }),
-      replacePanel: build.mutation<System, ReplacePanelRequest & { systemId: string }>({
-        query: ({ systemId, ...body }) => ({
-          method: 'PUT',
-          url: `/systems/${systemId}/panel`,
-          body,
-        }),
-      }),
-      deleteSystem: build.mutation<void, string>({
-        query: (systemId) => ({ method: 'DELETE', url: `/systems/${systemId}` }),
-      }),
       listInvitations: build.query<ListResponse<Invitation>, void>({
         query: () => '/invitations',
         providesTags: ['Invitations'],
@@ -69,3 +50,12 @@ export const membersApi = baseApi
       }),
     }),
   });
+
+export const {
+  useListMembersQuery,
+  useInviteMemberMutation,
+  useUpdateMemberMutation,
+  useRemoveMemberMutation,
+  useListInvitationsQuery,
+  useAnswerInvitationMutation,
+} = membersApi;

@@ -2,7 +2,7 @@ import type { Command, CommandRequest } from '@vakta/core';
 import { useCallback, useState } from 'react';
 import type { ApiErrorCode } from '../api/apiError';
 import type { ApiResult } from '../api/sendRequest';
-import { executeCommand } from '../tasks/executeCommand';
+import { executeCommand } from '../tasks/commands/executeCommand';
 import { useRuntime } from './useRuntime';
 import { useSystemStatus } from './useSystemStatus';
 import { useToast } from './useToast';

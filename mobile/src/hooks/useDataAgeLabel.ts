@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { selectPollState, SYSTEM_LIST_POLL_KEY } from '../store/connectionSlice';
+import { selectPollState, SYSTEM_LIST_POLL_KEY } from '../store/slices/connectionSlice';
 import { useAppSelector } from './useAppStore';
 import { useFormatters } from './useFormatters';
 import { useServerNow } from './useServerTime';

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { selectServerTimeOffsetMs } from '../store/systemsSlice';
+import { selectServerTimeOffsetMs } from '../store/slices/systemsSlice';
 import { useAppSelector } from './useAppStore';
 
 const TICK_INTERVAL_MS = 250;

@@ -1,7 +1,7 @@
 import { hasPermission, type Permission } from '@vakta/core';
 import { createContext, use } from 'react';
-import { selectPollState } from '../store/connectionSlice';
-import type { StatusSnapshot } from '../store/systemsSlice';
+import { selectPollState } from '../store/slices/connectionSlice';
+import type { StatusSnapshot } from '../store/slices/systemsSlice';
 import { useAppSelector } from './useAppStore';
 
 /** Navigation provides it to every screen whose route has a `systemId`. */
@@ -30,4 +30,10 @@ export function useConnection() {
     /** Applies to the commands that need the panel. */
     canSendCommands: !isOffline && system.online,
   };
+}
+
+/** Whether the panel accepts pairing, parameter changes and sensor tests. */
+export function useCanConfigurePanel(): boolean {
+  const { armMode } = useSystemStatus().system;
+  return useConnection().canSendCommands && armMode === 'disarmed';
 }

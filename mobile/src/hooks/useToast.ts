@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { toApiError } from '../api/apiError';
-import { toastShown } from '../store/toastSlice';
+import { toastShown } from '../store/slices/toastSlice';
 import type { Tone } from '../theme';
 import { useAppDispatch } from './useAppStore';
 

@@ -1,13 +1,10 @@
-import { formatSiteTime, toSiteTime, type Language } from '@vakta/core';
-import type { TFunction } from 'i18next';
-import moment from 'moment';
 import 'moment/locale/de';
 import 'moment/locale/sv';
 import 'moment/locale/en-gb';
+import { formatSiteTime, toSiteTime, type Instant, type Language } from '@vakta/core';
+import type { TFunction } from 'i18next';
+import moment from 'moment';
 import { toApiError } from '../api/apiError';
-
-/** A Date, an ISO 8601 string or Unix milliseconds. */
-type Instant = Date | string | number;
 
 const MOMENT_LOCALES: Record<Language, string> = { en: 'en-gb', sv: 'sv', de: 'de' };
 const JUST_NOW_THRESHOLD_MS = 45_000;

@@ -1,4 +1,4 @@
-import type { Viewport } from './camera';
+import type { Viewport } from './mapCamera';
 import type { ScreenFeature } from './visibleFeatures';
 
 export const LABEL_FONT_SIZE = 11;

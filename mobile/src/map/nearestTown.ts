@@ -5,7 +5,7 @@ import {
   getDistanceM,
   getMetersPerDp,
   getWorldSizeDp,
-} from './camera';
+} from './mapCamera';
 import type { MapPack } from './mapPack';
 import { TILE_ZOOMS } from './packFormat';
 import { queryTiles } from './visibleFeatures';

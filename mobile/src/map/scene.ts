@@ -1,18 +1,18 @@
 import { line } from 'd3-shape';
 import {
+  createRoadLabels,
+  createTownLabels,
+  removeOverlappingLabels,
+  type MapLabel,
+} from './labels';
+import {
   createCamera,
   getCameraCenter,
   getMetersPerDp,
   getScaleStepM,
   getWorldSizeDp,
   type Viewport,
-} from './camera';
-import {
-  createRoadLabels,
-  createTownLabels,
-  removeOverlappingLabels,
-  type MapLabel,
-} from './labels';
+} from './mapCamera';
 import type { MapPack } from './mapPack';
 import { TILE_ZOOMS } from './packFormat';
 import { queryTiles, type ScreenFeature } from './visibleFeatures';

@@ -1,6 +1,6 @@
 import type { VectorTileFeature } from '@mapbox/vector-tile';
 import { tile as createTileLayout } from 'd3-tile';
-import { getWorldSizeDp, type Viewport } from './camera';
+import { getWorldSizeDp, type Viewport } from './mapCamera';
 import type { MapPack } from './mapPack';
 import type { TileSetName } from './packFormat';
 

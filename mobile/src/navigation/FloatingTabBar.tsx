@@ -2,8 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { Icon, Text, Touchable, type IconName } from '../components';
-import { COLUMN_STYLE } from '../components/layout/ScreenFrame';
+import { COLUMN_STYLE, Icon, Text, Touchable, type IconName } from '../components';
 import type { TabRoutes } from '../screens/routeTypes';
 import { LAYOUT } from '../theme';
 

@@ -12,10 +12,11 @@ import { AUTH_SCREENS } from '../screens/auth/routes';
 import type { StackRoutes } from '../screens/routeTypes';
 import { ToastHost } from '../screens/shared/ToastHost';
 import type { RootState } from '../store/rootReducer';
-import { selectIsSignedIn } from '../store/sessionSlice';
+import { selectIsSignedIn } from '../store/slices/sessionSlice';
 import { useTheme } from '../theme';
+import { getRouteSystemId } from './getRouteSystemId';
 import { SIGNED_IN_SCREENS } from './screenRegistry';
-import { getRouteSystemId, SystemScope } from './SystemScope';
+import { SystemScope } from './SystemScope';
 import { usePendingTarget } from './usePendingTarget';
 
 const Stack = createNativeStackNavigator();
@@ -23,7 +24,7 @@ const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const TOAST_HOST = <ToastHost />;
 
-/** A cold start opens the last system's Dashboard, so that disarming takes one tap. */
+/** Starts on the Dashboard of `lastSystemId`, from which disarming takes one tap. */
 function getColdStartState({ systems: { lastSystemId } }: RootState): InitialState | undefined {
   if (!lastSystemId) return undefined;
   return {

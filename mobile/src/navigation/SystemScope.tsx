@@ -2,16 +2,18 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenBannerContext } from '../components';
-import { useAppSelector, useRuntime, useSystemStatus, useToast } from '../hooks';
-import { SystemStatusContext } from '../hooks/useSystemStatus';
+import {
+  SystemStatusContext,
+  useAppSelector,
+  useRuntime,
+  useSystemStatus,
+  useToast,
+} from '../hooks';
 import { ActiveIncidentBanners } from '../screens/incident/ActiveIncidentBanners';
 import { ConnectionBanner } from '../screens/shared/ConnectionBanner';
 import { FirstLoadState } from '../screens/shared/FirstLoadState';
-import { selectStatus, systemRemoved } from '../store/systemsSlice';
-
-export function getRouteSystemId({ params }: { params?: object }): string | undefined {
-  return (params as { systemId?: string } | undefined)?.systemId;
-}
+import { selectStatus, systemRemoved } from '../store/slices/systemsSlice';
+import { getRouteSystemId } from './getRouteSystemId';
 
 function SystemBanners() {
   const { system } = useSystemStatus();

@@ -6,7 +6,7 @@ import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import type { ScreenProps, TabRoutes } from '../screens/routeTypes';
 import { SettingsScreen } from '../screens/systems/SettingsScreen';
-import { systemOpened } from '../store/systemsSlice';
+import { systemOpened } from '../store/slices/systemsSlice';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -4,11 +4,11 @@ import { useEffect } from 'react';
 import { useAppSelector, useRuntime } from '../hooks';
 import type { NotificationData } from '../platform/push/pushService';
 import type { StackRoutes } from '../screens/routeTypes';
-import { pendingTargetConsumed } from '../store/pendingTargetSlice';
-import { selectStatus } from '../store/systemsSlice';
-import { fetchStatus } from '../store/systemThunks';
-import { toastShown } from '../store/toastSlice';
-import { getRouteSystemId } from './SystemScope';
+import { pendingTargetConsumed } from '../store/slices/pendingTargetSlice';
+import { selectStatus } from '../store/slices/systemsSlice';
+import { toastShown } from '../store/slices/toastSlice';
+import { fetchSystemStatus } from '../store/systemThunks';
+import { getRouteSystemId } from './getRouteSystemId';
 
 /** After this time, the cached devices decide between the camera and the incident. */
 const STATUS_TIMEOUT_MS = 2500;
@@ -62,7 +62,9 @@ export function usePendingTarget(navigation: Navigation, isEnabled: boolean): bo
       } else {
         const result =
           target.type === 'alarm' || target.type === 'emergency'
-            ? await store.dispatch(fetchStatus(systemId, { signal, timeoutMs: STATUS_TIMEOUT_MS }))
+            ? await store.dispatch(
+                fetchSystemStatus(systemId, { signal, timeoutMs: STATUS_TIMEOUT_MS }),
+              )
             : undefined;
         // After a 401, the target waits for the next sign-in.
         if (signal.aborted || result?.error?.code === 'invalid_session') return;

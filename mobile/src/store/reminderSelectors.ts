@@ -1,7 +1,7 @@
 import { hasPermission, type Role, type System } from '@vakta/core';
 import { hasLocationPermission, type GeofenceRegion } from '../platform/location/locationService';
-import type { PhoneAccess } from './remindersSlice';
 import type { RootState } from './rootReducer';
+import type { PhoneAccess } from './slices/remindersSlice';
 
 /** The limit of iOS; Android's is higher. */
 export const MAX_REGION_COUNT = 20;

@@ -1,15 +1,15 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
-import { connectionSlice } from './connectionSlice';
-import { emergencySlice } from './emergencySlice';
-import { pendingTargetSlice } from './pendingTargetSlice';
-import { preferencesSlice } from './preferencesSlice';
-import { pushSlice } from './pushSlice';
-import { remindersSlice } from './remindersSlice';
-import { sessionSlice, signedOut } from './sessionSlice';
-import { setupSlice } from './setupSlice';
-import { systemsSlice } from './systemsSlice';
-import { toastSlice } from './toastSlice';
+import { connectionSlice } from './slices/connectionSlice';
+import { emergencySlice } from './slices/emergencySlice';
+import { pendingTargetSlice } from './slices/pendingTargetSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { pushSlice } from './slices/pushSlice';
+import { remindersSlice } from './slices/remindersSlice';
+import { sessionSlice, signedOut } from './slices/sessionSlice';
+import { setupSlice } from './slices/setupSlice';
+import { systemsSlice } from './slices/systemsSlice';
+import { toastSlice } from './slices/toastSlice';
 
 const combinedReducer = combineSlices(
   baseApi,

@@ -2,7 +2,7 @@ import type { SessionResponse, User } from '@vakta/core';
 import { baseApi } from '../api/baseApi';
 import { sendRequest } from '../api/sendRequest';
 import type { AppThunk } from './createAppStore';
-import { selectUser, signedIn, signedOut, userUpdated } from './sessionSlice';
+import { selectUser, signedIn, signedOut, userUpdated } from './slices/sessionSlice';
 
 /** Stores the token and switches navigation to the signed-in screens. */
 export function startSession({ token, user }: SessionResponse): AppThunk<Promise<void>> {

@@ -1,7 +1,7 @@
 import type { ListResponse, SystemStatus, SystemSummary } from '@vakta/core';
 import { REQUEST_TIMEOUT_MS, sendRequest, type ApiResult } from '../api/sendRequest';
 import type { AppThunk } from './createAppStore';
-import { statusReceived, systemListReceived, systemRemoved } from './systemsSlice';
+import { statusReceived, systemListReceived, systemRemoved } from './slices/systemsSlice';
 
 interface StatusRequestOptions {
   /** Makes the request a long poll. */
@@ -11,7 +11,7 @@ interface StatusRequestOptions {
 }
 
 /** Fetches and stores a system's status. A 404 removes the system. */
-export function fetchStatus(
+export function fetchSystemStatus(
   systemId: string,
   { afterVersion, signal, timeoutMs = REQUEST_TIMEOUT_MS }: StatusRequestOptions = {},
 ): AppThunk<Promise<ApiResult<SystemStatus>>> {

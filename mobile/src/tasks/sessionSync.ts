@@ -2,13 +2,17 @@ import { baseApi } from '../api/baseApi';
 import { sessionRejected } from '../api/sendRequest';
 import type { TokenStore } from '../api/tokenStore';
 import type { AppRuntime, StoreContext } from '../appRuntime';
-import { foregroundChanged, selectIsInForeground, selectIsOffline } from '../store/connectionSlice';
 import type { RootState } from '../store/rootReducer';
-import { selectIsSignedIn, signedIn } from '../store/sessionSlice';
 import { endSession, fetchUser } from '../store/sessionThunks';
 import { retrySignOut } from '../store/signOutThunks';
+import {
+  foregroundChanged,
+  selectIsInForeground,
+  selectIsOffline,
+} from '../store/slices/connectionSlice';
+import { selectIsSignedIn, signedIn } from '../store/slices/sessionSlice';
+import { toastShown } from '../store/slices/toastSlice';
 import { fetchSystems } from '../store/systemThunks';
-import { toastShown } from '../store/toastSlice';
 
 export function selectIsSessionActive(state: RootState): boolean {
   return selectIsSignedIn(state) && selectIsInForeground(state);

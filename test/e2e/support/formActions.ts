@@ -1,9 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { checkAccessibility, saveScreenshot } from './pageActions';
 
 /** A string `name` must match exactly. */
 export async function pressButton(scope: Page | Locator, name: string | RegExp) {
   await scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses the button whose name contains `text`. */
+export async function pressMatchingButton(scope: Page | Locator, text: string) {
+  await scope.getByRole('button', { name: text }).click();
 }
 
 export async function fillFields(page: Page, textByLabel: Record<string, string>) {
@@ -20,9 +24,4 @@ export async function confirmAction(page: Page, name: string) {
 
 export async function expectText(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-export async function inspectScreen(page: Page, screenshotName: string) {
-  await saveScreenshot(page, screenshotName);
-  await checkAccessibility(page);
 }

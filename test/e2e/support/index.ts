@@ -1,3 +1,6 @@
 export { expect } from '@playwright/test';
+export * from './emergencyButton';
 export { test } from './fixtures';
+export * from './formActions';
+export * from './notifications';
 export * from './pageActions';

@@ -42,3 +42,8 @@ export async function saveScreenshot(page: Page, name: string) {
   if (!directory) return;
   await page.screenshot({ path: `${directory}/${name}.png`, animations: 'disabled' });
 }
+
+export async function inspectScreen(page: Page, screenshotName: string) {
+  await saveScreenshot(page, screenshotName);
+  await checkAccessibility(page);
+}

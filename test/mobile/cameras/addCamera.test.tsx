@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, fillField, pressButton, renderApp, server } from '../support';
+import { COMMAND_ROUTE } from '../support/routes';
 
-const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
 const CODE_LABEL = 'Setup code for the camera';
 const PASSWORD = 'wifi-secret';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { toastShown } from '../../../mobile/src/store/toastSlice';
+import { toastShown } from '../../../mobile/src/store/slices/toastSlice';
 import { pressButton, renderApp, server } from '../support';
 
 const getModal = () => screen.UNSAFE_getByType(Modal);

@@ -3,8 +3,8 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { server, waitUntilSettled } from '../support';
+import { COMMAND_ROUTE } from '../support/routes';
 
-export const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
 export const getCommandRequests = () => server.getRequests(COMMAND_ROUTE);
 
 /** Emits the native recognizer's transition between each consecutive pair of `states`. */

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { VaktaError } from '@vakta/core';
 import { BackHandler, Linking } from 'react-native';
-import { positionSharingChanged } from '../../../mobile/src/store/emergencySlice';
+import { positionSharingChanged } from '../../../mobile/src/store/slices/emergencySlice';
 import { advanceTime, pressButton, renderApp, server } from '../support';
-import { COMMAND_ROUTE, completeHold, getCommandRequests } from './holdGesture';
+import { COMMAND_ROUTE } from '../support/routes';
+import { completeHold, getCommandRequests } from './holdGesture';
 
 const SENT_TEXT = /^Your emergency is sent/;
 const POSITION_ROUTE = 'PUT /systems/:systemId/incidents/:eventId/position';

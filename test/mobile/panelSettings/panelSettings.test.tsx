@@ -8,9 +8,9 @@ import {
   server,
   waitUntilSettled,
 } from '../support';
+import { UPDATE_SYSTEM_ROUTE } from '../support/routes';
 
 const SAVE_CONTACTS_ROUTE = 'PUT /systems/:systemId/contacts';
-const UPDATE_SYSTEM_ROUTE = 'PATCH /systems/:systemId';
 
 async function renderSettings({ contactCount = 1, role = 'admin', ...scenarioOptions } = {}) {
   const scenario = server.createScenario(scenarioOptions);

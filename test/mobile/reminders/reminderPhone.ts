@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { SITE_FIXTURES } from '../../../dev/server/scenarios/sites';
-import { reminderUpdated } from '../../../mobile/src/store/remindersSlice';
+import { reminderUpdated } from '../../../mobile/src/store/slices/remindersSlice';
 import { startRuntime, waitUntilSettled } from '../support';
 
 export const HOME = { lat: SITE_FIXTURES.home.homeLat, lng: SITE_FIXTURES.home.homeLng };

@@ -1,11 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { pressButton, renderApp, server } from '../support';
+import { UPDATE_SYSTEM_ROUTE } from '../support/routes';
 import { AWAY, grantAccess, reopenApp } from './reminderPhone';
 
-const UPDATE_ROUTE = 'PATCH /systems/:systemId';
-
 function openReminders(options = {}, scenario = server.createScenario()) {
-  server.addRoute(UPDATE_ROUTE, ({ body }) =>
+  server.addRoute(UPDATE_SYSTEM_ROUTE, ({ body }) =>
     scenario.updateSystem(({ fields }) => Object.assign(fields, body)),
   );
   return renderApp({ scenario, route: 'Reminders', ...options });
@@ -61,13 +60,13 @@ test('uploads the current position and radius only on Save, and keeps them after
   app.sendMessage({ type: 'move_phone', ...AWAY });
   await pressButton('Use my current location');
   fireEvent(screen.getByLabelText('Radius'), 'valueChange', 8);
-  expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
+  expect(server.getRequests(UPDATE_SYSTEM_ROUTE)).toEqual([]);
 
-  const restoreRoute = server.dropRequests(UPDATE_ROUTE);
+  const restoreRoute = server.dropRequests(UPDATE_SYSTEM_ROUTE);
   await pressButton('Save');
   restoreRoute();
   await pressButton('Save');
-  expect(server.getRequests(UPDATE_ROUTE).at(-1).body).toEqual({
+  expect(server.getRequests(UPDATE_SYSTEM_ROUTE).at(-1).body).toEqual({
     homeLat: AWAY.lat,
     homeLng: AWAY.lng,
     homeRadiusM: 500,

@@ -1,4 +1,5 @@
 import { advanceTime, server } from '../support';
+import { STATUS_ROUTE } from '../support/routes';
 import {
   AWAY,
   getPositionNorth,
@@ -9,8 +10,6 @@ import {
   startPhone,
   startPhoneWithReminders,
 } from './reminderPhone';
-
-const STATUS_ROUTE = 'GET /systems/:systemId/status';
 
 const getActions = (phone) => phone.getReminders().map(({ data }) => data.action);
 const relaunchInBackground = (phone) =>

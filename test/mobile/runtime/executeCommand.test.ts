@@ -1,8 +1,8 @@
-import { selectStatus } from '../../../mobile/src/store/systemsSlice';
-import { executeCommand } from '../../../mobile/src/tasks/executeCommand';
+import { selectStatus } from '../../../mobile/src/store/slices/systemsSlice';
+import { executeCommand } from '../../../mobile/src/tasks/commands/executeCommand';
 import { advanceTime, server, startRuntime, waitUntilSettled } from '../support';
+import { COMMAND_ROUTE } from '../support/routes';
 
-const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
 const ARM_HOME = { action: 'arm', payload: { mode: 'home' } };
 const DISARM = { action: 'disarm', payload: {} };
 

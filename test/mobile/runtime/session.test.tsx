@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { endSession, startSession } from '../../../mobile/src/store/sessionThunks';
 import { STORED_STATE_KEY, STORED_TOKEN_KEY } from '../../support/storedSession';
 import {
@@ -84,7 +85,7 @@ test('signs in although a leftover token is unreadable', async () => {
     },
   });
   await fillField('Email', members.owner.user.email);
-  await fillField('Password', 'vakta-test');
+  await fillField('Password', TEST_PASSWORD);
   await pressButton('Sign in');
   expect(await screen.findByText(name)).toBeOnTheScreen();
 });

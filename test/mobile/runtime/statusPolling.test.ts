@@ -1,9 +1,9 @@
-import { selectPollState } from '../../../mobile/src/store/connectionSlice';
-import { selectStatus } from '../../../mobile/src/store/systemsSlice';
-import { fetchStatus } from '../../../mobile/src/store/systemThunks';
+import { selectPollState } from '../../../mobile/src/store/slices/connectionSlice';
+import { selectStatus } from '../../../mobile/src/store/slices/systemsSlice';
+import { fetchSystemStatus } from '../../../mobile/src/store/systemThunks';
 import { advanceTime, server, startRuntime, waitUntilSettled } from '../support';
+import { STATUS_ROUTE } from '../support/routes';
 
-const STATUS_ROUTE = 'GET /systems/:systemId/status';
 const countRequests = () => server.getRequests(STATUS_ROUTE).length;
 
 async function startPolling() {
@@ -126,7 +126,7 @@ test('ignores a response that a newer one has overtaken', async () => {
     await new Promise((resolve) => setTimeout(resolve, 1000));
     return JSON.parse(body);
   });
-  const lateResult = store.dispatch(fetchStatus(scenario.systemId));
+  const lateResult = store.dispatch(fetchSystemStatus(scenario.systemId));
   await waitUntilSettled();
   scenario.panel.emitEvent({ zone: scenario.devices.smokeDetector.zone, code: 'smoke' });
   await advanceTime(1.5);
@@ -148,7 +148,9 @@ test('resolves an aborted request without AbortSignal.abort, which React Native 
   const { scenario, store } = await startPolling();
   const abortSpy = jest.spyOn(AbortSignal, 'abort');
   const controller = new AbortController();
-  const result = store.dispatch(fetchStatus(scenario.systemId, { signal: controller.signal }));
+  const result = store.dispatch(
+    fetchSystemStatus(scenario.systemId, { signal: controller.signal }),
+  );
   controller.abort();
   expect(await result).toEqual({ error: { code: 'network_error' } });
   expect(abortSpy).not.toHaveBeenCalled();

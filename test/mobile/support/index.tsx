@@ -23,8 +23,8 @@ afterEach(() => {
   jest.clearAllTimers();
 });
 
-export async function advanceTime(seconds) {
-  await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+export async function advanceTime(durationSec) {
+  await act(() => jest.advanceTimersByTimeAsync(durationSec * 1000));
 }
 
 /** Lets requests, and the renders and requests that they cause, finish. Takes 60 ms of fake time. */

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { advanceTime, pressButton, renderApp, server } from '../support';
-
-const STATUS_ROUTE = 'GET /systems/:systemId/status';
-const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
+import { COMMAND_ROUTE, STATUS_ROUTE } from '../support/routes';
 
 const getArmControl = () => screen.getByRole('radio', { name: 'Away arm' });
 const expectArmState = (text) => expect(screen.getByTestId('arm-state')).toHaveTextContent(text);

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { notificationTapped } from '../../../mobile/src/store/pendingTargetSlice';
-import { COMMAND_ROUTE, completeHold } from '../emergency/holdGesture';
+import { TEST_PASSWORD } from '../../../dev/testLogins';
+import { notificationTapped } from '../../../mobile/src/store/slices/pendingTargetSlice';
+import { completeHold } from '../emergency/holdGesture';
 import {
   advanceTime,
   fillField,
@@ -9,6 +10,7 @@ import {
   server,
   waitUntilSettled,
 } from '../support';
+import { COMMAND_ROUTE } from '../support/routes';
 
 async function tapNotification({ runtime }, data) {
   await act(async () => runtime.store.dispatch(notificationTapped(data)));
@@ -24,7 +26,7 @@ function raiseAlarm({ panel, devices: { smokeDetector }, systemId }) {
 
 async function signIn({ user }) {
   await fillField('Email', user.email);
-  await fillField('Password', 'vakta-test');
+  await fillField('Password', TEST_PASSWORD);
   await pressButton('Sign in');
 }
 
@@ -71,10 +73,10 @@ test('returns to the Dashboard for each entry warning', async () => {
 
 test('switches to the system of the notification', async () => {
   const home = server.createScenario();
-  const shop = server.createScenario({ name: 'Corner shop' });
-  shop.members.arm.membership.user = home.members.owner.membership.user;
+  const otherScenario = server.createScenario({ name: 'Corner shop' });
+  otherScenario.members.arm.membership.user = home.members.owner.membership.user;
   const app = await renderApp({ scenario: home });
-  await tapNotification(app, { type: 'entry_delay', systemId: shop.systemId });
+  await tapNotification(app, { type: 'entry_delay', systemId: otherScenario.systemId });
   expect(screen.getByTestId('dashboard-screen')).toHaveTextContent(/Corner shop/);
 });
 

@@ -3,7 +3,7 @@ import { TONES, type ColorName, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const DEFAULT_SIZE = 38;
+const DEFAULT_SIZE_DP = 38;
 const BADGE_TONES = {
   ...TONES,
   onAlarm: { foreground: 'onAlarm', background: 'onAlarmTint' },
@@ -18,16 +18,13 @@ const Square = styled.View<{ $size: number; $background: ColorName }>`
   justify-content: center;
 `;
 
-interface BadgeProps {
+interface IconBadgeProps {
+  icon: IconName;
   tone?: Tone | 'onAlarm';
   size?: number;
 }
 
-export function IconBadge({
-  icon,
-  tone = 'primary',
-  size = DEFAULT_SIZE,
-}: BadgeProps & { icon: IconName }) {
+export function IconBadge({ icon, tone = 'primary', size = DEFAULT_SIZE_DP }: IconBadgeProps) {
   const { foreground, background } = BADGE_TONES[tone];
   return (
     <Square $size={size} $background={background}>
@@ -37,16 +34,12 @@ export function IconBadge({
 }
 
 /** Shows the first character of `name`. */
-export function Avatar({
-  name,
-  tone = 'primary',
-  size = DEFAULT_SIZE,
-}: BadgeProps & { name: string }) {
-  const { foreground, background } = BADGE_TONES[tone];
+export function Avatar({ name }: { name: string }) {
+  const { foreground, background } = TONES.primary;
   const [initial = ''] = name.trim();
   return (
-    <Square $size={size} $background={background} aria-hidden>
-      <Text variant={size > 48 ? 'title' : 'button'} color={foreground} allowFontScaling={false}>
+    <Square $size={DEFAULT_SIZE_DP} $background={background} aria-hidden>
+      <Text variant="button" color={foreground} allowFontScaling={false}>
         {initial.toUpperCase()}
       </Text>
     </Square>

@@ -4,7 +4,7 @@ import { Inline } from '../layout/Stack';
 import { useIsLargeText } from '../layout/useIsLargeText';
 import { Text } from './Text';
 
-const TEXT_INSET = 4;
+const TEXT_INSET_DP = 4;
 
 interface SectionLabelProps {
   title: string;
@@ -21,7 +21,7 @@ export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLa
       justify="space-between"
       gap={0}
       isWrapping
-      style={{ columnGap: 12, paddingHorizontal: TEXT_INSET, marginTop: 4, marginBottom: -4 }}
+      style={{ columnGap: 12, paddingHorizontal: TEXT_INSET_DP, marginTop: 4, marginBottom: -4 }}
     >
       <Text variant="label" role="heading" aria-level={2}>
         {title}
@@ -51,7 +51,7 @@ export function SectionLabel({ title, detail, actionLabel, onAction }: SectionLa
 /** Explains the section above it. */
 export function SectionNote({ text }: { text: string }) {
   return (
-    <Text variant="secondary" style={{ paddingHorizontal: TEXT_INSET, marginTop: -4 }}>
+    <Text variant="secondary" style={{ paddingHorizontal: TEXT_INSET_DP, marginTop: -4 }}>
       {text}
     </Text>
   );

@@ -24,7 +24,7 @@ const VARIANTS = {
   text: { foreground: 'primary' },
 } satisfies Record<string, ButtonColors>;
 
-const Face = styled.View<{ $colors: ButtonColors; $isCompact?: boolean }>`
+const Surface = styled.View<{ $colors: ButtonColors; $isCompact?: boolean }>`
   flex-grow: 1;
   flex-direction: row;
   align-items: center;
@@ -46,10 +46,8 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isPending?: boolean;
   isDisabled?: boolean;
-  /** Uses a smaller label and face in the same touch target, for buttons inside rows. */
+  /** Uses a smaller label and surface in the same touch target, for buttons inside rows. */
   isCompact?: boolean;
-  accessibilityLabel?: string;
-  testID?: string;
 }
 
 export function Button({
@@ -60,8 +58,6 @@ export function Button({
   isPending,
   isDisabled,
   isCompact,
-  accessibilityLabel,
-  testID,
 }: ButtonProps) {
   const { foreground } = VARIANTS[variant];
   const visibleIcon = useIsLargeText() ? undefined : icon;
@@ -70,11 +66,10 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isPending}
       aria-busy={isPending}
-      aria-label={accessibilityLabel ?? label}
-      testID={testID}
+      aria-label={label}
       style={{ maxWidth: '100%' }}
     >
-      <Face $colors={VARIANTS[variant]} $isCompact={isCompact}>
+      <Surface $colors={VARIANTS[variant]} $isCompact={isCompact}>
         {/* The hidden label keeps the button's size, so that its neighbours do not move. */}
         <Inline gap={8} style={{ flexShrink: 1, opacity: isPending ? 0 : 1 }}>
           {visibleIcon && <Icon name={visibleIcon} size={isCompact ? 16 : 18} color={foreground} />}
@@ -91,7 +86,7 @@ export function Button({
             <Spinner color={foreground} />
           </Stack>
         )}
-      </Face>
+      </Surface>
     </Touchable>
   );
 }

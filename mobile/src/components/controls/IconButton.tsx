@@ -1,7 +1,6 @@
 import styled from 'styled-components/native';
 import { LAYOUT, type ColorName } from '../../theme';
 import { Icon, type IconName } from '../content/Icon';
-import { Spinner } from '../feedback/Spinner';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -25,7 +24,6 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  isPending?: boolean;
   isDisabled?: boolean;
 }
 
@@ -34,24 +32,18 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  isPending,
   isDisabled,
 }: IconButtonProps) {
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
       onPress={onPress}
-      disabled={isDisabled || isPending}
-      aria-busy={isPending}
+      disabled={isDisabled}
       aria-label={label}
       style={{ width: LAYOUT.minTargetSize }}
     >
       <Circle $background={background}>
-        {isPending ? (
-          <Spinner color={foreground} />
-        ) : (
-          <Icon name={icon} size={22} color={foreground} />
-        )}
+        <Icon name={icon} size={22} color={foreground} />
       </Circle>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { Spinner } from '../feedback/Spinner';
 import { Inline } from '../layout/Stack';
 import { Touchable } from './Touchable';
 
-const THUMB_OFFSET = 18;
+const THUMB_OFFSET_DP = 18;
 
 const Track = styled.View<{ $isOn: boolean }>`
   width: 46px;
@@ -23,10 +23,7 @@ const Thumb = styled.View`
   background-color: ${({ theme }) => theme.colors.onPrimary};
 `;
 
-export interface SwitchRowProps extends Pick<
-  RowProps,
-  'title' | 'icon' | 'tone' | 'isDisabled' | 'accessibilityLabel'
-> {
+export interface SwitchRowProps extends Pick<RowProps, 'title' | 'icon' | 'tone' | 'isDisabled'> {
   subtitle?: string;
   value: boolean;
   onChange: (value: boolean) => void;
@@ -34,23 +31,16 @@ export interface SwitchRowProps extends Pick<
 }
 
 /** A row that is one switch: a tap anywhere on it toggles `value`. */
-export function SwitchRow({
-  value,
-  onChange,
-  isPending,
-  isDisabled,
-  accessibilityLabel,
-  ...rowProps
-}: SwitchRowProps) {
+export function SwitchRow({ value, onChange, isPending, isDisabled, ...rowProps }: SwitchRowProps) {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 140 }) }],
+    transform: [{ translateX: withTiming(value ? THUMB_OFFSET_DP : 0, { duration: 140 }) }],
   }));
   return (
     <Touchable
       role="switch"
       aria-checked={value}
       aria-busy={isPending}
-      aria-label={accessibilityLabel ?? rowProps.title}
+      aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
       disabled={isDisabled || isPending}
       onPress={() => onChange(!value)}

@@ -10,7 +10,7 @@ import { IconButton } from '../controls/IconButton';
 import { Inline, Stack } from '../layout/Stack';
 import { Overlay } from './overlays';
 
-const Panel = styled.View<{ $bottomInset: number }>`
+const Surface = styled.View<{ $bottomInset: number }>`
   flex-shrink: 1;
   align-self: center;
   width: 100%;
@@ -42,7 +42,7 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + 28 }]}
       >
-        <Panel $bottomInset={insets.bottom}>
+        <Surface $bottomInset={insets.bottom}>
           <Inline
             justify="space-between"
             style={{ paddingLeft: 20, paddingRight: 8, paddingTop: 12 }}
@@ -67,9 +67,9 @@ export function Sheet({ isVisible, title, message, onClose, footer, children }: 
               <FontScaleLimit>{footer}</FontScaleLimit>
             </Stack>
           )}
-        </Panel>
+        </Surface>
       </KeyboardAvoidingView>
-      {/* Last in order, so that the initial focus goes to the panel. */}
+      {/* Last in order, so that the initial focus goes to the sheet. */}
       <Pressable
         onPress={() => onClose()}
         aria-hidden

@@ -72,19 +72,18 @@ export function EmptyState({
 }
 
 interface ErrorStateProps {
-  title?: string;
   message: string;
   onRetry?: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+export function ErrorState({ message, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   useAnnouncement(message);
   return (
     <EmptyState
       icon="alert-circle"
       tone="error"
-      title={title ?? t('components.loadFailed')}
+      title={t('components.loadFailed')}
       message={message}
       actionLabel={t('components.retry')}
       onAction={onRetry}

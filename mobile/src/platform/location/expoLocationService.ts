@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
+import { applyTimeout } from '../applyTimeout';
 import type { GeofenceState, LocationAccess, LocationService } from './locationService';
 
 const GEOFENCE_TASK_NAME = 'vakta-geofence';
@@ -37,18 +38,11 @@ export const expoLocationService: LocationService = {
   },
 
   async getCurrentPosition() {
-    const { coords } = await new Promise<Location.LocationObject>((resolve, reject) => {
-      const timer = setTimeout(
-        () => reject(new Error(`no position within ${POSITION_TIMEOUT_MS} ms`)),
-        POSITION_TIMEOUT_MS,
-      );
-      Location.getCurrentPositionAsync({
-        accuracy: Location.Accuracy.High,
-        mayShowUserSettingsDialog: false,
-      })
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timer));
+    const request = Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
     });
+    const { coords } = await applyTimeout(request, POSITION_TIMEOUT_MS, 'position');
     return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
   },
 

@@ -3,7 +3,7 @@ export interface Coordinates {
   lng: number;
 }
 
-export interface Position extends Coordinates {
+interface Position extends Coordinates {
   accuracyM: number | null;
 }
 

@@ -2,6 +2,7 @@ import { ALARM_SOUND_FILE_NAME, type PushChannel, type PushTokenRequest } from '
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
+import { applyTimeout } from '../applyTimeout';
 import type { NotificationData, NotificationPermission, PushService } from './pushService';
 
 const CRITICAL_ALERTS_ENTITLEMENT = 'com.apple.developer.usernotifications.critical-alerts';
@@ -93,16 +94,10 @@ export function createExpoPushService(): PushService {
       }
     },
 
-    getToken: () =>
-      new Promise((resolve, reject) => {
-        const timer = setTimeout(
-          () => reject(new Error(`no device push token within ${TOKEN_TIMEOUT_MS} ms`)),
-          TOKEN_TIMEOUT_MS,
-        );
-        Notifications.getDevicePushTokenAsync()
-          .then((token) => resolve(toTokenRequest(token)), reject)
-          .finally(() => clearTimeout(timer));
-      }),
+    async getToken() {
+      const request = Notifications.getDevicePushTokenAsync();
+      return toTokenRequest(await applyTimeout(request, TOKEN_TIMEOUT_MS, 'device push token'));
+    },
 
     addTokenListener(listener) {
       // Every token request also emits this event, with an unchanged token.

@@ -3,7 +3,7 @@ import type { PushChannel, PushData, PushTokenRequest } from '@vakta/core';
 /** `denied` can be changed only in the phone's settings. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export interface ReminderData {
+interface ReminderData {
   type: 'reminder';
   systemId: string;
   action: 'arm' | 'disarm';
@@ -11,7 +11,7 @@ export interface ReminderData {
 
 export type NotificationData = PushData | ReminderData;
 
-export interface LocalNotification {
+interface LocalNotification {
   /** Replaces a presented notification with the same id. */
   id: string;
   title: string;
@@ -21,7 +21,7 @@ export interface LocalNotification {
   data: ReminderData;
 }
 
-export type RemoveListener = () => void;
+type RemoveListener = () => void;
 
 export interface PushService {
   /** Never prompts. */

@@ -2,7 +2,7 @@ import { LANGUAGES, type Language } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { OptionChips } from '../../components';
 import { useAppDispatch, useLanguage } from '../../hooks';
-import { languageSelected } from '../../store/preferencesSlice';
+import { languageSelected } from '../../store/slices/preferencesSlice';
 
 /** Switches the app's language, then calls `onChange`. */
 export function LanguageChips({ onChange }: { onChange: (language: Language) => void }) {

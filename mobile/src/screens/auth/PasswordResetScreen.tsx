@@ -1,6 +1,9 @@
 import { passwordResetConfirmSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import {
+  useConfirmPasswordResetMutation,
+  useRequestPasswordResetMutation,
+} from '../../api/accountsApi';
 import { Screen } from '../../components';
 import type { ScreenProps } from '../routeTypes';
 import { CodeFlow } from './codes/CodeFlow';
@@ -9,8 +12,8 @@ import { useCompleteSignIn } from './useCompleteSignIn';
 export function PasswordResetScreen({ navigation, route }: ScreenProps<'PasswordReset'>) {
   const { t } = useTranslation();
   const completeSignIn = useCompleteSignIn(route.params.selectedLanguage);
-  const [requestReset] = accountsApi.useRequestPasswordResetMutation();
-  const [confirmReset] = accountsApi.useConfirmPasswordResetMutation();
+  const [requestReset] = useRequestPasswordResetMutation();
+  const [confirmReset] = useConfirmPasswordResetMutation();
   return (
     <Screen
       title={t('auth.reset.title')}

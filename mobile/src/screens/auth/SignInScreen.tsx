@@ -1,7 +1,7 @@
 import { signInSchema, type Language } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import { useSignInMutation } from '../../api/accountsApi';
 import { Button, FormPasswordField, Logo, Screen, Stack, Text } from '../../components';
 import { useSchemaForm } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
@@ -14,7 +14,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const [selectedLanguage, setSelectedLanguage] = useState<Language>();
   const completeSignIn = useCompleteSignIn(selectedLanguage);
-  const [signIn] = accountsApi.useSignInMutation();
+  const [signIn] = useSignInMutation();
   const { control, form, ...submission } = useSchemaForm(signInSchema, {
     defaultValues: { email: '', password: '' },
     onSubmit: (values) => signIn(values).unwrap().then(completeSignIn),

@@ -1,6 +1,6 @@
 import { signUpSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import { useSignUpMutation } from '../../api/accountsApi';
 import { Screen } from '../../components';
 import { useAppDispatch, useLanguage, useSchemaForm } from '../../hooks';
 import { startSession } from '../../store/sessionThunks';
@@ -12,7 +12,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const language = useLanguage();
-  const [signUp] = accountsApi.useSignUpMutation();
+  const [signUp] = useSignUpMutation();
   const { control, form, ...submission } = useSchemaForm(signUpSchema, {
     defaultValues: { name: '', email: '', password: '' },
     onSubmit: async (values) =>

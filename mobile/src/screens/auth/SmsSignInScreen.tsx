@@ -1,6 +1,6 @@
 import { smsVerifySchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import { useRequestSmsCodeMutation, useVerifySmsCodeMutation } from '../../api/accountsApi';
 import { Screen } from '../../components';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
@@ -11,8 +11,8 @@ export function SmsSignInScreen({ navigation, route }: ScreenProps<'SmsSignIn'>)
   const { t } = useTranslation();
   const language = useLanguage();
   const completeSignIn = useCompleteSignIn(route.params.selectedLanguage);
-  const [requestSmsCode] = accountsApi.useRequestSmsCodeMutation();
-  const [verifySmsCode] = accountsApi.useVerifySmsCodeMutation();
+  const [requestSmsCode] = useRequestSmsCodeMutation();
+  const [verifySmsCode] = useVerifySmsCodeMutation();
   return (
     <Screen
       title={t('auth.sms.title')}

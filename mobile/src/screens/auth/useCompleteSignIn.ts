@@ -1,13 +1,13 @@
 import type { Language, SessionResponse } from '@vakta/core';
-import { accountsApi } from '../../api/accountsApi';
+import { useUpdateUserMutation } from '../../api/accountsApi';
 import { useAppDispatch } from '../../hooks';
-import { userUpdated } from '../../store/sessionSlice';
 import { startSession } from '../../store/sessionThunks';
+import { userUpdated } from '../../store/slices/sessionSlice';
 
 /** Starts a session. A language that was selected before sign-in replaces the account's. */
 export function useCompleteSignIn(selectedLanguage: Language | undefined) {
   const dispatch = useAppDispatch();
-  const [updateUser] = accountsApi.useUpdateUserMutation();
+  const [updateUser] = useUpdateUserMutation();
   return async (session: SessionResponse): Promise<void> => {
     await dispatch(startSession(session));
     if (!selectedLanguage || selectedLanguage === session.user.language) return;

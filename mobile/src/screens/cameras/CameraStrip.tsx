@@ -6,7 +6,7 @@ import { useSystemStatus } from '../../hooks';
 import { CameraPreview } from './CameraPreview';
 
 /** Leaves the next card partly visible on a 320 dp screen. */
-const CARD_WIDTH = 240;
+const CARD_WIDTH_DP = 240;
 
 export function CameraStrip() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function CameraStrip() {
       ) : (
         <HorizontalScroll>
           {cameras.map(({ id }) => (
-            <View key={id} style={{ width: CARD_WIDTH }}>
+            <View key={id} style={{ width: CARD_WIDTH_DP }}>
               <CameraPreview deviceId={id} />
             </View>
           ))}

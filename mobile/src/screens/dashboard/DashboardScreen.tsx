@@ -8,15 +8,15 @@ import { AttentionSummary } from '../health/AttentionSummary';
 import { HealthTiles } from '../health/HealthTiles';
 import { IncidentHeader } from '../incident/IncidentHeader';
 import { SetupChecklist } from '../panelSettings/SetupChecklist';
-import { PushNotice } from '../push/PushSettings';
+import { PushNotice } from '../push/PushNotice';
 import type { TabScreenProps } from '../routeTypes';
 import { NextScheduleCard } from '../schedules/NextScheduleCard';
 import { ArmControl } from './ArmControl';
 import { DashboardHeader } from './DashboardHeader';
-import { EndedIncidents } from './EndedIncidents';
 import { RecentEvents } from './RecentEvents';
+import { UnacknowledgedIncidents } from './UnacknowledgedIncidents';
 
-const MIN_HEIGHT_FOR_TILES = 700;
+const MIN_TILES_FIRST_HEIGHT_DP = 700;
 
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const { system, activeIncidents } = useSystemStatus();
@@ -24,7 +24,8 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
   const canManageSettings = usePermission('manageSettings');
   const { height, fontScale } = useWindowDimensions();
   // Where height is scarce, the tiles move below the emergency button to keep it in view.
-  const areTilesFirst = activeIncidents.length === 0 && height / fontScale >= MIN_HEIGHT_FOR_TILES;
+  const areTilesFirst =
+    activeIncidents.length === 0 && height / fontScale >= MIN_TILES_FIRST_HEIGHT_DP;
   const systemId = system.id;
   const openIncident = (incidentId: string) =>
     navigation.navigate('Incident', { systemId, incidentId });
@@ -51,7 +52,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
       {canSendEmergency && (
         <EmergencyButton onTrigger={() => navigation.navigate('Emergency', { systemId })} />
       )}
-      <EndedIncidents onOpenIncident={openIncident} />
+      <UnacknowledgedIncidents onOpenIncident={openIncident} />
       {!areTilesFirst && <HealthTiles />}
       <AttentionSummary />
       {canManageSettings ? <SetupChecklist /> : <PushNotice />}

@@ -1,4 +1,4 @@
-import type { SystemEvent } from '@vakta/core';
+import { isIncidentEvent } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { EventRow, Row, RowGroup, SectionLabel } from '../../components';
 import { useFormatters, useServerNow, useSystemStatus } from '../../hooks';
@@ -7,8 +7,6 @@ interface RecentEventsProps {
   onOpenHistory: () => void;
   onOpenIncident: (incidentId: string) => void;
 }
-
-const isIncidentEvent = ({ type }: SystemEvent) => type === 'alarm' || type === 'emergency';
 
 export function RecentEvents({ onOpenHistory, onOpenIncident }: RecentEventsProps) {
   const { t } = useTranslation();

@@ -1,4 +1,10 @@
-import { findArmWarnings, type ArmedMode, type ArmMode, type CommandRequest } from '@vakta/core';
+import {
+  findArmWarnings,
+  getTargetMode,
+  type ArmedMode,
+  type ArmMode,
+  type CommandRequest,
+} from '@vakta/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand, useSystemStatus, useToast } from '../../hooks';
@@ -11,13 +17,6 @@ export interface ArmRefusal {
   deviceIds: string[];
   /** A bypass was refused, because a fault appeared after the previous list was shown. */
   hasNewFaults: boolean;
-}
-
-function getTargetMode(request: CommandRequest | null): ArmMode | null {
-  if (!request) return null;
-  return request.action === 'arm' || request.action === 'bypass'
-    ? request.payload.mode
-    : 'disarmed';
 }
 
 export function useArming() {
@@ -75,7 +74,7 @@ export function useArming() {
   }
 
   return {
-    pendingMode: getTargetMode(pendingRequest),
+    pendingMode: pendingRequest && getTargetMode(pendingRequest),
     refusal,
     selectMode,
     armSystem,

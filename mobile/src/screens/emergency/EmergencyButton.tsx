@@ -6,9 +6,9 @@ import styled from 'styled-components/native';
 import { ConfirmationSheet, ProgressRing, Stack, Text, useAnnouncement } from '../../components';
 import { useHoldGesture } from './useHoldGesture';
 
-const BUTTON_SIZE = 120;
-const RING_SIZE = 146;
-const HALO_SIZE = 172;
+const BUTTON_SIZE_DP = 120;
+const RING_SIZE_DP = 146;
+const HALO_SIZE_DP = 172;
 
 const Disc = styled.View<{ $size: number; $opacity: number }>`
   position: absolute;
@@ -30,11 +30,11 @@ function isPointerPress({ nativeEvent }: GestureResponderEvent): boolean {
 
 interface EmergencyButtonProps {
   onTrigger: () => void;
-  wording?: 'live' | 'practice';
+  variant?: 'live' | 'practice';
 }
 
 /** Triggers after a full hold, or after a confirmation for a screen reader or keyboard. */
-export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButtonProps) {
+export function EmergencyButton({ onTrigger, variant = 'live' }: EmergencyButtonProps) {
   const { t } = useTranslation();
   const { gesture, phase, remainingSec, progress } = useHoldGesture(onTrigger);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -47,7 +47,7 @@ export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButton
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Pressable
           role="button"
-          aria-label={t(`emergency.${wording}.buttonLabel`)}
+          aria-label={t(`emergency.${variant}.buttonLabel`)}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={() => setIsConfirming(true)}
           // VoiceOver does not send `activate`; without this handler it simulates a short touch.
@@ -55,13 +55,13 @@ export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButton
           onPress={(event) => setIsConfirming(!isPointerPress(event))}
           style={styles.target}
         >
-          <Disc $size={HALO_SIZE} $opacity={0.08} />
-          <Disc $size={RING_SIZE + 4} $opacity={0.13} />
-          <Disc $size={BUTTON_SIZE + 14} $opacity={0.12} />
+          <Disc $size={HALO_SIZE_DP} $opacity={0.08} />
+          <Disc $size={RING_SIZE_DP + 4} $opacity={0.13} />
+          <Disc $size={BUTTON_SIZE_DP + 14} $opacity={0.12} />
           <View style={styles.ring}>
-            <ProgressRing progress={progress} size={RING_SIZE} strokeWidth={8} color="error" />
+            <ProgressRing progress={progress} size={RING_SIZE_DP} strokeWidth={8} color="error" />
           </View>
-          <Disc $size={isHolding ? BUTTON_SIZE - 4 : BUTTON_SIZE} $opacity={1}>
+          <Disc $size={isHolding ? BUTTON_SIZE_DP - 4 : BUTTON_SIZE_DP} $opacity={1}>
             <Text variant="numeral" color="onAlarm">
               {isHolding ? remainingSec : 'SOS'}
             </Text>
@@ -78,9 +78,9 @@ export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButton
       )}
       <ConfirmationSheet
         isVisible={isConfirming}
-        title={t(`emergency.${wording}.confirmTitle`)}
-        message={t(`emergency.${wording}.confirmMessage`)}
-        confirmLabel={t(`emergency.${wording}.confirm`)}
+        title={t(`emergency.${variant}.confirmTitle`)}
+        message={t(`emergency.${variant}.confirmMessage`)}
+        confirmLabel={t(`emergency.${variant}.confirm`)}
         isDestructive
         onConfirm={() => {
           setIsConfirming(false);
@@ -94,9 +94,9 @@ export function EmergencyButton({ onTrigger, wording = 'live' }: EmergencyButton
 
 const styles = StyleSheet.create({
   target: {
-    width: HALO_SIZE,
-    height: HALO_SIZE,
-    borderRadius: HALO_SIZE / 2,
+    width: HALO_SIZE_DP,
+    height: HALO_SIZE_DP,
+    borderRadius: HALO_SIZE_DP / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -11,8 +11,8 @@ import {
   useAnnouncement,
 } from '../../components';
 import { useFormatters, useRuntime } from '../../hooks';
-import { selectIsPositionShared } from '../../store/emergencySlice';
-import { toastDismissed } from '../../store/toastSlice';
+import { selectIsPositionShared } from '../../store/slices/emergencySlice';
+import { toastDismissed } from '../../store/slices/toastSlice';
 import { sharePosition } from '../../tasks/emergency/sharePosition';
 import type { ScreenProps } from '../routeTypes';
 import { EmergencyCallButton } from './EmergencyCallButton';

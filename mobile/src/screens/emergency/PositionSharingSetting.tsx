@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup, SwitchRow } from '../../components';
 import { useAppDispatch, useAppSelector, useServices } from '../../hooks';
 import { hasLocationPermission } from '../../platform/location/locationService';
-import { selectIsInForeground } from '../../store/connectionSlice';
-import { positionSharingChanged, selectIsPositionShared } from '../../store/emergencySlice';
+import { selectIsInForeground } from '../../store/slices/connectionSlice';
+import { positionSharingChanged, selectIsPositionShared } from '../../store/slices/emergencySlice';
 import { usePositionPermission } from './usePositionPermission';
 
 /** The consent to attach the position to every emergency. Shown as off without the permission. */

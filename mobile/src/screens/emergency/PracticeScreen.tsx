@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSendTestAlarmMutation } from '../../api/incidentApi';
+import { useSendTestAlarmMutation } from '../../api/incidentsApi';
 import {
   Banner,
   Button,
@@ -13,7 +13,7 @@ import {
   useAnnouncement,
 } from '../../components';
 import { useFormatters, usePermission } from '../../hooks';
-import { PushNotice } from '../push/PushSettings';
+import { PushNotice } from '../push/PushNotice';
 import type { ScreenProps } from '../routeTypes';
 import { EmergencyButton } from './EmergencyButton';
 import { PositionSharingSetting } from './PositionSharingSetting';
@@ -27,7 +27,7 @@ function HoldPractice() {
       <Stack align="center">
         <Pill tone="primary" icon="shield" label={t('emergency.practice.badge')} />
       </Stack>
-      <EmergencyButton wording="practice" onTrigger={() => setIsCompleted(true)} />
+      <EmergencyButton variant="practice" onTrigger={() => setIsCompleted(true)} />
       {isCompleted ? (
         <Banner
           tone="success"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { useAppSelector, useRuntime, useSystemStatus } from '../../hooks';
-import { selectUser } from '../../store/sessionSlice';
+import { selectUser } from '../../store/slices/sessionSlice';
 import { sendEmergency, type EmergencyOutcome } from '../../tasks/emergency/sendEmergency';
 
 /** An emergency that is unconfirmed for this long is shown as not sent. */

@@ -4,10 +4,10 @@ import { AppState } from 'react-native';
 import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-gesture-handler';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
-export const HOLD_DURATION_SEC = 3;
+const HOLD_DURATION_SEC = 3;
 /** Tolerates a trembling finger. */
-const MAX_DRAG_DISTANCE = 40;
-const UNLIMITED_DISTANCE = 10_000;
+const MAX_DRAG_DISTANCE_DP = 40;
+const UNLIMITED_DISTANCE_DP = 10_000;
 
 type HoldPhase = 'idle' | 'holding' | 'completed' | 'cancelled';
 
@@ -35,8 +35,8 @@ function createHoldRecognizer() {
   function cancelOnDrag({ allTouches: [touch] }: GestureTouchEvent) {
     if (!touch || !firstTouch) return;
     const { absoluteX, absoluteY } = firstTouch;
-    const distance = Math.hypot(touch.absoluteX - absoluteX, touch.absoluteY - absoluteY);
-    if (distance > MAX_DRAG_DISTANCE) endHold('cancelled');
+    const distanceDp = Math.hypot(touch.absoluteX - absoluteX, touch.absoluteY - absoluteY);
+    if (distanceDp > MAX_DRAG_DISTANCE_DP) endHold('cancelled');
   }
 
   const gesture = Gesture.LongPress()
@@ -44,7 +44,7 @@ function createHoldRecognizer() {
     .minDuration(HOLD_DURATION_SEC * 1000)
     // An alarm or banner that appears during the hold moves the button from under the finger.
     // iOS counts that towards `maxDistance`, so `cancelOnDrag` measures in window coordinates.
-    .maxDistance(UNLIMITED_DISTANCE)
+    .maxDistance(UNLIMITED_DISTANCE_DP)
     .shouldCancelWhenOutside(false)
     .runOnJS(true)
     // The worklets compiler captures these callbacks' variables by value, so they only delegate.
@@ -95,12 +95,12 @@ export function useHoldGesture(onComplete: () => void) {
         reduceMotion: ReduceMotion.Never,
       }),
     );
-    const interval = setInterval(() => {
+    const countdownTimer = setInterval(() => {
       setRemainingSec((seconds) => Math.max(1, seconds - 1));
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
     }, 1000);
     return () => {
-      clearInterval(interval);
+      clearInterval(countdownTimer);
       progress.set(0);
     };
   }, [phase, progress]);

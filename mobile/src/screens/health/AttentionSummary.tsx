@@ -7,6 +7,7 @@ import {
   FAULT_ICONS,
   Icon,
   INCIDENT_ICONS,
+  joinDetails,
   Row,
   RowGroup,
   Sheet,
@@ -14,7 +15,7 @@ import {
 } from '../../components';
 import { useSystemStatus } from '../../hooks';
 import { listAttentionItems, type AttentionItem } from './attentionItems';
-import { useValueFormatter } from './useValueFormatter';
+import { useReadingFormatter } from './useReadingFormatter';
 
 function describeProblem(
   problem: AttentionItem['problem'],
@@ -35,7 +36,7 @@ function describeProblem(
 export function AttentionSummary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatValue = useValueFormatter();
+  const formatValue = useReadingFormatter();
   const { system, devices } = useSystemStatus();
   const [isListVisible, setIsListVisible] = useState(false);
 
@@ -44,9 +45,7 @@ export function AttentionSummary() {
     const hasValue = reading && reading.value !== null && reading.metric !== 'mains';
     return {
       ...describeProblem(problem, t),
-      subtitle: hasValue
-        ? `${sourceName} · ${formatValue(reading.metric, reading.value)}`
-        : sourceName,
+      subtitle: joinDetails(sourceName, hasValue && formatValue(reading.metric, reading.value)),
       onPress() {
         setIsListVisible(false);
         if (device)
@@ -66,7 +65,7 @@ export function AttentionSummary() {
   const title = t('health.attention.title', { count: rows.length });
   const summaryRow = {
     title,
-    subtitle: [...new Set(rows.map((row) => row.title))].join(' · '),
+    subtitle: joinDetails(...new Set(rows.map((row) => row.title))),
     icon: 'alert-triangle' as const,
     onPress: () => setIsListVisible(true),
   };

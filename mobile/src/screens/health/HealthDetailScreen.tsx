@@ -14,20 +14,20 @@ import {
 } from '../../components';
 import { useSystemStatus } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
-import { ReadingAdvice } from './ReadingAdvice';
 import { HistoryCard } from './chart/HistoryCard';
-import { getPanelReading, listDeviceReadings, METRICS } from './metrics';
+import { getPanelReading, listDeviceReadings, METRIC_DEFINITIONS } from './metrics';
+import { ReadingAdvice } from './ReadingAdvice';
 import { ReadingGlyph } from './ReadingGlyph';
 import { useReadingAge } from './useReadingAge';
-import { useValueFormatter } from './useValueFormatter';
+import { useReadingFormatter } from './useReadingFormatter';
 
 export function HealthDetailScreen({ navigation, route }: ScreenProps<'HealthDetail'>) {
   const { systemId, metric } = route.params;
   const { t } = useTranslation();
-  const formatValue = useValueFormatter();
+  const formatValue = useReadingFormatter();
   const { system, devices } = useSystemStatus();
   const { isLastKnown, ageLabel } = useReadingAge();
-  const { warningTone } = METRICS[metric];
+  const { warningTone } = METRIC_DEFINITIONS[metric];
   const warningLabel = t(`health.metrics.${metric}.warning`);
   const panelReading = getPanelReading(system, metric);
   const deviceReadings = listDeviceReadings(devices, metric);

@@ -3,9 +3,9 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Stack, Text, Touchable, useIsLargeText } from '../../components';
-import { METRICS, type Reading } from './metrics';
+import { METRIC_DEFINITIONS, type Reading } from './metrics';
 import { ReadingGlyph } from './ReadingGlyph';
-import { useValueFormatter } from './useValueFormatter';
+import { useReadingFormatter } from './useReadingFormatter';
 
 const Surface = styled.View<{ $isLastKnown: boolean }>`
   flex-grow: 1;
@@ -28,7 +28,7 @@ export function HealthTile({ reading, isLastKnown, onPress }: HealthTileProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { metric, value, isWarning } = reading;
-  const valueText = useValueFormatter()(metric, value);
+  const valueText = useReadingFormatter()(metric, value);
   const caption = t(`health.metrics.${metric}.${isWarning ? 'warning' : 'label'}`);
   const spokenValue =
     metric === 'signal'
@@ -53,7 +53,7 @@ export function HealthTile({ reading, isLastKnown, onPress }: HealthTileProps) {
         </Stack>
         <Text
           variant="button"
-          color={isWarning ? METRICS[metric].warningTone : normalColor}
+          color={isWarning ? METRIC_DEFINITIONS[metric].warningTone : normalColor}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={{ fontSize: 15, letterSpacing: -0.3 }}

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Banner, Text } from '../../components';
-import { METRICS, type Reading } from './metrics';
-import { useValueFormatter } from './useValueFormatter';
+import { METRIC_DEFINITIONS, type Reading } from './metrics';
+import { useReadingFormatter } from './useReadingFormatter';
 
 interface ReadingAdviceProps {
   panelReading: Reading;
@@ -17,8 +17,8 @@ export function ReadingAdvice({
 }: ReadingAdviceProps) {
   const { t } = useTranslation();
   const { metric, value, isWarning } = panelReading;
-  const { threshold, warningTone } = METRICS[metric];
-  const limit = useValueFormatter()(metric, threshold);
+  const { threshold, warningTone } = METRIC_DEFINITIONS[metric];
+  const limit = useReadingFormatter()(metric, threshold);
   const names = warningDeviceNames.join(', ');
   const warning = clsx(
     isWarning && t(`health.metrics.${metric}.warningAdvice`),

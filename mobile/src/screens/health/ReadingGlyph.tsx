@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { BatteryGlyph, SignalGlyph } from '../../components';
 import { useTheme, type ColorName } from '../../theme';
-import { METRICS, type Reading } from './metrics';
+import { METRIC_DEFINITIONS, type Reading } from './metrics';
 
 const getColumnTop = scaleLinear([0, 30], [15, 5]).clamp(true);
 
@@ -13,7 +13,7 @@ interface ReadingGlyphProps {
 }
 
 function getGlyphColor({ metric, value, isWarning }: Reading, isLastKnown: boolean): ColorName {
-  if (isWarning) return METRICS[metric].warningTone;
+  if (isWarning) return METRIC_DEFINITIONS[metric].warningTone;
   if (value === null || isLastKnown) return 'outline';
   return metric === 'battery' || metric === 'mains' ? 'success' : 'primary';
 }

@@ -1,5 +1,5 @@
 import { READING_METRICS, type Device, type FaultKind, type System } from '@vakta/core';
-import { getDeviceReading, getPanelReading, METRICS, type Reading } from './metrics';
+import { getDeviceReading, getPanelReading, METRIC_DEFINITIONS, type Reading } from './metrics';
 
 /** Most urgent first. An offline panel is absent because it has its own banner. */
 const PROBLEMS = [
@@ -31,7 +31,7 @@ export function listAttentionItems(system: System, devices: Device[]): Attention
     const metric =
       problem === 'weak_signal'
         ? 'signal'
-        : READING_METRICS.find((name) => METRICS[name].fault === problem);
+        : READING_METRICS.find((name) => METRIC_DEFINITIONS[name].fault === problem);
     return [null, ...devices].flatMap((device) => {
       const reading =
         metric && (device ? getDeviceReading(device, metric) : getPanelReading(system, metric));

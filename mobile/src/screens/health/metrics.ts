@@ -20,7 +20,7 @@ interface MetricDefinition {
   warningTone: Extract<Tone, 'warning' | 'error'>;
 }
 
-export const METRICS: Record<ReadingMetric, MetricDefinition> = {
+export const METRIC_DEFINITIONS: Record<ReadingMetric, MetricDefinition> = {
   battery: {
     panelField: 'panelBattery',
     deviceField: 'battery',
@@ -56,17 +56,17 @@ function createReading(
   faults: FaultKind[],
 ): Reading {
   if (rawValue === null) return { metric, value: null, isWarning: false };
-  const { threshold, fault } = METRICS[metric];
+  const { threshold, fault } = METRIC_DEFINITIONS[metric];
   const value = Number(rawValue);
   return { metric, value, isWarning: value < threshold || (!!fault && faults.includes(fault)) };
 }
 
 export function getPanelReading(system: System, metric: ReadingMetric): Reading {
-  return createReading(metric, system[METRICS[metric].panelField], system.faults);
+  return createReading(metric, system[METRIC_DEFINITIONS[metric].panelField], system.faults);
 }
 
 export function getDeviceReading(device: Device, metric: ReadingMetric): Reading {
-  const { deviceField } = METRICS[metric];
+  const { deviceField } = METRIC_DEFINITIONS[metric];
   return createReading(metric, deviceField ? device[deviceField] : null, device.faults);
 }
 

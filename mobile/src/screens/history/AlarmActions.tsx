@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_UNACKNOWLEDGED_INCIDENT_COUNT, selectCamera, type SystemEvent } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { useAcknowledgeIncidentMutation } from '../../api/incidentApi';
+import { useAcknowledgeIncidentMutation } from '../../api/incidentsApi';
 import { Button, Inline, Pill, RowDetails } from '../../components';
 import { useConnection, usePermission, useSystemStatus, useToast } from '../../hooks';
-import type { StatusSnapshot } from '../../store/systemsSlice';
+import type { StatusSnapshot } from '../../store/slices/systemsSlice';
 
 /** Prefers the live status, because only the newest page of events is refetched. */
 function isAlarmAcknowledged(event: SystemEvent, status: StatusSnapshot): boolean {

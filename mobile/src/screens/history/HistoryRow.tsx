@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getEventSubtitle, formatSiteTime, type SystemEvent } from '@vakta/core';
+import { formatSiteTime, getEventSubtitle, isIncidentEvent, type SystemEvent } from '@vakta/core';
 import { memo } from 'react';
 import { EventRow } from '../../components';
 import { useLanguage } from '../../hooks';
@@ -13,7 +13,7 @@ interface HistoryRowProps {
 export const HistoryRow = memo(function HistoryRow({ event, timeZone }: HistoryRowProps) {
   const navigation = useNavigation();
   const language = useLanguage();
-  const isAlarm = event.type === 'alarm' || event.type === 'emergency';
+  const isAlarm = isIncidentEvent(event);
   const openIncident = () =>
     navigation.navigate('Incident', { systemId: event.systemId, incidentId: event.id });
 

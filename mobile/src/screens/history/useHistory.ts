@@ -2,8 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { EventType } from '@vakta/core';
 import { useMemo, useState } from 'react';
 import { useGetNewestEventsQuery, useGetOlderEventsInfiniteQuery } from '../../api/historyApi';
-import { useSystemStatus } from '../../hooks';
-import { useLiveRefetch } from '../../hooks/useLiveRefetch';
+import { useLiveRefetch, useSystemStatus } from '../../hooks';
 
 /** The loaded events of `types`, newest first. Empty `types` selects every type. */
 export function useHistory(types: readonly EventType[]) {

@@ -1,7 +1,7 @@
 import type { Incident, IncidentKind, IncidentSummary } from '@vakta/core';
 import { ButtonRow, Stack } from '../../components';
 import { useAppSelector, usePermission } from '../../hooks';
-import { selectUser } from '../../store/sessionSlice';
+import { selectUser } from '../../store/slices/sessionSlice';
 import { EmergencyCallButton } from '../emergency/EmergencyCallButton';
 import { AcknowledgeButton } from './actions/AcknowledgeButton';
 import { DisarmButton } from './actions/DisarmButton';

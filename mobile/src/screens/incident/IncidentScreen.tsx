@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, Text, useIsLargeText } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectUser } from '../../store/sessionSlice';
+import { selectUser } from '../../store/slices/sessionSlice';
 import { CameraPreview } from '../cameras/CameraPreview';
 import { SharePositionButton } from '../emergency/SharePositionButton';
 import type { ScreenProps } from '../routeTypes';
 import { QueryFallback } from '../shared/QueryFallback';
-import { ContactList, MemberList } from './details/RecipientLists';
-import { ResolutionSummary, ResponseSummary } from './details/ResponseSummary';
+import { ContactRecipientList, MemberRecipientList } from './details/RecipientLists';
+import { ResolutionSummary } from './details/ResolutionSummary';
+import { ResponseSummary } from './details/ResponseSummary';
 import { SenderPosition } from './details/SenderPosition';
 import { TriggerList } from './details/TriggerList';
 import { IncidentActions } from './IncidentActions';
@@ -49,8 +50,8 @@ export function IncidentScreen({ navigation, route }: ScreenProps<'Incident'>) {
       )}
       <CameraPreview deviceId={summary.triggers[0]?.deviceId} incidentId={summary.id} />
       {kind !== 'emergency' && <TriggerList summary={summary} />}
-      {incident && <MemberList incident={incident} />}
-      {incident && <ContactList incident={incident} />}
+      {incident && <MemberRecipientList incident={incident} />}
+      {incident && <ContactRecipientList incident={incident} />}
       {requestState}
     </Screen>
   );

@@ -14,7 +14,7 @@ import {
   useIsLargeText,
 } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectUser } from '../../store/sessionSlice';
+import { selectUser } from '../../store/slices/sessionSlice';
 import { describeIncidentSource } from './incidentText';
 
 const Surface = styled.View<{ $isActive: boolean; $isCompact: boolean }>`

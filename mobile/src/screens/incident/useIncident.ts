@@ -1,7 +1,6 @@
 import type { IncidentSummary } from '@vakta/core';
-import { useGetIncidentQuery } from '../../api/incidentApi';
-import { useSystemStatus } from '../../hooks';
-import { useLiveRefetch } from '../../hooks/useLiveRefetch';
+import { useGetIncidentQuery } from '../../api/incidentsApi';
+import { useLiveRefetch, useSystemStatus } from '../../hooks';
 
 /** `summary` comes from the status where possible, so it needs no request and works offline. */
 export function useIncident(incidentId: string) {

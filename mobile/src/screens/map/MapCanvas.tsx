@@ -1,12 +1,11 @@
 import { memo, useMemo } from 'react';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { G, Path, Text as SvgText, type PathProps } from 'react-native-svg';
-import { getWorldSizeDp, type Camera, type Viewport } from '../../map/camera';
 import { LABEL_FONT_SIZE } from '../../map/labels';
+import { getWorldSizeDp, type MapCamera, type Viewport } from '../../map/mapCamera';
 import type { MapPack } from '../../map/mapPack';
 import { createScene, type MapLayerName } from '../../map/scene';
-import { useTheme, type Theme } from '../../theme';
-import { getMapColors } from '../../theme/mapColors';
+import { getMapColors, useTheme, type Theme } from '../../theme';
 
 /** The margin drawn around the viewport, which a drag reveals without a redraw. */
 export const OVERSCAN_DP = 160;
@@ -34,7 +33,7 @@ function getLayerStyles(theme: Theme, zoom: number): Record<MapLayerName, PathPr
 interface MapCanvasProps {
   pack: MapPack;
   viewport: Viewport;
-  liveCamera: SharedValue<Camera>;
+  liveCamera: SharedValue<MapCamera>;
 }
 
 /** Draws `viewport` once, then follows `liveCamera` with a transform on the UI thread. */

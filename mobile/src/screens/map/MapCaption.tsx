@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack, Text } from '../../components';
-import { getCameraCenter, getScaleStepM, type Viewport } from '../../map/camera';
+import { getCameraCenter, getScaleStepM, type Viewport } from '../../map/mapCamera';
 import type { MapPack } from '../../map/mapPack';
 import { findNearestTown } from '../../map/nearestTown';
 import { isStreetMapMissing } from '../../map/scene';

@@ -11,16 +11,15 @@ import {
   getZoomForDistance,
   MAX_ZOOM,
   MIN_ZOOM,
-  type Camera,
-} from '../../map/camera';
+  type MapCamera,
+} from '../../map/mapCamera';
 import type { MapPack } from '../../map/mapPack';
 import type { Coordinates } from '../../platform/location/locationService';
-import { useTheme } from '../../theme';
-import { getMapColors } from '../../theme/mapColors';
-import { useDistanceFormatter } from './useDistanceFormatter';
+import { getMapColors, useTheme } from '../../theme';
 import { MapCanvas } from './MapCanvas';
 import { MapCaption } from './MapCaption';
 import { RadiusCircle, ScaleBar } from './mapOverlays';
+import { useDistanceFormatter } from './useDistanceFormatter';
 import { useMapGesture } from './useMapGesture';
 
 export const MAP_HEIGHT_DP = 232;
@@ -69,7 +68,7 @@ export function MapView({
   }
 
   const camera = useMemo(() => createCamera({ lat, lng }, zoom), [lat, lng, zoom]);
-  const changeCamera = (next: Camera) => {
+  const changeCamera = (next: MapCamera) => {
     setZoom(next.zoom);
     if (next.x !== camera.x || next.y !== camera.y) onCenterChange?.(getCameraCenter(next));
   };

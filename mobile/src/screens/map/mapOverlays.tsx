@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Stack, Text } from '../../components';
-import { getMetersPerDp, type Camera, type Viewport } from '../../map/camera';
-import { useTheme } from '../../theme';
-import { getMapColors } from '../../theme/mapColors';
+import { getMetersPerDp, type MapCamera, type Viewport } from '../../map/mapCamera';
+import { getMapColors, useTheme } from '../../theme';
 
 const PIN_SIZE_DP = 20;
 const CIRCLE_FILL_ALPHA_HEX = '22';
@@ -12,7 +11,7 @@ const SCALE_BACKGROUND_ALPHA_HEX = 'D9';
 interface RadiusCircleProps {
   radiusM: number;
   viewport: Viewport;
-  liveCamera: SharedValue<Camera>;
+  liveCamera: SharedValue<MapCamera>;
 }
 
 /** The pin, fixed at the centre of the map, inside a circle that is true to scale. */
@@ -58,7 +57,7 @@ export function RadiusCircle({ radiusM, viewport, liveCamera }: RadiusCircleProp
 interface ScaleBarProps {
   distanceM: number;
   label: string;
-  liveCamera: SharedValue<Camera>;
+  liveCamera: SharedValue<MapCamera>;
 }
 
 export function ScaleBar({ distanceM, label, liveCamera }: ScaleBarProps) {

@@ -1,4 +1,4 @@
-import { useLanguage } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks';
 
 export function useDistanceFormatter(): (distanceM: number) => string {
   const language = useLanguage();

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampCamera, getWorldSizeDp, type Camera } from '../../map/camera';
+import { clampCamera, getWorldSizeDp, type MapCamera } from '../../map/mapCamera';
 import { OVERSCAN_DP } from './MapCanvas';
 
 const REDRAW_DISTANCE_DP = OVERSCAN_DP * 0.7;
@@ -15,11 +15,11 @@ const PAN_ACTIVATION_DP = 2;
  * the edge of the drawing, and `onCameraChange` runs when the gesture ends.
  */
 export function useMapGesture(
-  camera: Camera,
+  camera: MapCamera,
   canPan: boolean,
-  onCameraChange: (camera: Camera) => void,
+  onCameraChange: (camera: MapCamera) => void,
 ) {
-  const [gestureCamera, setGestureCamera] = useState<Camera | null>(null);
+  const [gestureCamera, setGestureCamera] = useState<MapCamera | null>(null);
   const liveCamera = useSharedValue(camera);
   const requestedCamera = useSharedValue(camera);
   useEffect(() => {
@@ -27,7 +27,7 @@ export function useMapGesture(
     requestedCamera.set(camera);
   }, [camera, liveCamera, requestedCamera]);
 
-  const commitCamera = (nextCamera: Camera) => {
+  const commitCamera = (nextCamera: MapCamera) => {
     setGestureCamera(null);
     onCameraChange(nextCamera);
   };

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Invitation } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { membersApi } from '../../api/membersApi';
+import { useAnswerInvitationMutation, useListInvitationsQuery } from '../../api/membersApi';
 import {
   Button,
   ButtonRow,
@@ -14,7 +14,7 @@ import {
   useIsLargeText,
 } from '../../components';
 import { useAppDispatch, useAppSelector, useFormatters, useToast } from '../../hooks';
-import { selectIsInForeground } from '../../store/connectionSlice';
+import { selectIsInForeground } from '../../store/slices/connectionSlice';
 import { fetchSystems } from '../../store/systemThunks';
 import { ROLE_ICONS } from './RoleOptions';
 
@@ -26,8 +26,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
   const dispatch = useAppDispatch();
   const { formatDate } = useFormatters();
   const { showToast, showError } = useToast();
-  const [answerInvitation, { isLoading, isSuccess, originalArgs }] =
-    membersApi.useAnswerInvitationMutation();
+  const [answerInvitation, { isLoading, isSuccess, originalArgs }] = useAnswerInvitationMutation();
   const { id, systemName, inviterName, role, expiresAt, timeZone } = invitation;
   const isAnswered = isLoading || isSuccess;
 
@@ -79,7 +78,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
 export function InvitationList() {
   const isFocused = useIsFocused();
   const isInForeground = useAppSelector(selectIsInForeground);
-  const { data } = membersApi.useListInvitationsQuery(undefined, {
+  const { data } = useListInvitationsQuery(undefined, {
     skip: !isFocused || !isInForeground,
     pollingInterval: POLL_INTERVAL_MS,
   });

@@ -1,6 +1,6 @@
 import { INVITATION_LIFETIME_SEC, inviteMemberSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { membersApi } from '../../api/membersApi';
+import { useInviteMemberMutation } from '../../api/membersApi';
 import { Card, Screen } from '../../components';
 import { useSchemaForm, useServices, useToast } from '../../hooks';
 import { EmailField } from '../auth/accountFields';
@@ -13,7 +13,7 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { region } = useServices().device.getLocale();
-  const [inviteMember] = membersApi.useInviteMemberMutation();
+  const [inviteMember] = useInviteMemberMutation();
   const { control, hasUnsavedChanges, ...submission } = useSchemaForm(inviteMemberSchema, {
     defaultValues: { inviteTarget: '', region, role: 'arm' as const, expiresAt: null },
     async onSubmit(values) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatPhone, updateMemberSchema, type Membership } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { membersApi } from '../../api/membersApi';
+import { useRemoveMemberMutation, useUpdateMemberMutation } from '../../api/membersApi';
 import { EmptyState, RowGroup, Screen } from '../../components';
 import { useSchemaForm, useToast } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
@@ -15,8 +15,8 @@ function MemberEditor({ member }: { member: Membership }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const navigation = useNavigation();
-  const [updateMember] = membersApi.useUpdateMemberMutation();
-  const [removeMember, removal] = membersApi.useRemoveMemberMutation();
+  const [updateMember] = useUpdateMemberMutation();
+  const [removeMember, removal] = useRemoveMemberMutation();
   const { id, systemId, status, role, expiresAt } = member;
   const name = getMemberName(member);
 

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPermission } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { membersApi } from '../../api/membersApi';
+import { useRemoveMemberMutation } from '../../api/membersApi';
+import { useDeleteSystemMutation } from '../../api/systemsApi';
 import { Row, RowGroup, SectionLabel } from '../../components';
 import { useAppDispatch, useSystemStatus, useToast } from '../../hooks';
-import { systemRemoved } from '../../store/systemsSlice';
+import { systemRemoved } from '../../store/slices/systemsSlice';
 import { ConfirmedActionRow } from '../shared/ConfirmedActionRow';
 
 export function SystemAccessSection() {
@@ -14,8 +15,8 @@ export function SystemAccessSection() {
   const navigation = useNavigation();
   const { system, role, membershipId } = useSystemStatus();
   const { id: systemId, name: systemName } = system;
-  const [removeMember] = membersApi.useRemoveMemberMutation();
-  const [deleteSystem] = membersApi.useDeleteSystemMutation();
+  const [removeMember] = useRemoveMemberMutation();
+  const [deleteSystem] = useDeleteSystemMutation();
 
   function getExitProps(action: 'leaveSystem' | 'deleteSystem', sendRequest: () => Promise<void>) {
     return {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectUser } from '../../store/sessionSlice';
+import { selectUser } from '../../store/slices/sessionSlice';
 
 /** Leads to verification, without which an invitation to an address stays hidden. */
 export function VerificationPrompt() {

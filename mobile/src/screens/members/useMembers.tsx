@@ -1,9 +1,8 @@
 import { formatPhone, type Membership } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { membersApi } from '../../api/membersApi';
+import { useListMembersQuery } from '../../api/membersApi';
 import { EmptyState } from '../../components';
-import { usePermission, useSystemStatus } from '../../hooks';
-import { useLiveRefetch } from '../../hooks/useLiveRefetch';
+import { useLiveRefetch, usePermission, useSystemStatus } from '../../hooks';
 import { QueryFallback } from '../shared/QueryFallback';
 
 export function getMemberName({ userName, inviteTarget }: Membership): string {
@@ -15,7 +14,7 @@ export function useMembers() {
   const { t } = useTranslation();
   const { system } = useSystemStatus();
   const canManage = usePermission('manageMembers');
-  const query = membersApi.useListMembersQuery(system.id, { skip: !canManage });
+  const query = useListMembersQuery(system.id, { skip: !canManage });
   useLiveRefetch(query);
   const { data, error, refetch } = query;
 

@@ -8,9 +8,8 @@ import {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormNumberField, FormOptionChips, SectionLabel } from '../../components';
-import { useSystemStatus } from '../../hooks';
-import { useParameterForm } from '../../hooks/useParameterForm';
-import { DisarmRequiredBanner, useCanConfigurePanel } from '../devices/DisarmRequiredBanner';
+import { useCanConfigurePanel, useParameterForm, useSystemStatus } from '../../hooks';
+import { DisarmRequiredBanner } from '../shared/DisarmRequiredBanner';
 import { FormCard } from '../shared/FormCard';
 
 const DURATION_FIELDS = [

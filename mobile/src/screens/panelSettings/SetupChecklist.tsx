@@ -3,7 +3,7 @@ import type { DeviceKind } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, SectionLabel } from '../../components';
 import { useAppDispatch, useAppSelector, useSystemStatus } from '../../hooks';
-import { checklistDismissed, selectIsChecklistDismissed } from '../../store/setupSlice';
+import { checklistDismissed, selectIsChecklistDismissed } from '../../store/slices/setupSlice';
 import { usePushSetup } from '../push/usePushSetup';
 
 const ALARM_RAISING_KINDS: DeviceKind[] = ['door', 'motion', 'smoke', 'water', 'panic'];

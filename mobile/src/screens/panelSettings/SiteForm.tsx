@@ -1,10 +1,9 @@
 import { LANGUAGES, SITE_TYPES, updateSystemSchema } from '@vakta/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateSystemMutation } from '../../api/systemSettingsApi';
+import { useUpdateSystemMutation } from '../../api/systemsApi';
 import { FormDropdown, FormOptionChips, FormTextField, SectionLabel } from '../../components';
-import { useConnection, useSystemStatus } from '../../hooks';
-import { usePatchForm } from '../../hooks/usePatchForm';
+import { useConnection, usePatchForm, useSystemStatus } from '../../hooks';
 import { FormCard } from '../shared/FormCard';
 import { TimeZoneField } from '../shared/TimeZoneField';
 

@@ -1,11 +1,10 @@
-import { useGetContactsQuery } from '../../api/contactsApi';
-import { useSystemStatus } from '../../hooks';
-import { useLiveRefetch } from '../../hooks/useLiveRefetch';
+import { useListContactsQuery } from '../../api/contactsApi';
+import { useLiveRefetch, useSystemStatus } from '../../hooks';
 import { QueryFallback } from '../shared/QueryFallback';
 
 /** The system's live contact list, and what to show while `contacts` is undefined. */
 export function useContacts() {
-  const query = useGetContactsQuery(useSystemStatus().system.id);
+  const query = useListContactsQuery(useSystemStatus().system.id);
   useLiveRefetch(query);
   return {
     contacts: query.currentData?.items,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import { useDeleteAccountMutation, useSignOutOthersMutation } from '../../api/accountsApi';
 import { RowGroup } from '../../components';
 import { useAppDispatch, useToast } from '../../hooks';
 import { endSession } from '../../store/sessionThunks';
@@ -10,8 +10,8 @@ export function AccountActions() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const [signOutOthers] = accountsApi.useSignOutOthersMutation();
-  const [deleteAccount] = accountsApi.useDeleteAccountMutation();
+  const [signOutOthers] = useSignOutOthersMutation();
+  const [deleteAccount] = useDeleteAccountMutation();
 
   return (
     <RowGroup>

@@ -1,19 +1,19 @@
 import { updateUserSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import { useUpdateUserMutation } from '../../api/accountsApi';
 import { Screen } from '../../components';
 import { useAppDispatch, useAppSelector, useSchemaForm } from '../../hooks';
-import { selectUser, userUpdated } from '../../store/sessionSlice';
-import { FormCard } from '../shared/FormCard';
+import { selectUser, userUpdated } from '../../store/slices/sessionSlice';
 import { NameField } from '../auth/accountFields';
 import type { ScreenProps } from '../routeTypes';
+import { FormCard } from '../shared/FormCard';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 
 export function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
-  const [updateUser] = accountsApi.useUpdateUserMutation();
+  const [updateUser] = useUpdateUserMutation();
   const { control, hasUnsavedChanges, ...submission } = useSchemaForm(updateUserSchema, {
     defaultValues: { name: user?.name },
     async onSubmit(values) {

@@ -1,19 +1,19 @@
 import { changePasswordSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import { useChangePasswordMutation } from '../../api/accountsApi';
 import { FormPasswordField, Screen } from '../../components';
 import { useAppDispatch, useAppSelector, useSchemaForm, useToast } from '../../hooks';
-import { selectUser, userUpdated } from '../../store/sessionSlice';
+import { selectUser, userUpdated } from '../../store/slices/sessionSlice';
 import { NewPasswordField } from '../auth/accountFields';
-import { FormCard } from '../shared/FormCard';
 import type { ScreenProps } from '../routeTypes';
+import { FormCard } from '../shared/FormCard';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const { hasPassword, isEmailVerified } = useAppSelector(selectUser) ?? {};
-  const [changePassword] = accountsApi.useChangePasswordMutation();
+  const [changePassword] = useChangePasswordMutation();
   const { control, form, ...submission } = useSchemaForm(changePasswordSchema, {
     defaultValues: { currentPassword: hasPassword ? '' : undefined, password: '' },
     async onSubmit(values) {

@@ -1,10 +1,10 @@
 import { formatPhone, type Language } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import { useUpdateUserMutation } from '../../api/accountsApi';
 import { Avatar, Banner, Row, RowGroup, Screen, SectionLabel, SectionNote } from '../../components';
 import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
-import { languageSelected } from '../../store/preferencesSlice';
-import { selectUser, userUpdated } from '../../store/sessionSlice';
+import { languageSelected } from '../../store/slices/preferencesSlice';
+import { selectUser, userUpdated } from '../../store/slices/sessionSlice';
 import { LanguageChips } from '../auth/LanguageChips';
 import { PushSettings } from '../push/PushSettings';
 import type { ScreenProps } from '../routeTypes';
@@ -15,7 +15,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const user = useAppSelector(selectUser);
-  const [updateUser] = accountsApi.useUpdateUserMutation();
+  const [updateUser] = useUpdateUserMutation();
   if (!user) return null;
   const { name, email, isEmailVerified, phone, hasPassword, language: savedLanguage } = user;
   const isEmailUnverified = email !== null && !isEmailVerified;

@@ -1,11 +1,14 @@
 import { verificationConfirmSchema, type VerificationConfirmRequest } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { accountsApi } from '../../api/accountsApi';
+import {
+  useConfirmVerificationMutation,
+  useRequestVerificationMutation,
+} from '../../api/accountsApi';
 import { membersApi } from '../../api/membersApi';
 import { OptionChips, Screen } from '../../components';
 import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
-import { selectUser, userUpdated } from '../../store/sessionSlice';
+import { selectUser, userUpdated } from '../../store/slices/sessionSlice';
 import { CodeFlow } from '../auth/codes/CodeFlow';
 import type { ScreenProps } from '../routeTypes';
 
@@ -15,8 +18,8 @@ export function VerifyAddressScreen({ navigation, route }: ScreenProps<'VerifyAd
   const { showToast } = useToast();
   const { email, isEmailVerified } = useAppSelector(selectUser) ?? {};
   const [kind, setKind] = useState(route.params.kind ?? (isEmailVerified ? 'phone' : 'email'));
-  const [requestVerification] = accountsApi.useRequestVerificationMutation();
-  const [confirmVerification] = accountsApi.useConfirmVerificationMutation();
+  const [requestVerification] = useRequestVerificationMutation();
+  const [confirmVerification] = useConfirmVerificationMutation();
   const purpose = route.params.kind ?? 'invitation';
 
   async function confirmCode(values: VerificationConfirmRequest): Promise<void> {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionSheet } from '../../components';
 import { useAppDispatch, useAppSelector, useServices } from '../../hooks';
-import { pushToggled, selectPushStatus } from '../../store/pushSlice';
+import { pushToggled, selectPushStatus } from '../../store/slices/pushSlice';
 
 /** Turns push on or off. The caller renders `permissionSheet`, which precedes the prompt. */
 export function usePushSetup() {

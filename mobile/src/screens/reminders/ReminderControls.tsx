@@ -16,7 +16,7 @@ import {
   REMINDER_DIRECTIONS,
   reminderUpdated,
   type ReminderDirection,
-} from '../../store/remindersSlice';
+} from '../../store/slices/remindersSlice';
 import { refreshPhoneAccess } from '../../tasks/reminders/phoneAccess';
 import { BlockerList } from './BlockerList';
 import { usePermissionPrompts } from './usePermissionPrompts';

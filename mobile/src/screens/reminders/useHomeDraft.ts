@@ -1,9 +1,9 @@
 import type { UpdateSystemRequest } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateSystemMutation } from '../../api/systemSettingsApi';
+import { useUpdateSystemMutation } from '../../api/systemsApi';
 import { useAppDispatch, usePermission, useSystemStatus, useToast } from '../../hooks';
-import { fetchStatus } from '../../store/systemThunks';
+import { fetchSystemStatus } from '../../store/systemThunks';
 
 type HomeChanges = Pick<UpdateSystemRequest, 'homeLat' | 'homeLng' | 'homeRadiusM'>;
 
@@ -37,7 +37,7 @@ export function useHomeDraft() {
         showError(error);
       } else {
         // The draft stays until the status has the saved values, so the map does not jump back.
-        await dispatch(fetchStatus(system.id));
+        await dispatch(fetchSystemStatus(system.id));
         setChanges((latest) => (latest === changes ? {} : latest));
         showToast(t('common.saved'));
       }

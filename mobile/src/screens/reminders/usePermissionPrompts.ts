@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppDispatch, useServices } from '../../hooks';
 import { hasLocationPermission } from '../../platform/location/locationService';
-import type { PhoneAccess } from '../../store/remindersSlice';
+import type { PhoneAccess } from '../../store/slices/remindersSlice';
 import { refreshPhoneAccess } from '../../tasks/reminders/phoneAccess';
 
 type PermissionPrompt = 'foreground' | 'always' | 'notifications';

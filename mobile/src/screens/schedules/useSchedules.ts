@@ -1,6 +1,5 @@
 import { useListSchedulesQuery } from '../../api/schedulesApi';
-import { useSystemStatus } from '../../hooks';
-import { useLiveRefetch } from '../../hooks/useLiveRefetch';
+import { useLiveRefetch, useSystemStatus } from '../../hooks';
 
 /** The current system's schedules, which follow their runs and other members' changes. */
 export function useSchedules() {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Banner } from '../../components';
 import { useAppSelector, useDataAgeLabel, useFormatters, useServerNow } from '../../hooks';
-import { selectPollState } from '../../store/connectionSlice';
+import { selectPollState } from '../../store/slices/connectionSlice';
 
-const Slot = styled.View`
+const Container = styled.View`
   padding-top: 8px;
 `;
 
@@ -19,7 +19,7 @@ function StaleDataBanner({ pollKey, pollState }: StaleDataBannerProps) {
   const ageLabel = useDataAgeLabel(pollKey);
   const isSlow = pollState === 'slow';
   return (
-    <Slot>
+    <Container>
       <Banner
         testID="connection-banner"
         tone={isSlow ? 'primary' : 'warning'}
@@ -27,7 +27,7 @@ function StaleDataBanner({ pollKey, pollState }: StaleDataBannerProps) {
         title={t(isSlow ? 'common.connection.updating' : 'common.connection.unreachable')}
         message={ageLabel}
       />
-    </Slot>
+    </Container>
   );
 }
 
@@ -36,7 +36,7 @@ function PanelOfflineBanner({ system: { lastSeen, timeZone } }: { system: System
   const { formatTimestamp } = useFormatters();
   const nowMs = useServerNow();
   return (
-    <Slot>
+    <Container>
       <Banner
         testID="panel-offline-banner"
         tone="warning"
@@ -48,7 +48,7 @@ function PanelOfflineBanner({ system: { lastSeen, timeZone } }: { system: System
             : t('common.connection.neverSeen')
         }
       />
-    </Slot>
+    </Container>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectPollState } from '../../store/connectionSlice';
+import { selectPollState } from '../../store/slices/connectionSlice';
 
 /** Stands in for polled data of which nothing is cached. */
 export function FirstLoadState({ pollKey }: { pollKey: string }) {

@@ -39,7 +39,7 @@ interface ScannerSheetProps {
 function ScannerSheet({ onSerial, onClose }: ScannerSheetProps) {
   const { t } = useTranslation();
   const { Viewfinder } = useServices().scanner;
-  const [hasWrongCode, setHasWrongCode] = useState(false);
+  const [hasInvalidCode, setHasWrongCode] = useState(false);
 
   function handleScan(text: string): void {
     const serial = normalizeSerial(text);
@@ -58,7 +58,7 @@ function ScannerSheet({ onSerial, onClose }: ScannerSheetProps) {
         <Viewfinder onScan={handleScan} />
         <Target />
       </Preview>
-      {hasWrongCode && <Banner tone="warning" message={t('systems.serial.wrongCode')} />}
+      {hasInvalidCode && <Banner tone="warning" message={t('systems.serial.wrongCode')} />}
     </Sheet>
   );
 }

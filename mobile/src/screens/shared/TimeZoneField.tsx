@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  FieldFrame,
   Icon,
   Inline,
+  InputBox,
   Row,
   Sheet,
   Stack,
@@ -13,7 +15,6 @@ import {
   Touchable,
   type FieldBinding,
 } from '../../components';
-import { FieldFrame, InputBox } from '../../components/fields/FieldFrame';
 import { useServices } from '../../hooks';
 import {
   formatZoneOffset,
@@ -23,7 +24,7 @@ import {
 } from '../../i18n/timeZones';
 
 /** Keeps the sheet from resizing as the last few matches narrow down. */
-const RESULT_LIST_MIN_HEIGHT = 260;
+const RESULT_LIST_MIN_HEIGHT_DP = 260;
 
 interface TimeZoneSearchProps {
   selectedZone: string;
@@ -48,7 +49,7 @@ function TimeZoneSearch({ selectedZone, onSelect }: TimeZoneSearchProps) {
         autoCorrect={false}
         inputMode="search"
       />
-      <Stack gap={0} style={{ minHeight: RESULT_LIST_MIN_HEIGHT }}>
+      <Stack gap={0} style={{ minHeight: RESULT_LIST_MIN_HEIGHT_DP }}>
         {zones.map((zone) => (
           <Row
             key={zone}

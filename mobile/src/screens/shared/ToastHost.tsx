@@ -1,6 +1,6 @@
 import { Toast } from '../../components';
 import { useAppDispatch, useAppSelector, useFormatters } from '../../hooks';
-import { toastDismissed } from '../../store/toastSlice';
+import { toastDismissed } from '../../store/slices/toastSlice';
 
 export function ToastHost() {
   const dispatch = useAppDispatch();

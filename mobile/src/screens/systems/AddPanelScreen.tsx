@@ -1,7 +1,7 @@
 import { claimPanelSchema, SITE_TYPES } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
+import { useClaimPanelMutation } from '../../api/systemsApi';
 import { Card, FormOptionChips, FormTextField, Screen } from '../../components';
-import { useClaimPanelMutation } from '../../api/panelClaimApi';
 import { useSchemaForm, useServices } from '../../hooks';
 import type { ScreenProps } from '../routeTypes';
 import { PanelSerialField } from '../shared/PanelSerialField';

@@ -1,7 +1,7 @@
 import { isTransientError, type ApiError } from '../../api/apiError';
 import type { AppRuntime } from '../../appRuntime';
-import { selectIsInForeground } from '../../store/connectionSlice';
-import { executeCommand } from '../executeCommand';
+import { selectIsInForeground } from '../../store/slices/connectionSlice';
+import { executeCommand } from '../commands/executeCommand';
 import { waitForTimeout } from '../waitForTimeout';
 
 const RETRY_INTERVAL_MS = 2000;

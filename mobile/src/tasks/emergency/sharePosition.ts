@@ -1,4 +1,4 @@
-import { incidentApi, type IncidentKey } from '../../api/incidentApi';
+import { incidentsApi, type IncidentKey } from '../../api/incidentsApi';
 import type { AppRuntime } from '../../appRuntime';
 
 /** Attaches the phone's position to an emergency. Rejects without a position or a connection. */
@@ -9,7 +9,7 @@ export async function sharePosition(
   const position = await services.location.getCurrentPosition();
   await store
     .dispatch(
-      incidentApi.endpoints.setIncidentPosition.initiate(
+      incidentsApi.endpoints.setIncidentPosition.initiate(
         { ...incidentKey, position },
         { track: false },
       ),

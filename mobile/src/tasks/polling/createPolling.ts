@@ -6,9 +6,9 @@ import {
   selectPollState,
   SYSTEM_LIST_POLL_KEY,
   type PollState,
-} from '../../store/connectionSlice';
-import { selectStatus } from '../../store/systemsSlice';
-import { fetchStatus, fetchSystems } from '../../store/systemThunks';
+} from '../../store/slices/connectionSlice';
+import { selectStatus } from '../../store/slices/systemsSlice';
+import { fetchSystemStatus, fetchSystems } from '../../store/systemThunks';
 import { selectIsSessionActive } from '../sessionSync';
 import { runPollLoop, type PollDefinition } from './runPollLoop';
 
@@ -74,17 +74,17 @@ export function createPolling(
   return {
     subscribeToStatus: (systemId) =>
       subscribeToPoll(systemId, {
-        holdMs: POLL_PERIOD_MS,
+        longPollMs: POLL_PERIOD_MS,
         intervalMs: 0,
         async fetchData(signal, isCurrent) {
           const status = isCurrent ? selectStatus(store.getState(), systemId) : undefined;
           const options = { afterVersion: status?.version, signal };
-          return !(await store.dispatch(fetchStatus(systemId, options))).error;
+          return !(await store.dispatch(fetchSystemStatus(systemId, options))).error;
         },
       }),
     subscribeToSystemList: () =>
       subscribeToPoll(SYSTEM_LIST_POLL_KEY, {
-        holdMs: 0,
+        longPollMs: 0,
         intervalMs: POLL_PERIOD_MS,
         fetchData: async (signal) => !(await store.dispatch(fetchSystems(signal))).error,
       }),

@@ -1,4 +1,4 @@
-import type { PollState } from '../../store/connectionSlice';
+import type { PollState } from '../../store/slices/connectionSlice';
 import { waitForTimeout } from '../waitForTimeout';
 
 const SLOW_RESPONSE_MS = 2500;
@@ -9,14 +9,14 @@ export interface PollDefinition {
   /** Resolves true on success. `isCurrent` tells that the previous request succeeded. */
   fetchData(signal: AbortSignal, isCurrent: boolean): Promise<boolean>;
   /** How long the backend may hold a request while the data is current. */
-  holdMs: number;
+  longPollMs: number;
   /** The pause after a successful request. */
   intervalMs: number;
 }
 
 /** Sends one request at a time until `signal` aborts, and backs off after failures. */
 export async function runPollLoop(
-  { fetchData, holdMs, intervalMs }: PollDefinition,
+  { fetchData, longPollMs, intervalMs }: PollDefinition,
   setPollState: (pollState: PollState) => void,
   signal: AbortSignal,
 ): Promise<void> {
@@ -25,7 +25,7 @@ export async function runPollLoop(
   while (!signal.aborted) {
     const slowTimer = setTimeout(
       () => signal.aborted || setPollState('slow'),
-      (isCurrent ? holdMs : 0) + SLOW_RESPONSE_MS,
+      (isCurrent ? longPollMs : 0) + SLOW_RESPONSE_MS,
     );
     isCurrent = await fetchData(signal, isCurrent);
     clearTimeout(slowTimer);

@@ -1,8 +1,8 @@
 import type { PushTokenRequest } from '@vakta/core';
 import type { AppRuntime } from '../../appRuntime';
-import { selectIsOffline } from '../../store/connectionSlice';
-import { notificationTapped } from '../../store/pendingTargetSlice';
-import { pushToggled } from '../../store/pushSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { notificationTapped } from '../../store/slices/pendingTargetSlice';
+import { pushToggled } from '../../store/slices/pushSlice';
 import { fetchSystems } from '../../store/systemThunks';
 import { addActivationListener, selectIsSessionActive } from '../sessionSync';
 import { syncPushRegistration } from './syncPushRegistration';

@@ -3,9 +3,9 @@ import { isTransientError } from '../../api/apiError';
 import { sendRequest, type ApiResult } from '../../api/sendRequest';
 import type { AppRuntime } from '../../appRuntime';
 import type { AppThunk } from '../../store/createAppStore';
-import { pushStatusChanged, selectPushStatus, type PushStatus } from '../../store/pushSlice';
-import { selectUser } from '../../store/sessionSlice';
-import { toastShown } from '../../store/toastSlice';
+import { pushStatusChanged, selectPushStatus, type PushStatus } from '../../store/slices/pushSlice';
+import { selectUser } from '../../store/slices/sessionSlice';
+import { toastShown } from '../../store/slices/toastSlice';
 
 function sendTokenRequest(
   method: 'PUT' | 'DELETE',

@@ -2,10 +2,10 @@ import { hasPermission } from '@vakta/core';
 import type { AppRuntime } from '../../appRuntime';
 import type { GeofenceReport } from '../../platform/location/locationService';
 import { listAccessBlockers, selectLastKnownSystem } from '../../store/reminderSelectors';
-import { reminderUpdated } from '../../store/remindersSlice';
 import type { RootState } from '../../store/rootReducer';
-import { selectServerTimeOffsetMs } from '../../store/systemsSlice';
-import { fetchStatus } from '../../store/systemThunks';
+import { reminderUpdated } from '../../store/slices/remindersSlice';
+import { selectServerTimeOffsetMs } from '../../store/slices/systemsSlice';
+import { fetchSystemStatus } from '../../store/systemThunks';
 import { readPhoneAccess } from './phoneAccess';
 
 const MIN_REMINDER_INTERVAL_MS = 10 * 60_000;
@@ -46,7 +46,7 @@ export async function handleTransition(
   if (listAccessBlockers(await readPhoneAccess(services)).length > 0) return;
 
   const { data: status } = await store.dispatch(
-    fetchStatus(systemId, { timeoutMs: STATUS_TIMEOUT_MS }),
+    fetchSystemStatus(systemId, { timeoutMs: STATUS_TIMEOUT_MS }),
   );
   const system = status
     ? { ...status.system, role: status.role }

@@ -1,6 +1,6 @@
 import type { PlatformServices } from '../../platform/platformServices';
 import type { AppThunk } from '../../store/createAppStore';
-import { accessChecked, type PhoneAccess } from '../../store/remindersSlice';
+import { accessChecked, type PhoneAccess } from '../../store/slices/remindersSlice';
 
 export async function readPhoneAccess({ location, push }: PlatformServices): Promise<PhoneAccess> {
   const [access, notificationPermission] = await Promise.all([

@@ -1,11 +1,11 @@
 import type { AppRuntime } from '../../appRuntime';
 import { selectGeofenceRegions, selectLastKnownSystem } from '../../store/reminderSelectors';
+import type { RootState } from '../../store/rootReducer';
 import {
   geofenceReported,
   registrationFinished,
   registrationStarted,
-} from '../../store/remindersSlice';
-import type { RootState } from '../../store/rootReducer';
+} from '../../store/slices/remindersSlice';
 import { addActivationListener } from '../sessionSync';
 import { getNotificationId, handleTransition } from './handleTransition';
 import { refreshPhoneAccess } from './phoneAccess';

@@ -5,9 +5,9 @@ import QRCode from 'react-native-qrcode-svg';
 import styled from 'styled-components/native';
 import { Card, CountdownRing, Inline, Stack, Text } from '../../../components';
 
-const MAX_CODE_SIZE = 320;
+const MAX_CODE_SIZE_DP = 320;
 /** The gutters, and the card's padding and border. */
-const HORIZONTAL_INSET = 66;
+const HORIZONTAL_INSET_DP = 66;
 
 const CodeFrame = styled.View`
   align-self: center;
@@ -18,7 +18,7 @@ const CodeFrame = styled.View`
 /** The code is black on white in both themes, because cameras do not read an inverted one. */
 export function SetupCode({ payload, remainingSec }: { payload: string; remainingSec: number }) {
   const { t } = useTranslation();
-  const size = Math.min(MAX_CODE_SIZE, useWindowDimensions().width - HORIZONTAL_INSET);
+  const size = Math.min(MAX_CODE_SIZE_DP, useWindowDimensions().width - HORIZONTAL_INSET_DP);
   return (
     <Card gap={12}>
       <Stack gap={4}>

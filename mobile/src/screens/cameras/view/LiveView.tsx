@@ -4,9 +4,14 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetCameraStreamQuery } from '../../../api/camerasApi';
 import { Button, ButtonRow } from '../../../components';
-import { useAppSelector, useFormatters, useServerNow, useToast } from '../../../hooks';
-import { useRetryTimer } from '../../../hooks/useRetryTimer';
-import { selectIsInForeground } from '../../../store/connectionSlice';
+import {
+  useAppSelector,
+  useFormatters,
+  useRetryTimer,
+  useServerNow,
+  useToast,
+} from '../../../hooks';
+import { selectIsInForeground } from '../../../store/slices/connectionSlice';
 import { VideoFrame } from '../VideoFrame';
 import { StreamPlayer } from './StreamPlayer';
 import { VideoNotice } from './VideoNotice';

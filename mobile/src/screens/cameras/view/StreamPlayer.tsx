@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pill, Stack } from '../../../components';
-import { useRetryTimer } from '../../../hooks/useRetryTimer';
+import { useRetryTimer } from '../../../hooks';
 import { VideoNotice } from './VideoNotice';
 
 const STALL_TIMEOUT_MS = 15_000;

@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import { Icon, Spinner, Text, useAnnouncement } from '../../../components';
 
 // Opaque, so that a frozen frame is never taken for live video.
-const Cover = styled.View`
+const Surface = styled.View`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
@@ -14,7 +14,7 @@ const Cover = styled.View`
 export function VideoNotice({ message, isPending }: { message: string; isPending?: boolean }) {
   useAnnouncement(message);
   return (
-    <Cover role="status">
+    <Surface role="status">
       {isPending ? (
         <Spinner size="large" color="onVideo" />
       ) : (
@@ -23,6 +23,6 @@ export function VideoNotice({ message, isPending }: { message: string; isPending
       <Text color="onVideo" align="center">
         {message}
       </Text>
-    </Cover>
+    </Surface>
   );
 }

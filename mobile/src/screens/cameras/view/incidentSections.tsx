@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ResolutionSummary } from '../../incident/details/ResponseSummary';
+import { ResolutionSummary } from '../../incident/details/ResolutionSummary';
 import { IncidentActions } from '../../incident/IncidentActions';
 import { IncidentHeader } from '../../incident/IncidentHeader';
 import { useIncident } from '../../incident/useIncident';

@@ -2,9 +2,9 @@ import { LEARN_TIMEOUT_SEC, SENSOR_KINDS, type SensorKind } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeviceIcon, LoadingState, Row, RowGroup, Screen } from '../../../components';
-import { useCommand, useSystemStatus } from '../../../hooks';
+import { useCanConfigurePanel, useCommand, useSystemStatus } from '../../../hooks';
 import type { ScreenProps } from '../../routeTypes';
-import { DisarmRequiredBanner, useCanConfigurePanel } from '../DisarmRequiredBanner';
+import { DisarmRequiredBanner } from '../../shared/DisarmRequiredBanner';
 import { LearnProgress } from './LearnProgress';
 import { NewSensorForm } from './NewSensorForm';
 

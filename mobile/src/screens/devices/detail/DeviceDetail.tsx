@@ -11,10 +11,9 @@ import {
   Screen,
   SectionLabel,
 } from '../../../components';
-import { usePermission } from '../../../hooks';
-import { useParameterForm } from '../../../hooks/useParameterForm';
+import { useCanConfigurePanel, useParameterForm, usePermission } from '../../../hooks';
+import { DisarmRequiredBanner } from '../../shared/DisarmRequiredBanner';
 import { UnsavedChangesGuard } from '../../shared/UnsavedChangesGuard';
-import { DisarmRequiredBanner, useCanConfigurePanel } from '../DisarmRequiredBanner';
 import { RemoveDeviceSheet } from '../RemoveDeviceSheet';
 import { DeviceReadings } from './DeviceReadings';
 import { ParameterFields, ParameterSummary } from './parameters';

@@ -15,15 +15,15 @@ import {
   useIsLargeText,
 } from '../../../components';
 import { useFormatters, useServerNow } from '../../../hooks';
-import { useValueFormatter } from '../../health/useValueFormatter';
+import { useReadingFormatter } from '../../health/useReadingFormatter';
 import { useDeviceCondition, useIsDeviceLive } from '../useDeviceCondition';
 
-const GLYPH_HEIGHT = 16;
+const GLYPH_HEIGHT_DP = 16;
 
 function Reading({ glyph, value, label }: { glyph: ReactNode; value: string; label: string }) {
   return (
     <Stack gap={4} align="center" accessible style={{ flexGrow: 1, minWidth: 72 }}>
-      <Stack justify="center" style={{ height: GLYPH_HEIGHT }}>
+      <Stack justify="center" style={{ height: GLYPH_HEIGHT_DP }}>
         {glyph}
       </Stack>
       <Text variant="button">{value}</Text>
@@ -35,7 +35,7 @@ function Reading({ glyph, value, label }: { glyph: ReactNode; value: string; lab
 export function DeviceReadings({ device }: { device: Device }) {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
-  const formatValue = useValueFormatter();
+  const formatValue = useReadingFormatter();
   const isLargeText = useIsLargeText();
   const nowMs = useServerNow();
   const isLive = useIsDeviceLive()(device);
@@ -70,19 +70,21 @@ export function DeviceReadings({ device }: { device: Device }) {
       <Inline gap={8} align="flex-start" isWrapping>
         {device.kind !== 'camera' && (
           <Reading
-            glyph={<BatteryGlyph percent={battery} height={GLYPH_HEIGHT} color={glyphColor} />}
+            glyph={<BatteryGlyph percent={battery} height={GLYPH_HEIGHT_DP} color={glyphColor} />}
             value={formatValue('battery', battery)}
             label={t('devices.detail.battery')}
           />
         )}
         <Reading
-          glyph={<SignalGlyph level={signal} height={GLYPH_HEIGHT} color={glyphColor} />}
+          glyph={<SignalGlyph level={signal} height={GLYPH_HEIGHT_DP} color={glyphColor} />}
           value={formatValue('signal', signal)}
           label={t('devices.detail.signal')}
         />
         {temperatureC !== null && (
           <Reading
-            glyph={<Icon name="thermometer" size={GLYPH_HEIGHT} color={glyphColor ?? 'primary'} />}
+            glyph={
+              <Icon name="thermometer" size={GLYPH_HEIGHT_DP} color={glyphColor ?? 'primary'} />
+            }
             value={formatValue('temperature', temperatureC)}
             label={t('devices.detail.temperature')}
           />

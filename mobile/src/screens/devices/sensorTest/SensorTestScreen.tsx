@@ -2,9 +2,9 @@ import { isAlwaysActive, isWalkTestSensor, SENSOR_TEST_TIMEOUT_SEC } from '@vakt
 import { useTranslation } from 'react-i18next';
 import { useFinishSensorTestMutation, useStartSensorTestMutation } from '../../../api/devicesApi';
 import { Banner, Button, EmptyState, Row, RowGroup, Screen } from '../../../components';
-import { useConnection, useSystemStatus, useToast } from '../../../hooks';
+import { useCanConfigurePanel, useConnection, useSystemStatus, useToast } from '../../../hooks';
 import type { ScreenProps } from '../../routeTypes';
-import { DisarmRequiredBanner, useCanConfigurePanel } from '../DisarmRequiredBanner';
+import { DisarmRequiredBanner } from '../../shared/DisarmRequiredBanner';
 import { SensorChecklist } from './SensorChecklist';
 import { SensorTestResult } from './SensorTestResult';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Inline, Text } from '../../../components';
 import { useTheme } from '../../../theme';
-import { METRICS } from '../metrics';
-import { useValueFormatter } from '../useValueFormatter';
+import { METRIC_DEFINITIONS } from '../metrics';
+import { useReadingFormatter } from '../useReadingFormatter';
 import { GAP_OPACITY, THRESHOLD_STROKE } from './ReadingChart';
 
 function LegendEntry({ label, children }: PropsWithChildren<{ label: string }>) {
@@ -22,8 +22,8 @@ function LegendEntry({ label, children }: PropsWithChildren<{ label: string }>) 
 export function ChartLegend({ metric, hasGaps }: { metric: ReadingMetric; hasGaps: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const formatValue = useValueFormatter();
-  const { threshold, warningTone } = METRICS[metric];
+  const formatValue = useReadingFormatter();
+  const { threshold, warningTone } = METRIC_DEFINITIONS[metric];
   return (
     <Inline isWrapping style={{ rowGap: 4 }}>
       {metric !== 'mains' && (

@@ -9,8 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { useGetReadingHistoryQuery } from '../../../api/readingsApi';
 import { Card, OptionChips, Stack, Text } from '../../../components';
 import { useFormatters, useServices, useSystemStatus } from '../../../hooks';
+import { getZoneCity } from '../../../i18n/timeZones';
 import { QueryFallback } from '../../shared/QueryFallback';
-import { useValueFormatter } from '../useValueFormatter';
+import { useReadingFormatter } from '../useReadingFormatter';
 import { ChartLegend } from './ChartLegend';
 import { getExtremes } from './chartModel';
 import { CHART_HEIGHT_DP, ReadingChart } from './ReadingChart';
@@ -20,7 +21,7 @@ const REFRESH_INTERVAL_MS = 30_000;
 export function HistoryCard({ metric }: { metric: ReadingMetric }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
-  const formatValue = useValueFormatter();
+  const formatValue = useReadingFormatter();
   const { id: systemId, timeZone } = useSystemStatus().system;
   const isPhoneInSiteZone = useServices().device.getLocale().timeZone === timeZone;
   const [range, setRange] = useState<ReadingRange>('24h');
@@ -74,7 +75,7 @@ export function HistoryCard({ metric }: { metric: ReadingMetric }) {
             {!isPhoneInSiteZone && (
               <Text variant="caption">
                 {t('health.chart.siteTime', {
-                  city: timeZone.replace(/.*\//, '').replaceAll('_', ' '),
+                  city: getZoneCity(timeZone),
                 })}
               </Text>
             )}

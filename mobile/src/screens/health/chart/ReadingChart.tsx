@@ -4,10 +4,10 @@ import { area, curveLinear, curveStepAfter } from 'd3-shape';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormatters } from '../../../hooks';
 import { useTheme } from '../../../theme';
-import { METRICS } from '../metrics';
-import { useValueFormatter } from '../useValueFormatter';
+import { METRIC_DEFINITIONS } from '../metrics';
+import { useReadingFormatter } from '../useReadingFormatter';
 import { listSegments, listTimeTicks, listValueTicks, type ChartPoint } from './chartModel';
 
 export const CHART_HEIGHT_DP = 190;
@@ -36,7 +36,7 @@ export const ReadingChart = memo(function ReadingChart({
 }: ReadingChartProps) {
   const { colors, fonts } = useTheme();
   const { formatNumber, toLocalizedTime } = useFormatters();
-  const formatValue = useValueFormatter();
+  const formatValue = useReadingFormatter();
   const [width, setWidth] = useState(0);
 
   const plotLeft = { battery: 42, signal: 30, temperature: 32, mains: 48 }[metric];
@@ -119,9 +119,9 @@ export const ReadingChart = memo(function ReadingChart({
           />
           {metric !== 'mains' && (
             <Line
-              {...getRuleProps(METRICS[metric].threshold)}
+              {...getRuleProps(METRIC_DEFINITIONS[metric].threshold)}
               {...THRESHOLD_STROKE}
-              stroke={colors[METRICS[metric].warningTone]}
+              stroke={colors[METRIC_DEFINITIONS[metric].warningTone]}
             />
           )}
         </Svg>

@@ -6,7 +6,7 @@ import {
   type ReadingRange,
 } from '@vakta/core';
 import { scaleLinear } from 'd3-scale';
-import { METRICS } from '../metrics';
+import { METRIC_DEFINITIONS } from '../metrics';
 
 export interface ChartPoint {
   timeMs: number;
@@ -29,7 +29,7 @@ export function getExtremes({ buckets }: ReadingHistory) {
 
 /** Ascending ticks that span every value of `history` and the metric's threshold. */
 export function listValueTicks(history: ReadingHistory, metric: ReadingMetric): number[] {
-  const { threshold } = METRICS[metric];
+  const { threshold } = METRIC_DEFINITIONS[metric];
   const { min, max } = getExtremes(history);
   const domain = [Math.min(min, threshold - 1), Math.max(max, threshold + 5)];
   return FIXED_VALUE_TICKS[metric] ?? scaleLinear().domain(domain).nice(4).ticks(4);

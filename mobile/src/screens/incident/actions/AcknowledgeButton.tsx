@@ -1,6 +1,6 @@
 import type { IncidentSummary } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { useAcknowledgeIncidentMutation } from '../../../api/incidentApi';
+import { useAcknowledgeIncidentMutation } from '../../../api/incidentsApi';
 import { Button, type ButtonProps } from '../../../components';
 import { useConnection, useToast } from '../../../hooks';
 

@@ -1,10 +1,10 @@
 import type { IncidentSummary } from '@vakta/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useResolveIncidentMutation } from '../../../api/incidentApi';
+import { useResolveIncidentMutation } from '../../../api/incidentsApi';
 import { Banner, Button, ConfirmationSheet } from '../../../components';
 import { useConnection, useFormatters, useSystemStatus } from '../../../hooks';
-import { isStillDetecting } from '../details/TriggerList';
+import { isStillDetecting } from '../isStillDetecting';
 
 export function EndAlarmButton({
   summary,
@@ -19,7 +19,7 @@ export function EndAlarmButton({
   const { formatError } = useFormatters();
   const [resolveIncident, { isLoading, error, reset }] = useResolveIncidentMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const wording = isSender ? 'safe' : 'end';
+  const textKey = isSender ? 'safe' : 'end';
   const detectingNames = devices
     .filter(
       (device) =>
@@ -35,7 +35,7 @@ export function EndAlarmButton({
   return (
     <>
       <Button
-        label={t(`incident.${wording}.action`)}
+        label={t(`incident.${textKey}.action`)}
         variant="outline"
         isDisabled={isOffline}
         onPress={() => {
@@ -45,9 +45,9 @@ export function EndAlarmButton({
       />
       <ConfirmationSheet
         isVisible={isConfirming}
-        title={t(`incident.${wording}.title`)}
-        message={t(`incident.${wording}.message`)}
-        confirmLabel={t(`incident.${wording}.action`)}
+        title={t(`incident.${textKey}.title`)}
+        message={t(`incident.${textKey}.message`)}
+        confirmLabel={t(`incident.${textKey}.action`)}
         isPending={isLoading}
         error={error && formatError(error)}
         onConfirm={endAlarm}

@@ -44,7 +44,7 @@ function StatusPill({ status }: { status: RecipientStatus }) {
   return <Pill tone={TONE_BY_STATUS[status]} label={t(`incident.statuses.${status}`)} />;
 }
 
-export function MemberList({ incident }: { incident: Incident }) {
+export function MemberRecipientList({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const { timeZone } = useSystemStatus().system;
   const { formatTime } = useFormatters();
@@ -92,7 +92,7 @@ function AttemptLine({ attempt }: { attempt: Delivery }) {
   );
 }
 
-export function ContactList({ incident }: { incident: Incident }) {
+export function ContactRecipientList({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const contacts = listContactRecipients(incident);
   return (

@@ -1,7 +1,6 @@
-import type { Incident, IncidentSummary } from '@vakta/core';
+import type { Incident } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { Banner, useAnnouncement } from '../../../components';
-import { useFormatters, useServerNow, useSystemStatus } from '../../../hooks';
 import {
   isReached,
   listContactRecipients,
@@ -39,20 +38,5 @@ export function ResponseSummary({ incident }: { incident: Incident }) {
       title={respondersText ?? t('incident.nobodyOnTheWay')}
       message={t('incident.alerted', { names: joinNames(reachedRecipients) })}
     />
-  );
-}
-
-export function ResolutionSummary({
-  resolvedAt,
-  resolvedByName: name,
-}: Pick<IncidentSummary, 'resolvedByName'> & { resolvedAt: string }) {
-  const { t } = useTranslation();
-  const { timeZone } = useSystemStatus().system;
-  const { formatTimestamp } = useFormatters();
-  const nowMs = useServerNow();
-  const title = name ? t('incident.endedBy', { name }) : t('incident.ended');
-  useAnnouncement(title);
-  return (
-    <Banner tone="success" title={title} message={formatTimestamp(resolvedAt, timeZone, nowMs)} />
   );
 }

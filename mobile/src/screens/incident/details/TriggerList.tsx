@@ -1,11 +1,8 @@
-import type { Device, IncidentSummary } from '@vakta/core';
+import type { IncidentSummary } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { DeviceIcon, joinDetails, Pill, Row, RowGroup, SectionLabel } from '../../../components';
 import { useFormatters, useSystemStatus } from '../../../hooks';
-
-export function isStillDetecting({ kind, open }: Device): boolean {
-  return open && (kind === 'smoke' || kind === 'water');
-}
+import { isStillDetecting } from '../isStillDetecting';
 
 /** The sensors of an incident, in order of triggering. */
 export function TriggerList({ summary }: { summary: IncidentSummary }) {

@@ -1,17 +1,17 @@
 import { replacePanelSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { membersApi } from '../../../api/membersApi';
+import { useReplacePanelMutation } from '../../../api/systemsApi';
 import { Banner, Screen } from '../../../components';
 import { useSchemaForm, useToast } from '../../../hooks';
-import { FormCard } from '../../shared/FormCard';
 import type { ScreenProps } from '../../routeTypes';
+import { FormCard } from '../../shared/FormCard';
 import { PanelSerialField } from '../../shared/PanelSerialField';
 import { UnsavedChangesGuard } from '../../shared/UnsavedChangesGuard';
 
 export function ReplacePanelScreen({ navigation, route }: ScreenProps<'ReplacePanel'>) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const [replacePanel] = membersApi.useReplacePanelMutation();
+  const [replacePanel] = useReplacePanelMutation();
   const { control, hasUnsavedChanges, ...submission } = useSchemaForm(replacePanelSchema, {
     defaultValues: { panelSerial: '' },
     async onSubmit({ panelSerial }) {

@@ -1,6 +1,6 @@
 import { formatPhone } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { membersApi } from '../../../api/membersApi';
+import { useTransferOwnershipMutation } from '../../../api/systemsApi';
 import { Avatar, EmptyState, RowGroup, Screen } from '../../../components';
 import { useToast } from '../../../hooks';
 import type { ScreenProps } from '../../routeTypes';
@@ -11,7 +11,7 @@ export function TransferOwnershipScreen({ navigation, route }: ScreenProps<'Tran
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { members, fallback } = useMembers();
-  const [transferOwnership] = membersApi.useTransferOwnershipMutation();
+  const [transferOwnership] = useTransferOwnershipMutation();
   const candidates = members?.filter(({ status, role }) => status === 'active' && role !== 'owner');
 
   return (

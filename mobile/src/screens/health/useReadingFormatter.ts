@@ -1,8 +1,8 @@
 import { MAX_SIGNAL_LEVEL, type ReadingMetric } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 
-export function useValueFormatter(): (metric: ReadingMetric, value: number | null) => string {
+export function useReadingFormatter(): (metric: ReadingMetric, value: number | null) => string {
   const { t } = useTranslation();
   const { formatPercent, formatTemperature } = useFormatters();
   const formatters: Record<ReadingMetric, (value: number) => string> = {

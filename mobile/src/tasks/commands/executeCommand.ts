@@ -1,13 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { COMMAND_TIMEOUT_SEC, type Command, type CommandRequest } from '@vakta/core';
-import { isTransientError, toApiError, type ApiError } from '../api/apiError';
-import type { ApiResult } from '../api/sendRequest';
-import type { StoreContext } from '../appRuntime';
-import { selectPollState } from '../store/connectionSlice';
-import { statusReceived } from '../store/systemsSlice';
-import { fetchStatus } from '../store/systemThunks';
+import { isTransientError, toApiError, type ApiError } from '../../api/apiError';
+import type { ApiResult } from '../../api/sendRequest';
+import type { StoreContext } from '../../appRuntime';
+import { selectPollState } from '../../store/slices/connectionSlice';
+import { statusReceived } from '../../store/slices/systemsSlice';
+import { fetchSystemStatus } from '../../store/systemThunks';
+import { waitForTimeout } from '../waitForTimeout';
 import { postCommand, requestCommand, type PostOptions } from './postCommand';
-import { waitForTimeout } from './waitForTimeout';
 
 const COMMAND_POLL_INTERVAL_MS = 1000;
 const CONFIRMATION_TIMEOUT_MS = (COMMAND_TIMEOUT_SEC + 5) * 1000;
@@ -65,7 +65,7 @@ export async function executeCommand(
     result = await waitForCompletion(context, result.data);
     const statusTimeMs = getState().systems.statuses[systemId]?.updatedAtMs ?? 0;
     if (result.data?.completedAt && statusTimeMs < Date.parse(result.data.completedAt)) {
-      await dispatch(fetchStatus(systemId));
+      await dispatch(fetchSystemStatus(systemId));
     }
   }
   if (result.error || result.data.status === 'done') return result;

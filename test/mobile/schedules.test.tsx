@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, fillField, pressButton, renderApp, server } from '../support';
+import { advanceTime, fillField, pressButton, renderApp, server } from './support';
 
 const LIST_ROUTE = 'GET /systems/:systemId/schedules';
 const CREATE_ROUTE = 'POST /systems/:systemId/schedules';

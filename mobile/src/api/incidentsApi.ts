@@ -10,7 +10,7 @@ function getIncidentPath({ systemId, incidentId }: IncidentKey): string {
   return `/systems/${systemId}/incidents/${incidentId}`;
 }
 
-export const incidentApi = baseApi.injectEndpoints({
+export const incidentsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getIncident: build.query<Incident, IncidentKey>({ query: getIncidentPath }),
     acknowledgeIncident: build.mutation<SystemEvent, IncidentKey & { isResponding?: boolean }>({
@@ -41,4 +41,4 @@ export const {
   useAcknowledgeIncidentMutation,
   useResolveIncidentMutation,
   useSendTestAlarmMutation,
-} = incidentApi;
+} = incidentsApi;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ApiError } from '../api/apiError';
-import { requestForbidden } from '../api/sendRequest';
-import type { Tone } from '../theme';
+import type { ApiError } from '../../api/apiError';
+import { requestForbidden } from '../../api/sendRequest';
+import type { Tone } from '../../theme';
 
 type ToastContent = { message: string; tone?: Tone } | { error: ApiError };
 

@@ -3,8 +3,8 @@ import type {
   GeofenceReport,
   GeofenceState,
   LocationAccess,
-} from '../platform/location/locationService';
-import type { NotificationPermission } from '../platform/push/pushService';
+} from '../../platform/location/locationService';
+import type { NotificationPermission } from '../../platform/push/pushService';
 import { systemRemoved } from './systemsSlice';
 
 export const REMINDER_DIRECTIONS = ['leave', 'return'] as const;

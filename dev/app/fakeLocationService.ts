@@ -1,4 +1,4 @@
-import { getDistanceM } from '@vakta/mobile/src/map/camera';
+import { getDistanceM } from '@vakta/mobile/src/map/mapCamera';
 import {
   hasLocationPermission,
   type Coordinates,
@@ -7,8 +7,8 @@ import {
   type LocationAccess,
   type LocationService,
 } from '@vakta/mobile/src/platform/location/locationService';
-import { SITE_FIXTURES } from '../../server/scenarios/sites';
-import type { FakeServiceOptions } from '../fakeServices';
+import { SITE_FIXTURES } from '../server/scenarios/sites';
+import type { FakeServiceOptions } from './fakeServices';
 
 const STORAGE_KEY = 'fake-location';
 const ACCURACY_M = 12;

@@ -4,7 +4,7 @@ import { useSystemStatus } from '../../hooks';
 import { IncidentBanner } from '../incident/IncidentBanner';
 
 /** Keeps an alarm that ended in view until a member has acknowledged it. */
-export function EndedIncidents({
+export function UnacknowledgedIncidents({
   onOpenIncident,
 }: {
   onOpenIncident: (incidentId: string) => void;

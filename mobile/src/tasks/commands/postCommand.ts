@@ -1,11 +1,11 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { FetchArgs } from '@reduxjs/toolkit/query';
 import type { Command, CommandRequest } from '@vakta/core';
-import { isTransientError } from '../api/apiError';
-import { REQUEST_TIMEOUT_MS, sendRequest, type ApiResult } from '../api/sendRequest';
-import type { StoreContext } from '../appRuntime';
-import type { AppThunk } from '../store/createAppStore';
-import { waitForTimeout } from './waitForTimeout';
+import { isTransientError } from '../../api/apiError';
+import { REQUEST_TIMEOUT_MS, sendRequest, type ApiResult } from '../../api/sendRequest';
+import type { StoreContext } from '../../appRuntime';
+import type { AppThunk } from '../../store/createAppStore';
+import { waitForTimeout } from '../waitForTimeout';
 
 /** A request on a network that the phone has just left hangs for much of an entry delay. */
 const URGENT_RESEND_INTERVAL_MS = 3000;

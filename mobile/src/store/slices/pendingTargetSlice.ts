@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { NotificationData } from '../platform/push/pushService';
+import type { NotificationData } from '../../platform/push/pushService';
 
 /** A tapped notification that navigation has yet to open. */
 export const pendingTargetSlice = createSlice({

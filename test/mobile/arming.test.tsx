@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, renderApp, server, waitUntilSettled } from '../support';
+import { advanceTime, pressButton, renderApp, server, waitUntilSettled } from './support';
+import { COMMAND_ROUTE } from './support/routes';
 
-const COMMAND_ROUTE = 'POST /systems/:systemId/commands';
 const getArmState = () => screen.getByTestId('arm-state');
 const getCommandBodies = () => server.getRequests(COMMAND_ROUTE).map(({ body }) => body);
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createEventRecord } from '@vakta/core';
 import { SectionList } from 'react-native';
-import { advanceTime, pressButton, renderApp, server, waitUntilSettled } from '../support';
+import { advanceTime, pressButton, renderApp, server, waitUntilSettled } from './support';
 
 const EVENTS_ROUTE = 'GET /systems/:systemId/events';
 const PAGE_SIZE = 3;

@@ -1,5 +1,5 @@
 import { screen, within, fireEvent } from '@testing-library/react-native';
-import { STORED_TOKEN_KEY } from '../../support/storedSession';
+import { STORED_TOKEN_KEY } from '../support/storedSession';
 import {
   advanceTime,
   fillField,
@@ -7,7 +7,7 @@ import {
   renderApp,
   server,
   waitUntilSettled,
-} from '../support';
+} from './support';
 
 /** Options under which `respond` answers the requests whose method and URL match `pattern`. */
 function interceptRequests(pattern, respond) {
