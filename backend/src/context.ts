@@ -21,3 +21,6 @@ export interface ServerContext extends ServerDependencies {
   subscriptions: Subscriptions;
   outageMonitor: OutageMonitor;
 }
+
+/** The part of the context that the operator's commands also have. */
+export type DatabaseContext = Pick<ServerDependencies, 'pool' | 'clock'>;

@@ -42,5 +42,3 @@ export function createServer(dependencies: ServerDependencies) {
     },
   };
 }
-
-export type VaktaServer = ReturnType<typeof createServer>;

@@ -1,6 +1,7 @@
 export * from './alarm';
 export * from './cameras';
 export * from './commands';
+export * from './durations';
 export * from './errors';
 export * from './i18n';
 export * from './limits';
@@ -21,5 +22,6 @@ export * from './schemas/push';
 export * from './schemas/readings';
 export * from './schemas/systemRequests';
 export * from './schemas/systems';
+export * from './settingChanges';
 export * from './status';
 export * from './validation';

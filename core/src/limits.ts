@@ -10,6 +10,9 @@ export const EXIT_DELAY_SEC: SettingRange = { min: 0, max: 255, default: 60 };
 export const SIREN_SEC: SettingRange = { min: 30, max: 900, default: 180 };
 export const HOME_RADIUS_M: SettingRange = { min: 100, max: 2000, default: 200 };
 
+export const LATITUDE_DEG = { min: -90, max: 90 };
+export const LONGITUDE_DEG = { min: -180, max: 180 };
+
 export const MAX_CONTACT_COUNT = 5;
 export const MAX_MEMBER_COUNT = 20;
 export const MAX_DEVICE_COUNT = 64;
@@ -21,9 +24,10 @@ export const RECENT_EVENT_COUNT = 5;
 
 export const COMMAND_TIMEOUT_SEC = 15;
 export const HEARTBEAT_INTERVAL_SEC = 30;
-export const OFFLINE_TIMEOUT_SEC = 90;
+export const OFFLINE_TIMEOUT_SEC = 3 * HEARTBEAT_INTERVAL_SEC;
 export const OUTAGE_SMS_DELAY_SEC = 5 * 60;
 export const SUPERVISION_CYCLE_SEC = 15 * 60;
+export const DEVICE_MISSING_TIMEOUT_SEC = 2 * SUPERVISION_CYCLE_SEC;
 export const LEARN_TIMEOUT_SEC = 60;
 export const CAMERA_BIND_TIMEOUT_SEC = 120;
 export const STATUS_POLL_TIMEOUT_SEC = 3;

@@ -13,5 +13,5 @@ export interface DevContext {
   simulators: Map<string, Simulator>;
   /** Resolves when no simulator message is in flight and no job is due. */
   waitUntilIdle: () => Promise<void>;
-  advanceClock: (seconds: number) => Promise<void>;
+  advanceClock: (durationSec: number) => Promise<void>;
 }

@@ -1,6 +1,5 @@
-import { runInTransaction } from '@vakta/backend/db/transaction';
-import { issueCommand } from '@vakta/backend/services/commands/issueCommand';
-import { SITE_TYPES, type CommandRequest } from '@vakta/core';
+import { commitCommand } from '@vakta/backend/services/commands/issueCommand';
+import { SITE_TYPES, type CommandRequest, type Role } from '@vakta/core';
 import { TEST_LOGINS } from '../testLogins';
 import type { DevContext } from './devContext';
 import type { PanelSimulator } from './panels/panelSimulator';
@@ -8,23 +7,28 @@ import { createScenario } from './scenarios/createScenario';
 import { createScenarioUser, type ScenarioUser } from './scenarios/members';
 import { seedReadings } from './seedReadings';
 
-/** Runs a real command, then moves all of the system's events `ageMin` minutes into the past. */
+const SEED_COMMANDS: [role: Role, request: CommandRequest, ageMinutes: number][] = [
+  ['owner', { action: 'arm', payload: { mode: 'home' } }, 487],
+  ['arm', { action: 'disarm', payload: {} }, 78],
+  ['admin', { action: 'arm', payload: { mode: 'away' } }, 517],
+  ['owner', { action: 'disarm', payload: {} }, 0],
+];
+
+/** Runs a real command, then moves all of the system's events `ageMinutes` minutes into the past. */
 async function seedCommand(
   devContext: DevContext,
   systemId: string,
   user: ScenarioUser,
   request: CommandRequest,
-  ageMin: number,
+  ageMinutes: number,
 ): Promise<void> {
   const { context } = devContext;
   const actor = { userId: user.userId, name: user.name };
-  await runInTransaction(context.pool, (transaction) =>
-    issueCommand(context, transaction, { systemId, request, actor }),
-  );
+  await commitCommand(context, { systemId, request, actor });
   await devContext.waitUntilIdle();
   await context.pool.query(
     'UPDATE events SET created_at = created_at - make_interval(mins => $2) WHERE system_id = $1',
-    [systemId, ageMin],
+    [systemId, ageMinutes],
   );
 }
 
@@ -45,22 +49,9 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
     );
     const simulator = simulators.get(panel.serial) as PanelSimulator;
     await seedReadings(context, systemId, simulator.getState().readings);
-    await seedCommand(
-      devContext,
-      systemId,
-      members.owner,
-      { action: 'arm', payload: { mode: 'home' } },
-      487,
-    );
-    await seedCommand(devContext, systemId, members.arm, { action: 'disarm', payload: {} }, 78);
-    await seedCommand(
-      devContext,
-      systemId,
-      members.admin,
-      { action: 'arm', payload: { mode: 'away' } },
-      517,
-    );
-    await seedCommand(devContext, systemId, members.owner, { action: 'disarm', payload: {} }, 0);
+    for (const [role, request, ageMinutes] of SEED_COMMANDS) {
+      await seedCommand(devContext, systemId, members[role], request, ageMinutes);
+    }
   }
   fakeGateways.messages.length = 0;
 }

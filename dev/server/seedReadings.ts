@@ -1,9 +1,8 @@
-import type { ServerContext } from '@vakta/backend/context';
+import type { DatabaseContext } from '@vakta/backend/context';
 import { recordReadings, type PanelReading } from '@vakta/backend/models/readings';
-import { READING_SERIES } from '@vakta/core';
+import { HOUR_MS, READING_SERIES } from '@vakta/core';
 import type { PanelReadings } from '../controlApi';
 
-const HOUR_MS = 3600_000;
 const DISCHARGE_PERCENT_PER_HOUR = 7;
 const CHARGE_PERCENT_PER_HOUR = 5;
 
@@ -51,7 +50,7 @@ function getTemperatureOffsetC(timeMs: number): number {
 
 /** Stores 30 days of history for `systemId`, ending at its panel's `current` readings. */
 export async function seedReadings(
-  context: Pick<ServerContext, 'pool' | 'clock'>,
+  context: DatabaseContext,
   systemId: string,
   current: PanelReadings,
 ): Promise<void> {
@@ -64,7 +63,7 @@ export async function seedReadings(
     if (isDuringEpisode(OFFLINE_PERIODS, ageHours)) continue;
     const dischargePercent = getDischargePercent(ageHours);
     // The heating is off during a power cut.
-    const changeC =
+    const temperatureDeltaC =
       getTemperatureOffsetC(nowMs - ageMs) - getTemperatureOffsetC(nowMs) - dischargePercent / 18;
     const isSignalReduced = Math.sin(ageHours / 2.3) * Math.sin(ageHours / 11) > 0.8;
     readings.push({
@@ -73,7 +72,7 @@ export async function seedReadings(
       body: {
         battery: battery && Math.max(0, Math.round(battery - dischargePercent)),
         signal: signal && signal - Number(isSignalReduced),
-        tempC: tempC === null ? null : Math.round((tempC + changeC) * 10) / 10,
+        tempC: tempC === null ? null : Math.round((tempC + temperatureDeltaC) * 10) / 10,
         mains: !isDuringEpisode(POWER_CUTS, ageHours),
       },
     });

@@ -81,7 +81,7 @@ export async function startDevServer(options: DevServerOptions) {
     fakeGateways,
     simulators,
     waitUntilIdle,
-    advanceClock: (seconds) => clock.advanceTime(seconds * 1000, waitUntilIdle),
+    advanceClock: (durationSec) => clock.advanceTime(durationSec * 1000, waitUntilIdle),
   };
   await server.start(httpServer);
   app.use('/dev', createControlRouter(devContext));

@@ -4,9 +4,9 @@ import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
 import { runInTransaction } from '../db/transaction';
 import { provisionPanel } from '../services/panels/provisionPanel';
-import { runCommand } from './runCommand';
+import { runCliCommand } from './runCommand';
 
-await runCommand(async ({ pool, clock }) => {
+await runCliCommand(async ({ pool, clock }) => {
   const { values } = parseArgs({
     options: { 'output-directory': { type: 'string', default: 'labels' } },
   });

@@ -1,8 +1,8 @@
 import { normalizeSerial } from '@vakta/core';
 import { releasePanel } from '../services/systems/claims';
-import { runCommand } from './runCommand';
+import { runCliCommand } from './runCommand';
 
-await runCommand(async (context) => {
+await runCliCommand(async (context) => {
   const serial = normalizeSerial(process.argv.slice(2).join(''));
   if (!serial)
     throw new Error('expected a panel serial of the form VK-XXXX-XXXX-XXXX-XXXX as the argument');

@@ -1,12 +1,12 @@
 import dotenv from 'dotenv';
 import { pino } from 'pino';
 import { systemClock } from '../clock';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../context';
 import { createPool } from '../db/pool';
 
 /** Runs an operator's command on DATABASE_URL. Prints its output, or its error with exit code 1. */
-export async function runCommand(
-  command: (context: Pick<ServerContext, 'pool' | 'clock'>) => Promise<string>,
+export async function runCliCommand(
+  command: (context: DatabaseContext) => Promise<string>,
 ): Promise<void> {
   dotenv.config({ quiet: true });
   try {

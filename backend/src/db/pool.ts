@@ -39,3 +39,7 @@ export function createPool(
   );
   return pool;
 }
+
+export async function pingDatabase(database: Queryable): Promise<void> {
+  await database.query('SELECT 1');
+}

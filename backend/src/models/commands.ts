@@ -82,7 +82,7 @@ export async function findCommandByKey(
   return rows[0] ? toCommand(rows[0]) : null;
 }
 
-export async function completeCommand(
+export async function updateCommandOutcome(
   transaction: Transaction,
   commandId: string,
   { status, failureReason }: CommandOutcome,

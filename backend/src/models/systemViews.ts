@@ -12,7 +12,7 @@ import {
   type SystemSummary,
 } from '@vakta/core';
 import type { Queryable } from '../db/pool';
-import { buildActiveMembershipSql, type Session, type SystemAccess } from './access';
+import { buildActiveMembershipSql, type Requester } from './access';
 import {
   DEVICES_COLUMN_SQL,
   READ_ONLY_STATE_COLUMNS_SQL,
@@ -106,7 +106,7 @@ const FIND_STATUS_SQL = `
 
 export async function findSystemStatus(
   database: Queryable,
-  { systemId, role, membershipId, language }: Session & SystemAccess,
+  { systemId, role, membershipId, language }: Requester,
   now: Date,
 ): Promise<SystemStatus | null> {
   const { rows } = await database.query<StatusRow>({

@@ -1,7 +1,7 @@
-import { VaktaError } from '@vakta/core';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../context';
 import { runInTransaction, type Transaction } from '../db/transaction';
 import { lockSystem, type LockedSystem } from '../models/systemLock';
+import { createSystemNotFoundError } from './systems/getSystem';
 
 export interface SystemScope {
   transaction: Transaction;
@@ -12,13 +12,13 @@ export interface SystemScope {
 
 /** Runs `operation` in a transaction that holds the system lock. Throws 404 for a deleted system. */
 export function runWithSystemLock<Result>(
-  { pool, clock }: Pick<ServerContext, 'pool' | 'clock'>,
+  { pool, clock }: DatabaseContext,
   systemId: string,
   operation: (scope: SystemScope) => Promise<Result>,
 ): Promise<Result> {
   return runInTransaction(pool, async (transaction) => {
     const system = await lockSystem(transaction, systemId);
-    if (!system) throw new VaktaError('not_found', 'systemId matches no system');
+    if (!system) throw createSystemNotFoundError(systemId);
     return operation({ transaction, system, now: new Date(clock.now()) });
   });
 }

@@ -4,7 +4,7 @@ import type { IncidentKind, IncidentTrigger } from '../schemas/incidents';
 import type { PanelCommand } from '../schemas/panelProtocol';
 import type { AlarmDevice } from './alarmState';
 
-interface IncidentReport {
+interface TriggeredIncident {
   id: string;
   trigger: IncidentTrigger;
   /** Set for an emergency. */
@@ -15,8 +15,8 @@ interface IncidentReport {
 export type AlarmEffect =
   | { type: 'record_event'; event: EventDraft }
   // Each incident effect implies its own event; no `record_event` accompanies it.
-  | { type: 'open_incident'; incident: IncidentReport & { kind: IncidentKind } }
-  | { type: 'join_incident'; incident: IncidentReport & { shouldNotify: boolean } }
+  | { type: 'open_incident'; incident: TriggeredIncident & { kind: IncidentKind } }
+  | { type: 'join_incident'; incident: TriggeredIncident & { shouldNotify: boolean } }
   | { type: 'resolve_incident'; incident: { id: string; actor: Actor | null } }
   | { type: 'warn_entry_delay'; device: { id: string; name: string } | null; deadline: string }
   | { type: 'send_outage_sms' }

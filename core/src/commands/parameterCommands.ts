@@ -1,17 +1,13 @@
 import type { IssuedCommand } from '../alarm/alarmState';
 import type { Transition } from '../alarm/transition';
 import type { CommandPayloads } from '../schemas/commands';
-import { DEFAULT_DEVICE_PARAMS, type DeviceParams } from '../schemas/devices';
-import type { SettingChange } from '../schemas/events';
-import type { PanelSettings } from '../schemas/systems';
+import { DEFAULT_DEVICE_PARAMS } from '../schemas/devices';
+import { listSettingChanges } from '../settingChanges';
 import { setFault } from '../status/faults';
 import { assertDisarmed, assertPanelOnline, rejectField } from './preconditions';
 import { sendCommand } from './trackedCommands';
 
 type ParameterPayload = CommandPayloads['parameter_save'];
-type ParameterValues = Partial<
-  Record<keyof (PanelSettings & DeviceParams), SettingChange['newValue']>
->;
 
 function toPanelPayload(transition: Transition, payload: ParameterPayload) {
   if (payload.deviceId === undefined) return { params: payload.params };
@@ -37,16 +33,6 @@ export function admitParameterSave(
   sendCommand(transition, command, { action: 'parameter_save', payload: panelPayload });
 }
 
-function findChanges(oldValues: ParameterValues, newValues: ParameterValues): SettingChange[] {
-  return (Object.keys(newValues) as (keyof ParameterValues)[])
-    .map((field) => ({
-      field,
-      oldValue: oldValues[field] ?? null,
-      newValue: newValues[field] ?? null,
-    }))
-    .filter(({ oldValue, newValue }) => oldValue !== newValue);
-}
-
 export function storeParameters(
   transition: Transition,
   { actor }: IssuedCommand,
@@ -54,14 +40,14 @@ export function storeParameters(
 ): void {
   if (payload.deviceId === undefined) {
     const { settings } = transition.state;
-    const changes = findChanges(settings, payload.params);
+    const changes = listSettingChanges(settings, payload.params);
     transition.updateState({ settings: { ...settings, ...payload.params } });
     return transition.recordEvent({ code: 'settings_changed', params: { changes }, actor });
   }
 
   const device = transition.findDevice(payload.deviceId);
   if (!device) return;
-  const changes = findChanges(device.params, payload.params);
+  const changes = listSettingChanges(device.params, payload.params);
   const params = { ...device.params, ...payload.params };
   transition.updateDevice(device.id, { params, bypassed: device.bypassed && !params.is24Hour });
   transition.recordEvent({ code: 'settings_changed', params: { changes }, actor, device });

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+import { MINUTE_MS } from '../durations';
 import type { Schedule } from './schedule';
 
-const MINUTE_MS = 60_000;
 const MAX_RUN_DELAY_MS = 10 * MINUTE_MS;
 const DATE_FORMAT = 'YYYY-MM-DD';
 

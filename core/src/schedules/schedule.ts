@@ -9,6 +9,7 @@ import {
   createTimestampField,
   normalizePastedText,
 } from '../validation';
+import { NON_EMPTY_RULE } from '../validation/fieldIssues';
 
 /** Monday to Sunday. */
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -32,11 +33,7 @@ export const scheduleSchema = object({
     .nullable(),
   weekdays: array(createIntegerField({ min: 1, max: ISO_WEEKDAYS.length }).required())
     .required()
-    .test(
-      createRule<number[]>('minItems', 'have at least 1 item', (days) => days.length > 0, {
-        min: 1,
-      }),
-    ),
+    .test(NON_EMPTY_RULE),
   /** HH:mm in the site's time zone. */
   time: createStringField((value) => normalizeTime(value) ?? value.trim())
     .required()

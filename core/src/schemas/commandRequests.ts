@@ -51,7 +51,7 @@ const deviceParameterSchema = object({
   params: requireAnyField(deviceParamsSchema),
 });
 
-const PAYLOAD_SCHEMAS: Record<CommandAction, ISchema<unknown>> = {
+const PAYLOAD_SCHEMA_BY_ACTION: Record<CommandAction, ISchema<unknown>> = {
   arm: object({ mode: modeField }),
   bypass: object({
     mode: modeField,
@@ -68,14 +68,16 @@ const PAYLOAD_SCHEMAS: Record<CommandAction, ISchema<unknown>> = {
 };
 
 const actionSchema = object({
-  action: createEnumField(Object.keys(PAYLOAD_SCHEMAS) as CommandAction[]).required(),
+  action: createEnumField(Object.keys(PAYLOAD_SCHEMA_BY_ACTION) as CommandAction[]).required(),
 });
 
 /** Validates the body of `POST /systems/:systemId/commands`. Throws `validation_failed`. */
 export function parseCommandRequest(body: unknown): CommandRequest {
   const { action } = parseInput(actionSchema, body);
-  const { payload } = parseInput(object({ payload: PAYLOAD_SCHEMAS[action] }), {
+  const { payload } = parseInput(object({ payload: PAYLOAD_SCHEMA_BY_ACTION[action] }), {
     payload: (body as { payload?: unknown }).payload ?? {},
   });
   return { action, payload } as CommandRequest;
 }
+
+export const commandHeadersSchema = object({ idempotencyKey: createTextField(255) });

@@ -8,6 +8,7 @@ import {
   createTextField,
   parseInput,
 } from '../validation';
+import { NON_EMPTY_RULE } from '../validation/fieldIssues';
 
 export const CONTACT_CHANNELS = ['sms', 'voice'] as const;
 export type ContactChannel = (typeof CONTACT_CHANNELS)[number];
@@ -25,13 +26,7 @@ export const contactSchema = object({
   label: createTextField().required(),
   phone: createPhoneField().required(),
   region: createRegionField(),
-  channels: array(createEnumField(CONTACT_CHANNELS).required())
-    .required()
-    .test(
-      createRule<unknown[]>('minItems', 'have at least 1 item', (channels) => channels.length > 0, {
-        min: 1,
-      }),
-    ),
+  channels: array(createEnumField(CONTACT_CHANNELS).required()).required().test(NON_EMPTY_RULE),
 });
 export type ContactRequest = InferType<typeof contactSchema>;
 

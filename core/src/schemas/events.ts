@@ -1,4 +1,4 @@
-import { array, boolean, object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import type { Role } from '../permissions';
 import { createEnumField, createIntegerField, createUuidField } from '../validation';
 import type { CommandAction } from './commands';
@@ -224,5 +224,3 @@ export const eventQuerySchema = object({
   limit: createIntegerField({ min: 1, max: 100 }).default(50),
 });
 export type EventQuery = InferType<typeof eventQuerySchema>;
-
-export const acknowledgeSchema = object({ isResponding: boolean() });

@@ -1,4 +1,5 @@
-import { object, type InferType } from 'yup';
+import { boolean, object, type InferType } from 'yup';
+import { LATITUDE_DEG, LONGITUDE_DEG } from '../limits';
 import { createNumberField } from '../validation';
 
 /** The most ended, unacknowledged incidents that a status lists. */
@@ -75,8 +76,10 @@ export interface Incident extends IncidentSummary {
 const EARTH_CIRCUMFERENCE_M = 40_075_000;
 
 export const positionSchema = object({
-  lat: createNumberField({ min: -90, max: 90 }).required(),
-  lng: createNumberField({ min: -180, max: 180 }).required(),
+  lat: createNumberField(LATITUDE_DEG).required(),
+  lng: createNumberField(LONGITUDE_DEG).required(),
   accuracyM: createNumberField({ min: 0, max: EARTH_CIRCUMFERENCE_M }).nullable().default(null),
 });
 export type PositionRequest = InferType<typeof positionSchema>;
+
+export const acknowledgeSchema = object({ isResponding: boolean() });

@@ -1,4 +1,5 @@
 import { object, type InferType } from 'yup';
+import { DAY_SEC } from '../durations';
 import type { Role } from '../permissions';
 import {
   createEmailOrPhoneField,
@@ -9,7 +10,7 @@ import {
 } from '../validation';
 import type { SiteType } from './systems';
 
-export const INVITATION_LIFETIME_SEC = 14 * 24 * 3600;
+export const INVITATION_LIFETIME_SEC = 14 * DAY_SEC;
 
 /** Ownership changes only by transfer. */
 export const ASSIGNABLE_ROLES = ['admin', 'arm', 'viewer'] as const;

@@ -1,4 +1,5 @@
 import { object, type InferType } from 'yup';
+import { DAY_SEC } from '../durations';
 import { createEnumField } from '../validation';
 
 export const READING_METRICS = ['battery', 'signal', 'temperature', 'mains'] as const;
@@ -6,8 +7,6 @@ export type ReadingMetric = (typeof READING_METRICS)[number];
 
 export const READING_RANGES = ['24h', '7d', '30d'] as const;
 export type ReadingRange = (typeof READING_RANGES)[number];
-
-const DAY_SEC = 24 * 3600;
 
 /** A bucket is about one dp of a phone's chart. Each `bucketSec` divides the next. */
 export const READING_SERIES: Record<ReadingRange, { rangeSec: number; bucketSec: number }> = {

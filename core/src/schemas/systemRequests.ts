@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { HOME_RADIUS_M } from '../limits';
+import { HOME_RADIUS_M, LATITUDE_DEG, LONGITUDE_DEG } from '../limits';
 import {
   createEnumField,
   createIntegerField,
@@ -8,6 +8,7 @@ import {
   createTextField,
   createTimeZoneField,
 } from '../validation';
+import { createUuidField } from '../validation/fields';
 import { LANGUAGES } from './accounts';
 import { SITE_TYPES } from './systems';
 
@@ -27,8 +28,8 @@ export const updateSystemSchema = object({
   siteType: createEnumField(SITE_TYPES),
   timeZone: createTimeZoneField(),
   language: createEnumField(LANGUAGES),
-  homeLat: createNumberField({ min: -90, max: 90 }),
-  homeLng: createNumberField({ min: -180, max: 180 }),
+  homeLat: createNumberField(LATITUDE_DEG),
+  homeLng: createNumberField(LONGITUDE_DEG),
   homeRadiusM: createIntegerField(HOME_RADIUS_M),
 }).test(
   'required',
@@ -37,3 +38,16 @@ export const updateSystemSchema = object({
     createError({ path: homeLat === undefined ? 'homeLat' : 'homeLng' }),
 );
 export type UpdateSystemRequest = InferType<typeof updateSystemSchema>;
+
+export const statusQuerySchema = object({
+  afterVersion: createIntegerField({ min: 0, max: Number.MAX_SAFE_INTEGER }),
+});
+
+export const updateDeviceSchema = object({
+  name: createTextField().required().optional(),
+  /** An empty string clears the room. */
+  room: createTextField(),
+});
+export type UpdateDeviceRequest = InferType<typeof updateDeviceSchema>;
+
+export const detectorTestSchema = object({ deviceId: createUuidField().required() });

@@ -1,6 +1,4 @@
-import { object, type InferType } from 'yup';
 import type { Role } from '../permissions';
-import { createIntegerField, createTextField, createUuidField } from '../validation';
 import type { Language } from './accounts';
 import type { Device, FaultKind, SensorKind } from './devices';
 import type { SystemEvent } from './events';
@@ -97,18 +95,3 @@ export interface SystemStatus {
   learnMode: LearnMode | null;
   sensorTest: SensorTest | null;
 }
-
-export const statusQuerySchema = object({
-  afterVersion: createIntegerField({ min: 0, max: Number.MAX_SAFE_INTEGER }),
-});
-
-export const commandHeadersSchema = object({ idempotencyKey: createTextField(255) });
-
-export const updateDeviceSchema = object({
-  name: createTextField().required().optional(),
-  /** An empty string clears the room. */
-  room: createTextField(),
-});
-export type UpdateDeviceRequest = InferType<typeof updateDeviceSchema>;
-
-export const detectorTestSchema = object({ deviceId: createUuidField().required() });

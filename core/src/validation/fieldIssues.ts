@@ -52,6 +52,13 @@ export function createRule<Value>(
   };
 }
 
+export const NON_EMPTY_RULE = createRule<unknown[]>(
+  'minItems',
+  'have at least 1 item',
+  (items) => items.length > 0,
+  { min: 1 },
+);
+
 const REQUIRED_ERROR_TYPES = ['required', 'optionality', 'nullable'];
 
 export function toFieldIssue(error: ValidationError): FieldIssue {

@@ -15,7 +15,7 @@ function toRequest({ action, payload }: PanelCommand): CommandRequest {
 export function executePanelCommand(
   rules: PanelRules,
   command: PanelCommand,
-  hasUnackedEvents: boolean,
+  hasUnacknowledgedEvents: boolean,
 ): void {
   if (command.action === 'siren_start') return rules.setSiren(true);
   if (command.action === 'siren_stop') {
@@ -25,6 +25,6 @@ export function executePanelCommand(
   // End alarm sends no `siren_stop` while another incident is active. A backend that has
   // every event and still admits arming has therefore ended the intrusion.
   const isArming = command.action === 'arm' || command.action === 'bypass';
-  if (isArming && !hasUnackedEvents) rules.endIncidents('intrusion');
+  if (isArming && !hasUnacknowledgedEvents) rules.endIncidents('intrusion');
   rules.executeRequest(toRequest(command));
 }

@@ -54,16 +54,17 @@ export function createPanelConnection(
   function connect(): void {
     if (socket) return;
     resetConnection();
-    const created = new WebSocket(`${url}/panel/v1`, { auth: `${serial}:${secret}` });
-    socket = created;
-    created.on('message', (data: Buffer) => {
-      if (socket === created) handleFrame(created, JSON.parse(data.toString()) as BackendMessage);
+    const newSocket = new WebSocket(`${url}/panel/v1`, { auth: `${serial}:${secret}` });
+    socket = newSocket;
+    newSocket.on('message', (data: Buffer) => {
+      if (socket === newSocket)
+        handleFrame(newSocket, JSON.parse(data.toString()) as BackendMessage);
     });
-    created.on('pong', (data) => created.emit(`pong:${data.toString()}`));
+    newSocket.on('pong', (data) => newSocket.emit(`pong:${data.toString()}`));
     // `close` follows every error.
-    created.on('error', () => {});
-    created.on('close', () => {
-      if (socket !== created) return;
+    newSocket.on('error', () => {});
+    newSocket.on('close', () => {
+      if (socket !== newSocket) return;
       resetConnection();
       // Real time: the injected clock does not move while it waits for this simulator.
       reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS);
@@ -72,11 +73,11 @@ export function createPanelConnection(
 
   /** Frames that were already sent still arrive. */
   async function disconnect(): Promise<void> {
-    const closing = socket;
+    const closingSocket = socket;
     resetConnection();
-    if (!closing) return;
-    const closed = waitForEvent(closing, 'close');
-    closing.close();
+    if (!closingSocket) return;
+    const closed = waitForEvent(closingSocket, 'close');
+    closingSocket.close();
     await closed;
   }
 

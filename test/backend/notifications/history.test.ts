@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eraseUserFromEvents } from '@vakta/backend/models/events';
+import { DAY_MS } from '@vakta/core';
 import { expect, test } from 'vitest';
 import { createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
-const DAY_MS = 24 * 3600 * 1000;
 const SETTING = { code: 'system_created', params: {} };
 const ARM = { code: 'mode_confirmed', params: { mode: 'home' } };
 const FAULT = { code: 'command_failed', params: { action: 'arm', reason: null } };

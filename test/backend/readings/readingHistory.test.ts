@@ -1,9 +1,9 @@
 import { recordReadings } from '@vakta/backend/models/readings';
+import { MINUTE_MS } from '@vakta/core';
 import { beforeEach, expect, test } from 'vitest';
 import { seedReadings } from '../../../dev/server/seedReadings';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
-const MINUTE_MS = 60_000;
 const LONGEST_BUCKET_MS = 120 * MINUTE_MS;
 const DAY_MINUTES = 24 * 60;
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@vakta/core';
 import { deleteExpiredCodes } from '../../models/accounts/oneTimeCodes';
 import { deleteExpiredCounters } from '../../models/accounts/rateLimitCounters';
 import { defineJobHandler } from '../jobHandler';
@@ -5,7 +6,7 @@ import { defineJobHandler } from '../jobHandler';
 export const accountCleanupHandler = defineJobHandler({
   type: 'account_cleanup',
   concurrency: 1,
-  intervalMs: 24 * 3600 * 1000,
+  intervalMs: DAY_MS,
   async runJob({ pool, clock }) {
     const now = new Date(clock.now());
     await deleteExpiredCodes(pool, now);

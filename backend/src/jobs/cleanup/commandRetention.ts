@@ -1,7 +1,7 @@
+import { DAY_MS } from '@vakta/core';
 import { deleteCommandsBefore } from '../../models/commands';
 import { defineJobHandler } from '../jobHandler';
 
-const DAY_MS = 24 * 3600 * 1000;
 /** Also the lifetime of an idempotency key. Events keep the history. */
 const COMMAND_RETENTION_MS = 30 * DAY_MS;
 

@@ -1,12 +1,7 @@
 import type { Invitation } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
 import { buildActiveMembershipSql } from '../access';
-import {
-  mapMembershipRow,
-  MEMBERSHIP_COLUMNS_SQL,
-  MEMBERSHIP_DEADLINE_SQL,
-  type MembershipRow,
-} from './memberships';
+import { MEMBERSHIP_COLUMNS_SQL, MEMBERSHIP_DEADLINE_SQL } from './memberships';
 import { buildVerifiedAddressesSql } from './users';
 
 /** `$2` is the current time. */
@@ -18,7 +13,7 @@ export async function listInvitations(
   userId: string,
   now: Date,
 ): Promise<Invitation[]> {
-  const { rows } = await database.query<MembershipRow<Invitation>>(
+  const { rows } = await database.query<Invitation>(
     `SELECT ${MEMBERSHIP_COLUMNS_SQL}, systems.name AS "systemName", site_type AS "siteType",
             time_zone AS "timeZone", (SELECT name FROM users WHERE id = invited_by) AS "inviterName"
      FROM memberships JOIN systems ON systems.id = system_id
@@ -29,7 +24,7 @@ export async function listInvitations(
      ORDER BY memberships.created_at DESC`,
     [userId, now],
   );
-  return rows.map(mapMembershipRow);
+  return rows;
 }
 
 /** False once the invitation has been answered, been cancelled or expired. */

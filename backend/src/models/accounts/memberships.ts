@@ -1,40 +1,24 @@
 import { INVITATION_LIFETIME_SEC, ROLES, type Membership } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
+import { buildIsoTimeSql } from '../isoTime';
 import { buildVerifiedAddressesSql } from './users';
-
-/** `Entity` as pg returns it. */
-export type MembershipRow<Entity = Membership> = Omit<Entity, 'expiresAt' | 'createdAt'> & {
-  expiresAt: Date | null;
-  createdAt: Date;
-};
 
 export const MEMBERSHIP_COLUMNS_SQL = `memberships.id, system_id AS "systemId", user_id AS "userId",
   (SELECT name FROM users WHERE users.id = user_id) AS "userName", role, status,
-  invite_target AS "inviteTarget", expires_at AS "expiresAt", memberships.created_at AS "createdAt"`;
+  invite_target AS "inviteTarget", ${buildIsoTimeSql('expires_at')} AS "expiresAt",
+  ${buildIsoTimeSql('memberships.created_at')} AS "createdAt"`;
 
 /** When a row ends by itself: at its end date or, for an invitation, at the end of its lifetime. */
 export const MEMBERSHIP_DEADLINE_SQL = `least(expires_at, CASE WHEN status = 'invited'
   THEN memberships.created_at + interval '${INVITATION_LIFETIME_SEC} seconds' END)`;
-
-export function mapMembershipRow<Row extends MembershipRow>({
-  expiresAt,
-  createdAt,
-  ...fields
-}: Row) {
-  return {
-    ...fields,
-    expiresAt: expiresAt?.toISOString() ?? null,
-    createdAt: createdAt.toISOString(),
-  };
-}
 
 async function queryMemberships(
   database: Queryable,
   text: string,
   values: unknown[],
 ): Promise<Membership[]> {
-  const { rows } = await database.query<MembershipRow>(text, values);
-  return rows.map(mapMembershipRow);
+  const { rows } = await database.query<Membership>(text, values);
+  return rows;
 }
 
 /** Returns active members by role, then invitations. */

@@ -1,4 +1,5 @@
 import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
 
 export async function insertPanel(
   database: Queryable,
@@ -28,10 +29,16 @@ export async function listUserPanelSerials(
 
 /** Returns null for an unknown `serial`, and a null `systemId` for an unclaimed panel. */
 export async function findPanelClaim(database: Queryable, serial: string) {
-  const { rows } = await database.query<{ systemId: string | null }>(
-    `SELECT systems.id AS "systemId" FROM panels LEFT JOIN systems ON panel_serial = serial
-     WHERE serial = $1`,
+  const { rows } = await database.query<{ systemId: string | null; lastSeen: Date | null }>(
+    `SELECT (SELECT id FROM systems WHERE panel_serial = $1) AS "systemId", received_at AS "lastSeen"
+     FROM panels LEFT JOIN panel_status USING (serial) WHERE serial = $1`,
     [serial],
   );
   return rows[0] ?? null;
+}
+
+/** Serializes claims of one panel. */
+export async function lockPanelClaim(transaction: Transaction, serial: string) {
+  await transaction.query('SELECT FROM panels WHERE serial = $1 FOR NO KEY UPDATE', [serial]);
+  return findPanelClaim(transaction, serial);
 }

@@ -48,7 +48,7 @@ export async function insertAccount(
 }
 
 /** Returns the accounts with this phone number or email address, a verified one first. */
-export async function findAccountsByAddress(
+export async function listAccountsByAddress(
   database: Queryable,
   address: string,
 ): Promise<Account[]> {

@@ -1,6 +1,5 @@
 import type { Queryable } from '../../db/pool';
 import { NOTIFY_CHANNEL } from '../../db/subscriptions';
-import type { Transaction } from '../../db/transaction';
 
 /** Identifies one socket of a panel. The highest `epoch` is the current connection. */
 export interface ConnectionKey {
@@ -44,15 +43,4 @@ export async function isCurrentConnection(
     values: [serial, epoch],
   });
   return rowCount === 1;
-}
-
-/** Serializes claims of one panel. Returns null for an unknown serial. */
-export async function lockPanelClaim(transaction: Transaction, serial: string) {
-  await transaction.query('SELECT FROM panels WHERE serial = $1 FOR NO KEY UPDATE', [serial]);
-  const { rows } = await transaction.query<{ systemId: string | null; lastSeen: Date | null }>(
-    `SELECT (SELECT id FROM systems WHERE panel_serial = $1) AS "systemId", received_at AS "lastSeen"
-     FROM panels LEFT JOIN panel_status USING (serial) WHERE serial = $1`,
-    [serial],
-  );
-  return rows[0] ?? null;
 }

@@ -7,14 +7,13 @@ import {
   verificationRequestSchema,
 } from '@vakta/core';
 import { Router } from 'express';
-import { runInTransaction } from '../../db/transaction';
 import { requireSession } from '../../middleware/authorization';
 import { createIpRateLimiter } from '../../middleware/ipRateLimiter';
-import { clearPushToken, setPushToken } from '../../models/accounts/sessions';
+import { clearPushToken } from '../../models/accounts/sessions';
 import { updateAccount } from '../../models/accounts/users';
 import { changePassword } from '../../services/accounts/changePassword';
 import { deleteAccount } from '../../services/accounts/deleteAccount';
-import { getSessionUser } from '../../services/accounts/sessions';
+import { getSessionUser, registerPushToken } from '../../services/accounts/sessions';
 import { confirmVerification, requestVerification } from '../../services/accounts/verification';
 import { API_PATH, type RouterFactory } from '../routerFactory';
 
@@ -57,10 +56,7 @@ export const createProfileRouter: RouterFactory = (context) =>
     })
     .put(`${PROFILE_PATH}/push-token`, async (request, response) => {
       const { sessionId } = await requireSession(context, request);
-      const input = parseInput(pushTokenSchema, request.body);
-      await runInTransaction(context.pool, (transaction) =>
-        setPushToken(transaction, sessionId, input),
-      );
+      await registerPushToken(context, sessionId, parseInput(pushTokenSchema, request.body));
       response.status(204).end();
     })
     .delete(`${PROFILE_PATH}/push-token`, async (request, response) => {

@@ -1,5 +1,6 @@
 import { VaktaError } from '@vakta/core';
 import { Router } from 'express';
+import { pingDatabase } from '../../db/pool';
 import type { RouterFactory } from '../routerFactory';
 
 export const createHealthRouter: RouterFactory = ({ pool, subscriptions }) =>
@@ -11,6 +12,6 @@ export const createHealthRouter: RouterFactory = ({ pool, subscriptions }) =>
       if (!subscriptions.isListening()) {
         throw new VaktaError('service_unavailable', 'LISTEN connection is not established');
       }
-      await pool.query('SELECT 1');
+      await pingDatabase(pool);
       response.json({ status: 'ready' });
     });

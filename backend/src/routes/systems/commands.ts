@@ -9,10 +9,9 @@ import {
   type CommandRequest,
 } from '@vakta/core';
 import { Router, type Request } from 'express';
-import { runInTransaction } from '../../db/transaction';
 import { requirePermission } from '../../middleware/authorization';
 import { findCommand } from '../../models/commands';
-import { issueCommand } from '../../services/commands/issueCommand';
+import { commitCommand } from '../../services/commands/issueCommand';
 import { getIdParameter } from '../pathParameters';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
@@ -28,9 +27,7 @@ export const createCommandRouter: RouterFactory = (context) => {
       idempotencyKey: request.get('Idempotency-Key') || undefined,
     });
     const options = { systemId, request: commandRequest, actor: { userId, name }, idempotencyKey };
-    return runInTransaction(context.pool, (transaction) =>
-      issueCommand(context, transaction, options),
-    );
+    return commitCommand(context, options);
   }
 
   return Router()

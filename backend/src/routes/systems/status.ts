@@ -1,8 +1,9 @@
-import { parseInput, statusQuerySchema, VaktaError } from '@vakta/core';
+import { parseInput, statusQuerySchema } from '@vakta/core';
 import { Router } from 'express';
 import { requirePermission } from '../../middleware/authorization';
 import { findSystemStatus } from '../../models/systemViews';
 import { waitForNewVersion } from '../../services/status/waitForNewVersion';
+import { createSystemNotFoundError } from '../../services/systems/getSystem';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
 export const createStatusRouter: RouterFactory = (context) =>
@@ -16,6 +17,6 @@ export const createStatusRouter: RouterFactory = (context) =>
       requester = await requirePermission(context, request, 'view');
     }
     const status = await findSystemStatus(context.pool, requester, new Date(context.clock.now()));
-    if (!status) throw new VaktaError('not_found', 'systemId matches no system');
+    if (!status) throw createSystemNotFoundError(requester.systemId);
     response.json(status);
   });

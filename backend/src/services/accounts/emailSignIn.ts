@@ -7,7 +7,7 @@ import {
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
 import {
-  findAccountsByAddress,
+  listAccountsByAddress,
   insertAccount,
   lockAccount,
   type Account,
@@ -47,7 +47,7 @@ export async function signInWithEmail(
 ): Promise<SessionResponse> {
   const { pool, clock } = context;
   const account = await limitFailures(context, 'passwordAttemptsPerAccount', email, async () =>
-    selectAccountByPassword(await findAccountsByAddress(pool, email), password),
+    selectAccountByPassword(await listAccountsByAddress(pool, email), password),
   );
   return runInTransaction(pool, async (transaction) => {
     // A password that was reset during hashing must not start a session.

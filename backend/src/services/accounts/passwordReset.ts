@@ -9,7 +9,7 @@ import type { Transaction } from '../../db/transaction';
 import { listUserPanelSerials } from '../../models/accounts/panelRegistry';
 import { deleteUserSessions } from '../../models/accounts/sessions';
 import {
-  findAccountsByAddress,
+  listAccountsByAddress,
   lockAccount,
   updateAccount,
   type Account,
@@ -20,7 +20,7 @@ import { hashPassword } from './passwords';
 import { startSession } from './sessions';
 
 async function findResetTarget({ pool }: ServerContext, email: string) {
-  const [account] = await findAccountsByAddress(pool, email);
+  const [account] = await listAccountsByAddress(pool, email);
   const scope: CodeScope = { purpose: 'password_reset', address: email, userId: account?.id };
   return { account, scope };
 }

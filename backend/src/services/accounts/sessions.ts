@@ -1,11 +1,13 @@
-import { VaktaError, type SessionResponse, type User } from '@vakta/core';
+import { VaktaError, type PushTokenRequest, type SessionResponse, type User } from '@vakta/core';
 import type { Clock } from '../../clock';
+import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/pool';
-import type { Transaction } from '../../db/transaction';
+import { runInTransaction, type Transaction } from '../../db/transaction';
 import type { Session } from '../../models/access';
 import {
   findSessionAccount,
   insertSession,
+  setPushToken,
   type SessionAccount,
 } from '../../models/accounts/sessions';
 import { lockAccount } from '../../models/accounts/users';
@@ -42,4 +44,12 @@ export async function startSession(
   const token = generateSecret();
   const sessionId = await insertSession(database, userId, hashSecret(token), new Date(clock.now()));
   return { token, user: await getSessionUser(database, sessionId) };
+}
+
+export function registerPushToken(
+  { pool }: ServerContext,
+  sessionId: string,
+  input: PushTokenRequest,
+): Promise<void> {
+  return runInTransaction(pool, (transaction) => setPushToken(transaction, sessionId, input));
 }

@@ -5,7 +5,7 @@ import {
   type SmsVerifyRequest,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import { findAccountsByAddress, insertAccount, lockAccount } from '../../models/accounts/users';
+import { listAccountsByAddress, insertAccount, lockAccount } from '../../models/accounts/users';
 import { redeemCode, sendCode } from './codes';
 import { startSession } from './sessions';
 
@@ -13,7 +13,7 @@ export async function requestSignInCode(
   context: ServerContext,
   { phone, language }: SmsCodeRequest,
 ): Promise<void> {
-  const [account] = await findAccountsByAddress(context.pool, phone);
+  const [account] = await listAccountsByAddress(context.pool, phone);
   await sendCode(
     context,
     { purpose: 'sign_in', address: phone },
@@ -28,7 +28,7 @@ export function signInWithCode(
 ): Promise<SessionResponse> {
   const { clock } = context;
   return redeemCode(context, { purpose: 'sign_in', address: phone }, code, async (transaction) => {
-    const [candidate] = await findAccountsByAddress(transaction, phone);
+    const [candidate] = await listAccountsByAddress(transaction, phone);
     const account = candidate && (await lockAccount(transaction, candidate.id));
     if (account?.phone === phone) return startSession(transaction, clock, account.id);
 

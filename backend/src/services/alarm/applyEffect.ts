@@ -1,6 +1,6 @@
 import { createPanelConfig, type AlarmEffect, type AlarmState } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
-import { completeCommand, setCommandDevice } from '../../models/commands';
+import { updateCommandOutcome, setCommandDevice } from '../../models/commands';
 import { deleteDevice, insertDevice, updateDeviceState } from '../../models/devices';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
 import { deleteOutboxCommand, insertOutboxEntry } from '../../models/panelLink/outbox';
@@ -64,7 +64,7 @@ export async function applyEffect(
     }
     case 'complete_command':
       await Promise.all([
-        completeCommand(transaction, effect.commandId, effect, now),
+        updateCommandOutcome(transaction, effect.commandId, effect, now),
         panelSerial && deleteOutboxCommand(transaction, panelSerial, effect.commandId),
       ]);
       return;

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { transitionAlarmState, VaktaError, type AlarmEffect, type AlarmInput } from '@vakta/core';
-import type { ServerDependencies } from '../../context';
+import { transitionAlarmState, type AlarmEffect, type AlarmInput } from '@vakta/core';
+import type { DatabaseContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
 import { lockAlarmState, updateAlarmState, type LockedAlarmState } from '../../models/alarmStates';
+import { createSystemNotFoundError } from '../systems/getSystem';
 import { applyEffect } from './applyEffect';
-
-export type AlarmContext = Pick<ServerDependencies, 'pool' | 'clock'>;
 
 interface AppliedChange extends LockedAlarmState {
   effects: AlarmEffect[];
@@ -15,18 +14,18 @@ interface AppliedChange extends LockedAlarmState {
 
 /** Locks the system and loads its state. Throws `not_found` for a deleted system. */
 export async function requireLockedState(
-  { clock }: AlarmContext,
+  { clock }: DatabaseContext,
   transaction: Transaction,
   systemId: string,
 ): Promise<LockedAlarmState> {
   const locked = await lockAlarmState(transaction, 'id', systemId, new Date(clock.now()));
-  if (!locked) throw new VaktaError('not_found', `systemId ${systemId} matches no system`);
+  if (!locked) throw createSystemNotFoundError(systemId);
   return locked;
 }
 
 /** Runs the state machine and stores its result. A refusal throws before any write. */
 export async function applyInput(
-  { clock }: AlarmContext,
+  { clock }: DatabaseContext,
   transaction: Transaction,
   { system, state: previousState }: LockedAlarmState,
   input: AlarmInput,
@@ -47,7 +46,7 @@ export async function applyInput(
 
 /** The write path of alarm state: locks the system, applies `input` and stores the effects. */
 export async function applySystemChange(
-  context: AlarmContext,
+  context: DatabaseContext,
   transaction: Transaction,
   systemId: string,
   input: AlarmInput,

@@ -1,11 +1,12 @@
 import type { AlarmInput } from '@vakta/core';
+import type { DatabaseContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
 import { lockAlarmState } from '../../models/alarmStates';
-import { applyInput, type AlarmContext } from './applySystemChange';
+import { applyInput } from './applySystemChange';
 
 /** Applies a job's `input`. Does nothing if the system has been deleted since the job was queued. */
 export function commitTimerInput(
-  context: AlarmContext,
+  context: DatabaseContext,
   systemId: string,
   input: AlarmInput,
 ): Promise<void> {

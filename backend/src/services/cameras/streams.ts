@@ -1,6 +1,6 @@
 import { STREAM_URL_LIFETIME_SEC, VaktaError, type CameraStream } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Session, SystemAccess } from '../../models/access';
+import type { Requester } from '../../models/access';
 import { hasCameraAccess } from '../../models/cameras';
 import { findDevice } from '../../models/devices';
 import { createSignature, isValidSignature } from '../signatures';
@@ -10,7 +10,7 @@ const SIGNATURE_PURPOSE = 'stream';
 /** Returns a playlist URL whose token is valid for one camera, one session and a limited time. */
 export async function createCameraStream(
   { pool, clock, config }: ServerContext,
-  { systemId, sessionId }: Session & SystemAccess,
+  { systemId, sessionId }: Requester,
   deviceId: string,
 ): Promise<CameraStream> {
   const device = await findDevice(pool, systemId, deviceId, new Date(clock.now()));

@@ -1,4 +1,4 @@
-import { OFFLINE_TIMEOUT_SEC, SUPERVISION_CYCLE_SEC } from '@vakta/core';
+import { DEVICE_MISSING_TIMEOUT_SEC, OFFLINE_TIMEOUT_SEC } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/transaction';
 import {
@@ -14,7 +14,7 @@ import { recordEvents } from '../events/recordEvents';
 /** One job per camera. It reschedules itself, so that a heartbeat writes no job. */
 export const CAMERA_SUPERVISION_JOB: JobType<{ deviceId: string }> = 'camera_supervision';
 
-const MISSING_TIMEOUT_MS = 2 * SUPERVISION_CYCLE_SEC * 1000;
+const MISSING_TIMEOUT_MS = DEVICE_MISSING_TIMEOUT_SEC * 1000;
 
 export function scheduleCameraSupervision(
   transaction: Transaction,

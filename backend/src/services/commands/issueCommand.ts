@@ -8,7 +8,7 @@ import {
   type IssuedCommand,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Transaction } from '../../db/transaction';
+import { runInTransaction, type Transaction } from '../../db/transaction';
 import { findCommandByKey, insertCommand } from '../../models/commands';
 import { lockUndeliveredCommands } from '../../models/panelLink/outbox';
 import { applyInput, requireLockedState } from '../alarm/applySystemChange';
@@ -67,4 +67,11 @@ export async function issueCommand(
   if (request.action !== 'camera_bind' || !actor) return command;
   const grant = { systemId, commandId, actor, ...request.payload };
   return { ...command, bindToken: await createBindToken(context, transaction, grant) };
+}
+
+/** Runs `issueCommand` in a transaction of its own. */
+export function commitCommand(context: ServerContext, options: CommandOptions): Promise<Command> {
+  return runInTransaction(context.pool, (transaction) =>
+    issueCommand(context, transaction, options),
+  );
 }

@@ -1,11 +1,9 @@
-import { VaktaError, type Device, type UpdateDeviceRequest } from '@vakta/core';
+import { listSettingChanges, VaktaError, type Device, type UpdateDeviceRequest } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import type { Requester } from '../../models/access';
 import { findDevice, updateDeviceLabels } from '../../models/devices';
 import { recordEvents } from '../events/recordEvents';
 import { runAsMember } from '../members/runAsMember';
-
-const LABEL_FIELDS = ['name', 'room'] as const;
 
 /** Changes a device's name and room. The panel stores neither, so no command is needed. */
 export function relabelDevice(
@@ -24,9 +22,7 @@ export function relabelDevice(
       name: labels.name ?? stored.name,
       room: labels.room ?? stored.room,
     };
-    const changes = LABEL_FIELDS.filter((field) => device[field] !== stored[field]).map(
-      (field) => ({ field, oldValue: stored[field], newValue: device[field] }),
-    );
+    const changes = listSettingChanges(stored, device, ['name', 'room']);
     if (changes.length === 0) return device;
     await updateDeviceLabels(transaction, device);
     const event = { code: 'settings_changed' as const, params: { changes }, actor, device };

@@ -1,5 +1,6 @@
 import {
   createValidationError,
+  DAY_MS,
   localizeEvent,
   redactEvent,
   type EventQuery,
@@ -12,7 +13,7 @@ import type { Requester } from '../../models/access';
 import { findSequenceNumber, listEvents } from '../../models/events';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
 
-const HISTORY_RETENTION_MS = 90 * 24 * 3600 * 1000;
+const HISTORY_RETENTION_MS = 90 * DAY_MS;
 
 export const HISTORY_REMOVAL_JOB: JobType<{ systemId: string }> = 'history_removal';
 

@@ -1,4 +1,4 @@
-import type { AlarmContact } from '@vakta/core';
+import { MINUTE_MS, type AlarmContact } from '@vakta/core';
 import { listContacts } from '../../models/contacts';
 import type { IncidentRecord } from '../../models/incidents';
 import { enqueueJobs } from '../../models/jobs';
@@ -12,7 +12,7 @@ import {
 } from './incidentNotifications';
 
 /** Measured from the incident's latest notification. */
-const REPEAT_OFFSETS_MS = [2, 10, 30].map((minutes) => minutes * 60_000);
+const REPEAT_OFFSETS_MS = [2, 10, 30].map((minutes) => minutes * MINUTE_MS);
 
 export function needsRepeat(incident: IncidentRecord): boolean {
   return !incident.resolvedAt && !incident.isAcknowledged;

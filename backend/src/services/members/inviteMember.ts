@@ -9,7 +9,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { Requester } from '../../models/access';
 import { insertMembership } from '../../models/accounts/memberships';
-import { findAccountsByAddress, type Account } from '../../models/accounts/users';
+import { listAccountsByAddress, type Account } from '../../models/accounts/users';
 import { recordEvents } from '../events/recordEvents';
 import { queueInvitationPush } from '../notifications/memberPushes';
 import { queueMessages, type Message } from '../notifications/messages';
@@ -65,7 +65,7 @@ export async function inviteMember(
   return runAsMember(context, requester, 'manageMembers', async (scope, memberships) => {
     const { transaction, actor, now } = scope;
     assertValidExpiry(role, expiresAt, now);
-    const accounts = await findAccountsByAddress(transaction, inviteTarget);
+    const accounts = await listAccountsByAddress(transaction, inviteTarget);
     const invitee = accounts.find(
       ({ phone, isEmailVerified }) => phone === inviteTarget || isEmailVerified,
     );

@@ -1,18 +1,15 @@
 import { isOnline, OFFLINE_TIMEOUT_SEC, VaktaError } from '@vakta/core';
+import type { DatabaseContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
-import { lockPanelClaim } from '../../models/panelLink/connections';
 import { clearZoneReadings } from '../../models/panelLink/heartbeats';
+import { lockPanelClaim } from '../../models/accounts/panelRegistry';
 import { updateSystem } from '../../models/systems';
 import { queuePanelConfig } from '../alarm/applyEffect';
-import {
-  applySystemChange,
-  requireLockedState,
-  type AlarmContext,
-} from '../alarm/applySystemChange';
+import { applySystemChange, requireLockedState } from '../alarm/applySystemChange';
 
 /** Releases the system's panel. The system disarms and keeps its devices. */
 export async function detachPanel(
-  context: AlarmContext,
+  context: DatabaseContext,
   transaction: Transaction,
   systemId: string,
 ): Promise<void> {
@@ -27,7 +24,7 @@ export async function detachPanel(
 
 /** Gives the system an online, unclaimed panel, in place of any that it has. */
 export async function attachPanel(
-  context: AlarmContext,
+  context: DatabaseContext,
   transaction: Transaction,
   systemId: string,
   serial: string,

@@ -1,14 +1,15 @@
 import type { PanelMessage } from '@vakta/core';
+import type { DatabaseContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
 import { lockAlarmState } from '../../models/alarmStates';
 import { isCurrentConnection, type ConnectionKey } from '../../models/panelLink/connections';
 import { createHeartbeat, storeHeartbeats } from '../../models/panelLink/heartbeats';
 import { recordReadings } from '../../models/readings';
-import { applyInput, type AlarmContext } from '../alarm/applySystemChange';
+import { applyInput } from '../alarm/applySystemChange';
 
 /** Applies `message` to the panel's system. A message from an unclaimed panel is discarded. */
 export function commitPanelMessage(
-  context: AlarmContext,
+  context: DatabaseContext,
   key: ConnectionKey,
   message: PanelMessage,
   receivedAt: Date,

@@ -1,13 +1,13 @@
 import {
   READING_RANGES,
   READING_SERIES,
-  VaktaError,
   type ReadingHistory,
   type ReadingQuery,
   type ReadingRange,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { deleteReadingBuckets, findReadingSeries } from '../../models/readings';
+import { createSystemNotFoundError } from '../systems/getSystem';
 
 const DELETE_BATCH_ROW_COUNT = 5000;
 
@@ -33,7 +33,7 @@ export async function getReadingHistory(
   const nowMs = clock.now();
   const fromMs = getRangeStartMs(nowMs, range);
   const series = await findReadingSeries(pool, systemId, metric, bucketSec, new Date(fromMs));
-  if (!series) throw new VaktaError('not_found', `systemId ${systemId} matches no system`);
+  if (!series) throw createSystemNotFoundError(systemId);
 
   // Neither the time before the system existed nor the incomplete current bucket is a gap.
   const creationBucketMs = getBucketStartMs(series.systemCreatedAt.getTime(), range);

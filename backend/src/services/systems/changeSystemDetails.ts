@@ -1,4 +1,9 @@
-import type { EventDraft, System, UpdateSystemRequest } from '@vakta/core';
+import {
+  listSettingChanges,
+  type EventDraft,
+  type System,
+  type UpdateSystemRequest,
+} from '@vakta/core';
 import type { ServerContext } from '../../context';
 import type { Requester } from '../../models/access';
 import { updateSystem } from '../../models/systems';
@@ -24,11 +29,7 @@ export function changeSystemDetails(
       await applyTimeZoneToSchedules(transaction, system.id, now);
     }
 
-    const changes = LOGGED_FIELDS.map((field) => ({
-      field,
-      oldValue: previous[field],
-      newValue: system[field],
-    })).filter(({ oldValue, newValue }) => oldValue !== newValue);
+    const changes = listSettingChanges(previous, system, LOGGED_FIELDS);
     const events: EventDraft[] = [];
     if (changes.length > 0) events.push({ code: 'settings_changed', params: { changes }, actor });
     if (system.homeLat !== previous.homeLat || system.homeLng !== previous.homeLng) {

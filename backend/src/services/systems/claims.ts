@@ -1,5 +1,5 @@
 import { VaktaError, type ClaimPanelRequest, type System } from '@vakta/core';
-import type { ServerContext } from '../../context';
+import type { DatabaseContext, ServerContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
 import type { Requester, Session } from '../../models/access';
 import { insertMembership } from '../../models/accounts/memberships';
@@ -69,7 +69,7 @@ export function replacePanel(
 }
 
 /** Makes a claimed panel claimable again. Returns the system that had it, which stays without a panel. */
-export function releasePanel(context: Pick<ServerContext, 'pool' | 'clock'>, serial: string) {
+export function releasePanel(context: DatabaseContext, serial: string) {
   return runInTransaction(context.pool, async (transaction) => {
     const claim = await findPanelClaim(transaction, serial);
     if (!claim) throw new VaktaError('panel_not_found', `serial ${serial} matches no panel`);

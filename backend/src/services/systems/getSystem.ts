@@ -3,6 +3,10 @@ import type { Queryable } from '../../db/pool';
 import type { SystemAccess } from '../../models/access';
 import { findSystem } from '../../models/systemViews';
 
+export function createSystemNotFoundError(systemId: string): VaktaError {
+  return new VaktaError('not_found', `systemId ${systemId} matches no system`);
+}
+
 /** Returns the system as `role` may see it. */
 export async function getSystem(
   database: Queryable,
@@ -10,6 +14,6 @@ export async function getSystem(
   now: Date,
 ): Promise<System> {
   const system = await findSystem(database, systemId, role, now);
-  if (!system) throw new VaktaError('not_found', 'systemId matches no system');
+  if (!system) throw createSystemNotFoundError(systemId);
   return system;
 }

@@ -1,6 +1,5 @@
 import { failCommand, getPendingCommands } from '../../commands/trackedCommands';
 import { getTranslator } from '../../i18n/translator';
-import type { Actor } from '../../schemas/events';
 import { createAlarmState, getMachineState } from '../alarmState';
 import { recordDisarm } from '../modeChanges';
 import type { Transition } from '../transition';
@@ -23,20 +22,4 @@ export function detachPanel(transition: Transition): void {
   transition.updateState(
     getMachineState(createAlarmState({ incidents, entryDelay, lastModeChange })),
   );
-}
-
-export function eraseUser(transition: Transition, userId: string): void {
-  const { commands, learnMode, sensorTest, lastModeChange } = transition.state;
-  const eraseActor = <Value extends { actor: Actor | null }>(value: Value): Value =>
-    value.actor?.userId === userId ? { ...value, actor: null } : value;
-
-  transition.updateState({
-    commands: commands.map(eraseActor),
-    learnMode: learnMode && eraseActor(learnMode),
-    sensorTest: sensorTest && eraseActor(sensorTest),
-    lastModeChange:
-      lastModeChange?.actorUserId === userId
-        ? { ...lastModeChange, actorUserId: null, actorName: null }
-        : lastModeChange,
-  });
 }

@@ -1,6 +1,6 @@
 import { handleAck } from '../../commands/handleAck';
 import { getPendingCommands, getTargetMode } from '../../commands/trackedCommands';
-import { SUPERVISION_CYCLE_SEC } from '../../limits';
+import { DEVICE_MISSING_TIMEOUT_SEC } from '../../limits';
 import type { DeviceKind } from '../../schemas/devices';
 import type { PanelStatusBody, ZoneReport } from '../../schemas/panelProtocol';
 import type { ArmMode } from '../../schemas/systems';
@@ -12,8 +12,6 @@ import { removeItems, Transition } from '../transition';
 import { retrySirenStop } from './siren';
 import { closeZone, confirmRestoreReports } from './zoneRestores';
 import { handleTrigger, type TriggerKind } from './zoneTriggers';
-
-const MISSING_TIMEOUT_SEC = 2 * SUPERVISION_CYCLE_SEC;
 
 /** The event code with which each kind of sensor triggers. */
 export const TRIGGER_BY_DEVICE_KIND: Partial<Record<DeviceKind, TriggerKind>> = {
@@ -54,7 +52,7 @@ function updateSupervision(transition: Transition, sensor: AlarmDevice, report?:
   const ageSec = report
     ? (report.lastSeenAgeSec ?? 0)
     : (transition.nowMs - Date.parse(sensor.lastSeen ?? sensor.addedAt)) / 1000;
-  const isMissing = sensor.params.supervised === true && ageSec >= MISSING_TIMEOUT_SEC;
+  const isMissing = sensor.params.supervised === true && ageSec >= DEVICE_MISSING_TIMEOUT_SEC;
   // Only the panel's report shows that a missing sensor is back.
   if (report || isMissing) setFault(transition, sensor.id, 'device_missing', isMissing);
 }
