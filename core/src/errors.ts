@@ -2,7 +2,7 @@ import type { ArmFault } from './schemas/devices';
 import type { FieldIssue } from './validation/fieldIssues';
 
 /** Every stable error code, with its HTTP status. */
-export const ERROR_STATUS = {
+export const HTTP_STATUS_BY_CODE = {
   validation_failed: 400,
   malformed_request: 400,
   invalid_code: 400,
@@ -44,7 +44,7 @@ export const ERROR_STATUS = {
   code_not_sent: 503,
 } as const;
 
-export type ErrorCode = keyof typeof ERROR_STATUS;
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_CODE;
 
 export interface ErrorDetails {
   /** Set for `validation_failed`. */

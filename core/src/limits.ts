@@ -1,5 +1,5 @@
 /** Inclusive bounds and the default of a numeric setting. */
-export interface SettingRange {
+interface SettingRange {
   min: number;
   max: number;
   default: number;

@@ -1,4 +1,4 @@
-import { commitCommand } from '@vakta/backend/services/commands/issueCommand';
+import { commitCommand } from '@vakta/backend/services/alarm/issueCommand';
 import { SITE_TYPES, type CommandRequest, type Role } from '@vakta/core';
 import { TEST_LOGINS } from '../testLogins';
 import type { DevContext } from './devContext';

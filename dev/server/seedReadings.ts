@@ -1,5 +1,5 @@
 import type { DatabaseContext } from '@vakta/backend/context';
-import { recordReadings, type PanelReading } from '@vakta/backend/models/readings';
+import { recordReadings, type PanelReading } from '@vakta/backend/models/panels/readings';
 import { HOUR_MS, READING_SERIES } from '@vakta/core';
 import type { PanelReadings } from '../controlApi';
 

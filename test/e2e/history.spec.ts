@@ -1,5 +1,5 @@
 import { recordEvents } from '@vakta/backend/services/events/recordEvents';
-import { runWithSystemLock } from '@vakta/backend/services/systemTransaction';
+import { runWithSystemLock } from '@vakta/backend/services/systems/runWithSystemLock';
 import { checkAccessibility, expect, openTab, test } from './support';
 
 test('an alarm arrives live in its filter, is acknowledged there and opens the camera', async ({

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
 import { runInTransaction } from '../db/transaction';
 import { provisionPanel } from '../services/panels/provisionPanel';
-import { runCliCommand } from './runCommand';
+import { runCliCommand } from './runCliCommand';
 
 await runCliCommand(async ({ pool, clock }) => {
   const { values } = parseArgs({

@@ -1,6 +1,6 @@
 import { normalizeSerial } from '@vakta/core';
 import { releasePanel } from '../services/systems/claims';
-import { runCliCommand } from './runCommand';
+import { runCliCommand } from './runCliCommand';
 
 await runCliCommand(async (context) => {
   const serial = normalizeSerial(process.argv.slice(2).join(''));

@@ -24,7 +24,7 @@ export interface PushGateway {
   sendPush(messages: PushMessage[], signal: AbortSignal): Promise<PushResult[]>;
 }
 
-export interface SmsMessage {
+interface SmsMessage {
   /** Identifies the message in the gateway's delivery report. */
   id: string;
   phone: string;
@@ -47,7 +47,7 @@ export interface VoiceGateway {
   placeCall(message: VoiceMessage, signal: AbortSignal): Promise<CallOutcome>;
 }
 
-export interface EmailMessage {
+interface EmailMessage {
   id: string;
   address: string;
   subject: string;

@@ -1,7 +1,7 @@
 import { assertPermission, isUuid, VaktaError, type Permission } from '@vakta/core';
 import type { Request } from 'express';
 import type { ServerContext } from '../context';
-import { findSessionAccess, type Requester, type Session } from '../models/access';
+import { findSessionAccess, type Requester, type Session } from '../models/accounts/access';
 import { hashSecret } from '../services/secrets';
 
 async function authenticateRequest(

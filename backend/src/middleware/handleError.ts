@@ -1,4 +1,4 @@
-import { ERROR_STATUS, MAX_MESSAGE_BYTES, VaktaError } from '@vakta/core';
+import { HTTP_STATUS_BY_CODE, MAX_MESSAGE_BYTES, VaktaError } from '@vakta/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isMissingUserError, isTransientDatabaseError } from '../db/errors';
@@ -27,6 +27,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (refusal.code === 'internal_error') logger.error({ err: error }, 'request failed');
     if (refusal.details?.retryAfterSec)
       response.set('Retry-After', String(refusal.details.retryAfterSec));
-    response.status(ERROR_STATUS[refusal.code]).json(refusal.toResponse());
+    response.status(HTTP_STATUS_BY_CODE[refusal.code]).json(refusal.toResponse());
   };
 }

@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import type { Queryable } from '../db/pool';
-import { startConnectionEpochs, type StartedEpoch } from '../models/panelLink/connections';
+import { startConnectionEpochs, type StartedEpoch } from '../models/panels/connections';
 import { hashSecret } from '../services/secrets';
 
 const MAX_BATCH_SIZE = 250;

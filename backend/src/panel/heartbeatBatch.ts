@@ -1,6 +1,6 @@
 import type { Queryable } from '../db/pool';
-import { storeHeartbeats, type Heartbeat } from '../models/panelLink/heartbeats';
-import { recordReadings } from '../models/readings';
+import { storeHeartbeats, type Heartbeat } from '../models/panels/heartbeats';
+import { recordReadings } from '../models/panels/readings';
 import type { TaskGroup } from './taskGroup';
 
 const FLUSH_INTERVAL_MS = 50;

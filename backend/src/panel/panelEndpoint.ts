@@ -6,7 +6,7 @@ import parseBasicAuth from 'basic-auth';
 import PQueue from 'p-queue';
 import { WebSocketServer } from 'ws';
 import type { ServerContext } from '../context';
-import type { StartedEpoch } from '../models/panelLink/connections';
+import type { StartedEpoch } from '../models/panels/connections';
 import { createHandshakeBatch } from './handshakeBatch';
 import { createHeartbeatBatch } from './heartbeatBatch';
 import { PanelConnection } from './panelConnection';

@@ -1,7 +1,7 @@
 import { createPanelConfig, type BackendMessage } from '@vakta/core';
 import { WebSocket } from 'ws';
-import type { ConnectionKey } from '../models/panelLink/connections';
-import { takeOutboxEntries } from '../models/panelLink/outbox';
+import type { ConnectionKey } from '../models/panels/connections';
+import { takeOutboxEntries } from '../models/panels/outbox';
 import type { PanelContext } from './panelContext';
 import type { SnapshotCache } from './snapshotCache';
 

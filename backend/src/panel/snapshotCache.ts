@@ -1,4 +1,4 @@
-import { findSystemSnapshot, type SystemSnapshot } from '../models/alarmStates';
+import { findSystemSnapshot, type SystemSnapshot } from '../models/systems/alarmStates';
 import { BACKGROUND_PRIORITY, type PanelContext } from './panelContext';
 
 /** Holds the state of a panel's system between changes, so that a heartbeat needs no query. */

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import { isTransientDatabaseError } from '../db/errors';
+import { pingDatabase } from '../db/pool';
 
 const PROBE_INTERVAL_MS = 200;
 
@@ -10,9 +11,15 @@ export function createTaskGroup({ pool, logger, outageMonitor }: ServerContext) 
   let databaseRecovery: Promise<void> | undefined;
   let isStopping = false;
 
+  const isDatabaseReachable = () =>
+    pingDatabase(pool).then(
+      () => true,
+      () => false,
+    );
+
   async function waitForDatabase(): Promise<void> {
     do await sleep(PROBE_INTERVAL_MS);
-    while (!isStopping && !(await pool.query('SELECT 1').catch(() => null)));
+    while (!isStopping && !(await isDatabaseReachable()));
     outageMonitor.recordOutage();
     databaseRecovery = undefined;
   }

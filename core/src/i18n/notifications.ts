@@ -28,7 +28,7 @@ export type NotificationContent =
   | { type: 'invitation' | 'contact_test'; actorName: string }
   | { type: 'test' };
 
-export interface Site {
+interface Site {
   name: string;
   timeZone: string;
 }

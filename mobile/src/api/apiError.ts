@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorCode, type ErrorDetails } from '@vakta/core';
+import { HTTP_STATUS_BY_CODE, type ErrorCode, type ErrorDetails } from '@vakta/core';
 
 const CLIENT_ERROR_CODES = [
   'network_error',
@@ -23,7 +23,7 @@ const TRANSIENT_CODES: ApiErrorCode[] = [
   'command_unconfirmed',
 ];
 
-const KNOWN_CODES = new Set<unknown>([...Object.keys(ERROR_STATUS), ...CLIENT_ERROR_CODES]);
+const KNOWN_CODES = new Set<unknown>([...Object.keys(HTTP_STATUS_BY_CODE), ...CLIENT_ERROR_CODES]);
 
 /** Reads any rejection value. One without a known code gets `fallbackCode`. */
 export function toApiError(

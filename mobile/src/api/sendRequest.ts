@@ -1,6 +1,6 @@
 import { createAction, type Dispatch } from '@reduxjs/toolkit';
 import { fetchBaseQuery, type BaseQueryApi, type FetchArgs } from '@reduxjs/toolkit/query';
-import { ERROR_STATUS, type ErrorResponse } from '@vakta/core';
+import { HTTP_STATUS_BY_CODE, type ErrorResponse } from '@vakta/core';
 import type { PlatformServices } from '../platform/platformServices';
 import { toApiError, type ApiError } from './apiError';
 import type { TokenStore } from './tokenStore';
@@ -55,11 +55,14 @@ export async function sendRequest<Data = unknown>(
 
   const apiError = toApiError(
     (error.data as Partial<ErrorResponse> | null)?.error,
-    error.status > ERROR_STATUS.internal_error ? 'service_unavailable' : 'internal_error',
+    error.status > HTTP_STATUS_BY_CODE.internal_error ? 'service_unavailable' : 'internal_error',
   );
-  if (error.status === ERROR_STATUS.invalid_session && apiError.code !== 'invalid_credentials') {
+  if (
+    error.status === HTTP_STATUS_BY_CODE.invalid_session &&
+    apiError.code !== 'invalid_credentials'
+  ) {
     dispatch(sessionRejected());
   }
-  if (error.status === ERROR_STATUS.forbidden) dispatch(requestForbidden(apiError));
+  if (error.status === HTTP_STATUS_BY_CODE.forbidden) dispatch(requestForbidden(apiError));
   return { error: apiError };
 }

@@ -1,4 +1,4 @@
-import { insertDevice } from '@vakta/backend/models/devices';
+import { insertDevice } from '@vakta/backend/models/systems/devices';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../support/apiClient';
 import {

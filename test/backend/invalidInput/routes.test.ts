@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { routerFactories } from '@vakta/backend/routes/index';
-import { ERROR_STATUS } from '@vakta/core';
+import { HTTP_STATUS_BY_CODE } from '@vakta/core';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { createCameraScenario } from '../../support/scenarios/cameraScenario';
@@ -97,7 +97,7 @@ test.each(cases)(
         expect(status).toBeOneOf([400, 401, 403, 404, 409, 413, HEADERS_TOO_LARGE]);
         expect(writtenTables).toEqual([]);
         if (status !== HEADERS_TOO_LARGE)
-          expect(ERROR_STATUS[JSON.parse(text).error.code]).toBe(status);
+          expect(HTTP_STATUS_BY_CODE[JSON.parse(text).error.code]).toBe(status);
       }),
       { seed, examples, numRuns: 2 * examples.length + 5, endOnFailure: true },
     );

@@ -1,5 +1,5 @@
 import { queueOutageSms } from '@vakta/backend/services/notifications/warnings';
-import { runWithSystemLock } from '@vakta/backend/services/systemTransaction';
+import { runWithSystemLock } from '@vakta/backend/services/systems/runWithSystemLock';
 import { expect, test } from 'vitest';
 import { createIncidentScenario } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eraseUserFromEvents } from '@vakta/backend/models/events';
+import { eraseUserFromEvents } from '@vakta/backend/models/notifications/events';
 import { DAY_MS } from '@vakta/core';
 import { expect, test } from 'vitest';
 import { createIncidentScenario } from '../../support/scenarios/incidentScenario';

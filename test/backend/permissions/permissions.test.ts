@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { routerFactories } from '@vakta/backend/routes/index';
 import { API_PATH } from '@vakta/backend/routes/routerFactory';
-import { ERROR_STATUS, PERMISSION_BY_ACTION, ROLES } from '@vakta/core';
+import { HTTP_STATUS_BY_CODE, PERMISSION_BY_ACTION, ROLES } from '@vakta/core';
 import { describe, expect, test } from 'vitest';
 import { runConcurrently } from '../../support/responses';
 import { createVerifiedUser } from '../../support/scenarios/accountFixtures';
@@ -133,6 +133,8 @@ test('docs/http-api.md has every route and error code', async () => {
   const text = await readFile('docs/http-api.md', 'utf8');
   const routes = listApiRoutes().map((route) => route.replace('/systems/:systemId/', '…/'));
   expect(
-    [...routes, ...Object.keys(ERROR_STATUS)].filter((name) => !text.includes(`\`${name}\``)),
+    [...routes, ...Object.keys(HTTP_STATUS_BY_CODE)].filter(
+      (name) => !text.includes(`\`${name}\``),
+    ),
   ).toEqual([]);
 });

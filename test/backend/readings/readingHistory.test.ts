@@ -1,4 +1,4 @@
-import { recordReadings } from '@vakta/backend/models/readings';
+import { recordReadings } from '@vakta/backend/models/panels/readings';
 import { MINUTE_MS } from '@vakta/core';
 import { beforeEach, expect, test } from 'vitest';
 import { seedReadings } from '../../../dev/server/seedReadings';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createRawPanelScenario } from '../../support/alarmScenario';
+import { createRawPanelScenario } from '../../support/scenarios/alarmScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();

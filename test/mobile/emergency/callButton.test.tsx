@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { toastShown } from '../../../mobile/src/store/toastSlice';
+import { toastShown } from '@vakta/mobile/src/store/slices/toastSlice';
 import { renderApp, server } from '../support';
-import { COMMAND_ROUTE, completeHold } from './holdGesture';
+import { COMMAND_ROUTE } from '../support/routes';
+import { completeHold } from './holdGesture';
 
 test('dismisses an earlier toast, which would cover the call button', async () => {
   const app = await renderApp({ scenario: server.createScenario(), role: 'arm' });

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, VaktaError } from '@vakta/core';
+import { HTTP_STATUS_BY_CODE, VaktaError } from '@vakta/core';
 
 /** Builds a handler result with a status other than 200. */
 export function createResponse(status, body = undefined) {
@@ -43,7 +43,7 @@ export function createRouter() {
       return createResponse(result === undefined ? 204 : 200, result);
     } catch (error) {
       if (!(error instanceof VaktaError)) throw error;
-      return createResponse(ERROR_STATUS[error.code], error.toResponse());
+      return createResponse(HTTP_STATUS_BY_CODE[error.code], error.toResponse());
     }
   }
 

@@ -3,7 +3,7 @@ import { recordEvents } from '@vakta/backend/services/events/recordEvents';
 import { joinIncident } from '@vakta/backend/services/incidents/joinIncident';
 import { openIncident } from '@vakta/backend/services/incidents/openIncident';
 import { resolveIncident } from '@vakta/backend/services/incidents/resolveIncident';
-import { runWithSystemLock } from '@vakta/backend/services/systemTransaction';
+import { runWithSystemLock } from '@vakta/backend/services/systems/runWithSystemLock';
 import { onTestFinished, vi } from 'vitest';
 import { waitUntil } from '../waitUntil';
 

@@ -1,6 +1,6 @@
 import { OFFLINE_TIMEOUT_SEC } from '@vakta/core';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
-import { findSilentSystems } from '../../models/panelLink/heartbeats';
+import { findSilentSystems } from '../../models/panels/heartbeats';
 import { commitTimerInput } from '../../services/alarm/commitTimerInput';
 import { defineJobHandler } from '../jobHandler';
 

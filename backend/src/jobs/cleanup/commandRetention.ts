@@ -1,5 +1,5 @@
 import { DAY_MS } from '@vakta/core';
-import { deleteCommandsBefore } from '../../models/commands';
+import { deleteCommandsBefore } from '../../models/systems/commands';
 import { defineJobHandler } from '../jobHandler';
 
 /** Also the lifetime of an idempotency key. Events keep the history. */

@@ -1,4 +1,4 @@
-import { deleteEventBatch } from '../../models/events';
+import { deleteEventBatch } from '../../models/notifications/events';
 import { HISTORY_REMOVAL_JOB } from '../../services/events/history';
 import { defineJobHandler } from '../jobHandler';
 

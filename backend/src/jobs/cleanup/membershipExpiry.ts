@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../db/transaction';
-import { lockSystem } from '../../models/systemLock';
+import { lockSystem } from '../../models/systems/systemLock';
 import {
   endExpiredMemberships,
   MEMBERSHIP_EXPIRY_JOB,

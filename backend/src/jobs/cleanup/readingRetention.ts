@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@vakta/core';
-import { deleteExpiredReadings } from '../../services/readings/readingHistory';
+import { deleteExpiredReadings } from '../../services/panels/readingHistory';
 import { defineJobHandler } from '../jobHandler';
 
 export const readingRetentionHandler = defineJobHandler({

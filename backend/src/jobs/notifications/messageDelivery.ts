@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context';
 import { isInvitationPending } from '../../models/accounts/invitations';
 import type { ClaimedJob } from '../../models/jobs';
-import { findSystem } from '../../models/systemViews';
+import { findSystem } from '../../models/systems/systemViews';
 import { getRetryTimeMs } from '../../services/notifications/callGateway';
 import {
   MESSAGE_JOB_BY_CHANNEL,

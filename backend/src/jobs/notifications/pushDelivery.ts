@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context';
 import { isInvitationPending } from '../../models/accounts/invitations';
-import { findIncidentRecord } from '../../models/incidents';
 import type { ClaimedJob } from '../../models/jobs';
 import { insertDeliveries } from '../../models/notifications/deliveries';
-import { findSystem } from '../../models/systemViews';
+import { findIncidentRecord } from '../../models/notifications/incidents';
+import { findSystem } from '../../models/systems/systemViews';
 import { needsRepeat } from '../../services/incidents/escalateIncident';
 import { queueFollowUps } from '../../services/incidents/followUps';
 import { changeIncident } from '../../services/incidents/incidentAccess';

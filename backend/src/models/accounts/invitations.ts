@@ -1,6 +1,6 @@
 import type { Invitation } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
-import { buildActiveMembershipSql } from '../access';
+import { buildActiveMembershipSql } from './access';
 import { MEMBERSHIP_COLUMNS_SQL, MEMBERSHIP_DEADLINE_SQL } from './memberships';
 import { buildVerifiedAddressesSql } from './users';
 

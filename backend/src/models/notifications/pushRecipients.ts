@@ -1,6 +1,6 @@
 import type { ArmMode, Language, PushPlatform, Role } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
-import { buildActiveMembershipSql } from '../access';
+import { buildActiveMembershipSql } from '../accounts/access';
 
 /** One signed-in phone, with the fields of the system that its push needs. */
 export interface PushRecipient {

@@ -1,7 +1,7 @@
 import { parseContactList } from '@vakta/core';
 import { Router } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { listContacts } from '../../models/contacts';
+import { listContacts } from '../../models/notifications/contacts';
 import { queueContactTest, saveContacts } from '../../services/notifications/contacts';
 import { getIdParameter } from '../pathParameters';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';

@@ -10,8 +10,8 @@ import {
 } from '@vakta/core';
 import { Router, type Request } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { findCommand } from '../../models/commands';
-import { commitCommand } from '../../services/commands/issueCommand';
+import { findCommand } from '../../models/systems/commands';
+import { commitCommand } from '../../services/alarm/issueCommand';
 import { getIdParameter } from '../pathParameters';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 

@@ -1,7 +1,7 @@
 import { parseInput, updateDeviceSchema } from '@vakta/core';
 import { Router } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { relabelDevice } from '../../services/devices/relabelDevice';
+import { relabelDevice } from '../../services/systems/relabelDevice';
 import { getIdParameter } from '../pathParameters';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 

@@ -1,7 +1,7 @@
 import { parseInput, readingQuerySchema } from '@vakta/core';
 import { Router } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { getReadingHistory } from '../../services/readings/readingHistory';
+import { getReadingHistory } from '../../services/panels/readingHistory';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
 export const createReadingRouter: RouterFactory = (context) =>

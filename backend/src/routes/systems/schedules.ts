@@ -1,7 +1,7 @@
 import { parseInput, scheduleSchema, skipScheduleSchema, updateScheduleSchema } from '@vakta/core';
 import { Router } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { listSchedules } from '../../models/schedules';
+import { listSchedules } from '../../models/systems/schedules';
 import {
   createSchedule,
   removeSchedule,

@@ -1,9 +1,9 @@
 import { parseInput, statusQuerySchema } from '@vakta/core';
 import { Router } from 'express';
 import { requirePermission } from '../../middleware/authorization';
-import { findSystemStatus } from '../../models/systemViews';
-import { waitForNewVersion } from '../../services/status/waitForNewVersion';
+import { findSystemStatus } from '../../models/systems/systemViews';
 import { createSystemNotFoundError } from '../../services/systems/getSystem';
+import { waitForNewVersion } from '../../services/systems/waitForNewVersion';
 import { SYSTEM_PATH, type RouterFactory } from '../routerFactory';
 
 export const createStatusRouter: RouterFactory = (context) =>

@@ -7,7 +7,7 @@ import {
 } from '@vakta/core';
 import { Router } from 'express';
 import { requirePermission, requireSession } from '../../middleware/authorization';
-import { listSystemSummaries } from '../../models/systemViews';
+import { listSystemSummaries } from '../../models/systems/systemViews';
 import { changeSystemDetails } from '../../services/systems/changeSystemDetails';
 import { claimPanel, replacePanel } from '../../services/systems/claims';
 import { removeSystem, transferOwnership } from '../../services/systems/ownership';

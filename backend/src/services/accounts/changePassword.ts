@@ -1,7 +1,7 @@
 import { VaktaError, type ChangePasswordRequest, type User } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
-import type { Session } from '../../models/access';
+import type { Session } from '../../models/accounts/access';
 import { deleteUserSessions } from '../../models/accounts/sessions';
 import { updateAccount } from '../../models/accounts/users';
 import { limitFailures } from '../rateLimits';

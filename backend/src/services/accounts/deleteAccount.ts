@@ -1,11 +1,11 @@
 import { VaktaError } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
-import type { Session } from '../../models/access';
+import type { Session } from '../../models/accounts/access';
 import { listUserMemberships } from '../../models/accounts/memberships';
 import { deleteUser, listUserSystemIds } from '../../models/accounts/users';
-import { eraseUserFromEvents } from '../../models/events';
-import { lockSystem } from '../../models/systemLock';
+import { eraseUserFromEvents } from '../../models/notifications/events';
+import { lockSystem } from '../../models/systems/systemLock';
 import { applySystemChange } from '../alarm/applySystemChange';
 import { endMembership } from '../members/removeMember';
 import { lockSessionAccount } from './sessions';

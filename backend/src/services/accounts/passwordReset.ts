@@ -6,7 +6,6 @@ import {
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
-import { listUserPanelSerials } from '../../models/accounts/panelRegistry';
 import { deleteUserSessions } from '../../models/accounts/sessions';
 import {
   listAccountsByAddress,
@@ -14,6 +13,7 @@ import {
   updateAccount,
   type Account,
 } from '../../models/accounts/users';
+import { listUserPanelSerials } from '../../models/panels/panelRegistry';
 import { consumeRateLimit, createRateLimitStore } from '../rateLimits';
 import { createInvalidCodeError, redeemCode, sendCode, type CodeScope } from './codes';
 import { hashPassword } from './passwords';

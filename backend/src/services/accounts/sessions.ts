@@ -3,7 +3,7 @@ import type { Clock } from '../../clock';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/pool';
 import { runInTransaction, type Transaction } from '../../db/transaction';
-import type { Session } from '../../models/access';
+import type { Session } from '../../models/accounts/access';
 import {
   findSessionAccount,
   insertSession,

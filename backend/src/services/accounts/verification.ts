@@ -8,7 +8,7 @@ import {
 import type { ServerContext } from '../../context';
 import { isUniqueViolation } from '../../db/errors';
 import type { Transaction } from '../../db/transaction';
-import type { Session } from '../../models/access';
+import type { Session } from '../../models/accounts/access';
 import { updateAccount, type Account } from '../../models/accounts/users';
 import { queueMessages } from '../notifications/messages';
 import { consumeRateLimit } from '../rateLimits';

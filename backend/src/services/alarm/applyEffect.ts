@@ -1,10 +1,10 @@
 import { createPanelConfig, type AlarmEffect, type AlarmState } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
-import { updateCommandOutcome, setCommandDevice } from '../../models/commands';
-import { deleteDevice, insertDevice, updateDeviceState } from '../../models/devices';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
-import { deleteOutboxCommand, insertOutboxEntry } from '../../models/panelLink/outbox';
-import type { LockedSystem } from '../../models/systemLock';
+import { deleteOutboxCommand, insertOutboxEntry } from '../../models/panels/outbox';
+import { updateCommandOutcome, setCommandDevice } from '../../models/systems/commands';
+import { deleteDevice, insertDevice, updateDeviceState } from '../../models/systems/devices';
+import type { LockedSystem } from '../../models/systems/systemLock';
 import { recordEvents } from '../events/recordEvents';
 import { joinIncident } from '../incidents/joinIncident';
 import { openIncident } from '../incidents/openIncident';

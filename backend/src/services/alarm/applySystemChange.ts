@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { transitionAlarmState, type AlarmEffect, type AlarmInput } from '@vakta/core';
 import type { DatabaseContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
-import { lockAlarmState, updateAlarmState, type LockedAlarmState } from '../../models/alarmStates';
+import {
+  lockAlarmState,
+  updateAlarmState,
+  type LockedAlarmState,
+} from '../../models/systems/alarmStates';
 import { createSystemNotFoundError } from '../systems/getSystem';
 import { applyEffect } from './applyEffect';
 

@@ -1,6 +1,6 @@
 import type { Actor, AlarmInput, Permission } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
+import type { Requester } from '../../models/accounts/access';
 import { runAsMember } from '../members/runAsMember';
 import { applySystemChange } from './applySystemChange';
 

@@ -1,7 +1,7 @@
 import type { AlarmInput } from '@vakta/core';
 import type { DatabaseContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
-import { lockAlarmState } from '../../models/alarmStates';
+import { lockAlarmState } from '../../models/systems/alarmStates';
 import { applyInput } from './applySystemChange';
 
 /** Applies a job's `input`. Does nothing if the system has been deleted since the job was queued. */

@@ -1,6 +1,6 @@
 import { normalizeCameraSerial, VaktaError } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import { findCameraByCredentials, type Camera } from '../../models/cameras';
+import { findCameraByCredentials, type Camera } from '../../models/cameras/cameras';
 import { hashSecret } from '../secrets';
 
 /** Returns the camera with these credentials. Throws 401 if there is none. */

@@ -11,11 +11,11 @@ import {
   consumeBindToken,
   findBindTokenSystemId,
   type CameraBindGrant,
-} from '../../models/cameraBindTokens';
-import { deleteCameraBySerial, insertCamera } from '../../models/cameras';
-import { setCommandDevice } from '../../models/commands';
-import { insertDevice } from '../../models/devices';
-import { lockSystem } from '../../models/systemLock';
+} from '../../models/cameras/cameraBindTokens';
+import { deleteCameraBySerial, insertCamera } from '../../models/cameras/cameras';
+import { setCommandDevice } from '../../models/systems/commands';
+import { insertDevice } from '../../models/systems/devices';
+import { lockSystem } from '../../models/systems/systemLock';
 import { recordEvents } from '../events/recordEvents';
 import { generateSecret, hashSecret } from '../secrets';
 import { scheduleCameraSupervision } from './supervision';

@@ -1,7 +1,7 @@
 import { CAMERA_BIND_TIMEOUT_SEC } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
-import { insertBindToken, type CameraBindGrant } from '../../models/cameraBindTokens';
+import { insertBindToken, type CameraBindGrant } from '../../models/cameras/cameraBindTokens';
 import { generateSecret, hashSecret } from '../secrets';
 
 /** Returns the single-use token of a `camera_bind` command. Only its hash is stored. */

@@ -1,8 +1,8 @@
 import { STREAM_URL_LIFETIME_SEC, VaktaError, type CameraStream } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
-import { hasCameraAccess } from '../../models/cameras';
-import { findDevice } from '../../models/devices';
+import type { Requester } from '../../models/accounts/access';
+import { hasCameraAccess } from '../../models/cameras/cameras';
+import { findDevice } from '../../models/systems/devices';
 import { createSignature, isValidSignature } from '../signatures';
 
 const SIGNATURE_PURPOSE = 'stream';

@@ -6,9 +6,9 @@ import {
   setCameraMissing,
   updateCameraHeartbeat,
   type Camera,
-} from '../../models/cameras';
+} from '../../models/cameras/cameras';
 import { createJob, enqueueJobs, type ClaimedJob, type JobType } from '../../models/jobs';
-import { lockSystem } from '../../models/systemLock';
+import { lockSystem } from '../../models/systems/systemLock';
 import { recordEvents } from '../events/recordEvents';
 
 /** One job per camera. It reschedules itself, so that a heartbeat writes no job. */

@@ -9,9 +9,9 @@ import {
 } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
 import type { Transaction } from '../../db/transaction';
-import type { Requester } from '../../models/access';
-import { findSequenceNumber, listEvents } from '../../models/events';
+import type { Requester } from '../../models/accounts/access';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
+import { findSequenceNumber, listEvents } from '../../models/notifications/events';
 
 const HISTORY_RETENTION_MS = 90 * DAY_MS;
 

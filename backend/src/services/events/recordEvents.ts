@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createEventRecord, type EventDraft, type EventRecord } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
-import { insertEvents } from '../../models/events';
+import { insertEvents } from '../../models/notifications/events';
 import { createPushJob } from '../notifications/pushJobs';
 import { findEventPush } from './eventPushes';
 

@@ -1,8 +1,8 @@
 import { MINUTE_MS, type AlarmContact } from '@vakta/core';
-import { listContacts } from '../../models/contacts';
-import type { IncidentRecord } from '../../models/incidents';
 import { enqueueJobs } from '../../models/jobs';
+import { listContacts } from '../../models/notifications/contacts';
 import { listDeliveries, type DeliveryRecord } from '../../models/notifications/deliveries';
+import type { IncidentRecord } from '../../models/notifications/incidents';
 import { queueContactSequence, type ContactStep } from './contactSequence';
 import type { IncidentScope } from './incidentAccess';
 import {

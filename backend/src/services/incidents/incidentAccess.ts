@@ -1,8 +1,12 @@
 import { VaktaError, type Incident } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/transaction';
-import { findIncident, findIncidentRecord, type IncidentRecord } from '../../models/incidents';
-import { lockSystem, type LockedSystem } from '../../models/systemLock';
+import {
+  findIncident,
+  findIncidentRecord,
+  type IncidentRecord,
+} from '../../models/notifications/incidents';
+import { lockSystem, type LockedSystem } from '../../models/systems/systemLock';
 
 export interface IncidentKey {
   systemId: string;

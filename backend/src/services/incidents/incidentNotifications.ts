@@ -1,6 +1,6 @@
 import type { Delivery, NotificationContent } from '@vakta/core';
-import type { IncidentRecord } from '../../models/incidents';
 import { createJob, type JobType, type NewJob } from '../../models/jobs';
+import type { IncidentRecord } from '../../models/notifications/incidents';
 import { createPushJob } from '../notifications/pushJobs';
 import type { IncidentKey } from './incidentAccess';
 

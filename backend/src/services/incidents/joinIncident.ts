@@ -1,8 +1,8 @@
 import type { Actor, IncidentTrigger } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
-import { clearAcknowledgement } from '../../models/events';
-import { findIncidentRecord, updateTriggers } from '../../models/incidents';
 import { enqueueJobs } from '../../models/jobs';
+import { clearAcknowledgement } from '../../models/notifications/events';
+import { findIncidentRecord, updateTriggers } from '../../models/notifications/incidents';
 import { recordEvents } from '../events/recordEvents';
 import { requireIncident } from './incidentAccess';
 import { createAlertJobs } from './incidentNotifications';

@@ -6,7 +6,7 @@ import {
   type IncidentTrigger,
 } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
-import { insertIncident } from '../../models/incidents';
+import { insertIncident } from '../../models/notifications/incidents';
 import { createAlertJobs } from './incidentNotifications';
 
 interface NewIncident {

@@ -1,6 +1,6 @@
 import type { Actor } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
-import { findIncidentRecord, markIncidentResolved } from '../../models/incidents';
+import { findIncidentRecord, markIncidentResolved } from '../../models/notifications/incidents';
 import { recordEvents } from '../events/recordEvents';
 import { cancelObsoleteCalls } from './contactSequence';
 import { queueFollowUps } from './followUps';

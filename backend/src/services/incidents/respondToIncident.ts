@@ -1,10 +1,10 @@
 import { localizeEvent, VaktaError, type PositionRequest, type SystemEvent } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Session } from '../../models/access';
-import { acknowledgeEvent } from '../../models/events';
-import { updatePosition } from '../../models/incidents';
+import type { Session } from '../../models/accounts/access';
 import { enqueueJobs } from '../../models/jobs';
 import { upsertAcknowledgement } from '../../models/notifications/acknowledgements';
+import { acknowledgeEvent } from '../../models/notifications/events';
+import { updatePosition } from '../../models/notifications/incidents';
 import { createPushJob, type Push } from '../notifications/pushJobs';
 import { cancelObsoleteCalls } from './contactSequence';
 import { changeIncident, requireIncident, type IncidentKey } from './incidentAccess';

@@ -1,11 +1,11 @@
 import { VaktaError } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/transaction';
-import type { Session } from '../../models/access';
+import type { Session } from '../../models/accounts/access';
 import { listInvitations } from '../../models/accounts/invitations';
 import { deleteMembership, updateMembership } from '../../models/accounts/memberships';
-import { linkInvitationEvents } from '../../models/events';
-import { lockSystem } from '../../models/systemLock';
+import { linkInvitationEvents } from '../../models/notifications/events';
+import { lockSystem } from '../../models/systems/systemLock';
 import { lockSessionAccount } from '../accounts/sessions';
 import { recordEvents } from '../events/recordEvents';
 import { endExpiredMemberships } from './expiry';

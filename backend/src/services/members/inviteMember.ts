@@ -7,7 +7,7 @@ import {
   type Membership,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
+import type { Requester } from '../../models/accounts/access';
 import { insertMembership } from '../../models/accounts/memberships';
 import { listAccountsByAddress, type Account } from '../../models/accounts/users';
 import { recordEvents } from '../events/recordEvents';

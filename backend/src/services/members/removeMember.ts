@@ -1,6 +1,6 @@
 import { VaktaError, type Membership } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
+import type { Requester } from '../../models/accounts/access';
 import { deleteMembership, deleteMemberInvitations } from '../../models/accounts/memberships';
 import { recordEvents } from '../events/recordEvents';
 import { getMemberEventFields } from './memberEvents';

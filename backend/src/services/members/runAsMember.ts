@@ -7,9 +7,9 @@ import {
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
-import type { Requester } from '../../models/access';
+import type { Requester } from '../../models/accounts/access';
 import { listMemberships } from '../../models/accounts/memberships';
-import { runWithSystemLock, type SystemScope } from '../systemTransaction';
+import { runWithSystemLock, type SystemScope } from '../systems/runWithSystemLock';
 import { endExpiredMemberships } from './expiry';
 
 /** A transaction that holds the system's lock on behalf of `actor`. */

@@ -6,7 +6,7 @@ import {
   type UpdateMemberRequest,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
+import type { Requester } from '../../models/accounts/access';
 import { updateMembership } from '../../models/accounts/memberships';
 import { recordEvents } from '../events/recordEvents';
 import { assertValidExpiry, scheduleNextExpiry } from './expiry';

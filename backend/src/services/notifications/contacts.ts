@@ -8,8 +8,8 @@ import {
   type ContactSnapshot,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
-import { listContacts, replaceContacts } from '../../models/contacts';
+import type { Requester } from '../../models/accounts/access';
+import { listContacts, replaceContacts } from '../../models/notifications/contacts';
 import { recordEvents } from '../events/recordEvents';
 import { runAsMember } from '../members/runAsMember';
 import { consumeRateLimit } from '../rateLimits';

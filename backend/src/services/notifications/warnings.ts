@@ -1,8 +1,8 @@
 import { renderContactMessage, type NotificationContent } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
-import { listContacts } from '../../models/contacts';
 import { enqueueJobs } from '../../models/jobs';
-import type { LockedSystem } from '../../models/systemLock';
+import { listContacts } from '../../models/notifications/contacts';
+import type { LockedSystem } from '../../models/systems/systemLock';
 import { queueMessages } from './messages';
 import { createPushJob, type Push } from './pushJobs';
 

@@ -1,9 +1,9 @@
 import { isOnline, OFFLINE_TIMEOUT_SEC, VaktaError } from '@vakta/core';
 import type { DatabaseContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
-import { clearZoneReadings } from '../../models/panelLink/heartbeats';
-import { lockPanelClaim } from '../../models/accounts/panelRegistry';
-import { updateSystem } from '../../models/systems';
+import { clearZoneReadings } from '../../models/panels/heartbeats';
+import { lockPanelClaim } from '../../models/panels/panelRegistry';
+import { updateSystem } from '../../models/systems/systems';
 import { queuePanelConfig } from '../alarm/applyEffect';
 import { applySystemChange, requireLockedState } from '../alarm/applySystemChange';
 

@@ -1,10 +1,10 @@
 import type { PanelMessage } from '@vakta/core';
 import type { DatabaseContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
-import { lockAlarmState } from '../../models/alarmStates';
-import { isCurrentConnection, type ConnectionKey } from '../../models/panelLink/connections';
-import { createHeartbeat, storeHeartbeats } from '../../models/panelLink/heartbeats';
-import { recordReadings } from '../../models/readings';
+import { isCurrentConnection, type ConnectionKey } from '../../models/panels/connections';
+import { createHeartbeat, storeHeartbeats } from '../../models/panels/heartbeats';
+import { recordReadings } from '../../models/panels/readings';
+import { lockAlarmState } from '../../models/systems/alarmStates';
 import { applyInput } from '../alarm/applySystemChange';
 
 /** Applies `message` to the panel's system. A message from an unclaimed panel is discarded. */

@@ -1,6 +1,6 @@
 import type { Clock } from '../../clock';
 import type { Queryable } from '../../db/pool';
-import { insertPanel } from '../../models/accounts/panelRegistry';
+import { insertPanel } from '../../models/panels/panelRegistry';
 import { generateSecret, generateSerial, hashSecret } from '../secrets';
 
 /** Registers a new panel. Only a hash of `secret` is stored, so it cannot be read again. */

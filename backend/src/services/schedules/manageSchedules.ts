@@ -8,8 +8,8 @@ import {
   type ScheduleRequest,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
-import { deleteSchedule, listSchedules, type ScheduleRecord } from '../../models/schedules';
+import type { Requester } from '../../models/accounts/access';
+import { deleteSchedule, listSchedules, type ScheduleRecord } from '../../models/systems/schedules';
 import { recordEvents } from '../events/recordEvents';
 import { runAsMember, type MemberScope } from '../members/runAsMember';
 import {

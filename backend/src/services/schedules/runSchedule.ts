@@ -1,10 +1,10 @@
 import { isRunMissed, OFFLINE_TIMEOUT_SEC, VaktaError, type EventParamsByCode } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/transaction';
-import { listDevices } from '../../models/devices';
-import type { ScheduleRecord } from '../../models/schedules';
-import { lockSystem } from '../../models/systemLock';
-import { issueCommand } from '../commands/issueCommand';
+import { listDevices } from '../../models/systems/devices';
+import type { ScheduleRecord } from '../../models/systems/schedules';
+import { lockSystem } from '../../models/systems/systemLock';
+import { issueCommand } from '../alarm/issueCommand';
 import { recordEvents } from '../events/recordEvents';
 import { findSchedule, getNextOccurrence, saveSchedule, toEventParams } from './scheduleRecords';
 

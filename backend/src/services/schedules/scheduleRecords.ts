@@ -1,7 +1,7 @@
 import { getNextRunMs, type Schedule } from '@vakta/core';
 import type { Transaction } from '../../db/transaction';
 import { createJob, enqueueJobs, type JobType } from '../../models/jobs';
-import { listSchedules, upsertSchedule, type ScheduleRecord } from '../../models/schedules';
+import { listSchedules, upsertSchedule, type ScheduleRecord } from '../../models/systems/schedules';
 
 /** One job per schedule. The job of a disabled or deleted schedule does nothing. */
 export const SCHEDULE_RUN_JOB: JobType<{ systemId: string; scheduleId: string }> = 'schedule_run';

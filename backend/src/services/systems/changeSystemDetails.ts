@@ -5,8 +5,8 @@ import {
   type UpdateSystemRequest,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
-import { updateSystem } from '../../models/systems';
+import type { Requester } from '../../models/accounts/access';
+import { updateSystem } from '../../models/systems/systems';
 import { recordEvents } from '../events/recordEvents';
 import { runAsMember } from '../members/runAsMember';
 import { applyTimeZoneToSchedules } from '../schedules/scheduleRecords';

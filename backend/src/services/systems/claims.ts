@@ -1,11 +1,11 @@
 import { VaktaError, type ClaimPanelRequest, type System } from '@vakta/core';
 import type { DatabaseContext, ServerContext } from '../../context';
 import { runInTransaction } from '../../db/transaction';
-import type { Requester, Session } from '../../models/access';
+import type { Requester, Session } from '../../models/accounts/access';
 import { insertMembership } from '../../models/accounts/memberships';
-import { findPanelClaim } from '../../models/accounts/panelRegistry';
-import { lockSystem } from '../../models/systemLock';
-import { insertSystem } from '../../models/systems';
+import { findPanelClaim } from '../../models/panels/panelRegistry';
+import { lockSystem } from '../../models/systems/systemLock';
+import { insertSystem } from '../../models/systems/systems';
 import { lockSessionAccount } from '../accounts/sessions';
 import { recordEvents } from '../events/recordEvents';
 import { runAsMember } from '../members/runAsMember';

@@ -1,7 +1,7 @@
 import { VaktaError, type System } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
-import type { SystemAccess } from '../../models/access';
-import { findSystem } from '../../models/systemViews';
+import type { SystemAccess } from '../../models/accounts/access';
+import { findSystem } from '../../models/systems/systemViews';
 
 export function createSystemNotFoundError(systemId: string): VaktaError {
   return new VaktaError('not_found', `systemId ${systemId} matches no system`);

@@ -1,8 +1,8 @@
 import { VaktaError } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
+import type { Requester } from '../../models/accounts/access';
 import { updateMembership } from '../../models/accounts/memberships';
-import { deleteSystem, updateSystem } from '../../models/systems';
+import { deleteSystem, updateSystem } from '../../models/systems/systems';
 import { scheduleHistoryRemoval } from '../events/history';
 import { recordEvents } from '../events/recordEvents';
 import { getMemberEventFields } from '../members/memberEvents';

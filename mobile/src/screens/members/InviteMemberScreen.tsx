@@ -1,4 +1,4 @@
-import { INVITATION_LIFETIME_SEC, inviteMemberSchema } from '@vakta/core';
+import { DAY_SEC, INVITATION_LIFETIME_SEC, inviteMemberSchema } from '@vakta/core';
 import { useTranslation } from 'react-i18next';
 import { useInviteMemberMutation } from '../../api/membersApi';
 import { Card, Screen } from '../../components';
@@ -35,7 +35,7 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
           control={control}
           name="inviteTarget"
           label={t('members.invite.address')}
-          hint={t('members.invite.hint', { dayCount: INVITATION_LIFETIME_SEC / 86_400 })}
+          hint={t('members.invite.hint', { dayCount: INVITATION_LIFETIME_SEC / DAY_SEC })}
           autoComplete="off"
         />
       </Card>

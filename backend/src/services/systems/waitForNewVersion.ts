@@ -1,6 +1,6 @@
 import { STATUS_POLL_TIMEOUT_SEC } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import { findSystemVersion } from '../../models/systemViews';
+import { findSystemVersion } from '../../models/systems/systemViews';
 
 /** Resolves once the system's version differs from `afterVersion`, or at the poll timeout. */
 export async function waitForNewVersion(

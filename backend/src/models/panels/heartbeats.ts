@@ -1,8 +1,8 @@
 import type { AlarmDevice, PanelStatusBody } from '@vakta/core';
 import type { Queryable } from '../../db/pool';
 import type { Transaction } from '../../db/transaction';
-import type { PanelReading } from '../readings';
 import type { ConnectionKey } from './connections';
+import type { PanelReading } from './readings';
 
 export interface Heartbeat extends ConnectionKey {
   receivedAt: Date;

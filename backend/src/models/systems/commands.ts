@@ -1,7 +1,7 @@
 import type { Command, CommandRequest } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
-import { buildIsoTimeSql } from './isoTime';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import { buildIsoTimeSql } from '../isoTime';
 
 type CommandOutcome = Pick<Command, 'status' | 'failureReason' | 'incidentId'>;
 

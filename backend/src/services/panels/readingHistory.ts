@@ -6,7 +6,7 @@ import {
   type ReadingRange,
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import { deleteReadingBuckets, findReadingSeries } from '../../models/readings';
+import { deleteReadingBuckets, findReadingSeries } from '../../models/panels/readings';
 import { createSystemNotFoundError } from '../systems/getSystem';
 
 const DELETE_BATCH_ROW_COUNT = 5000;

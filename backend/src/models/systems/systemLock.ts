@@ -1,6 +1,6 @@
 import type { ArmMode, Language } from '@vakta/core';
-import { NOTIFY_CHANNEL } from '../db/subscriptions';
-import type { Transaction } from '../db/transaction';
+import { NOTIFY_CHANNEL } from '../../db/subscriptions';
+import type { Transaction } from '../../db/transaction';
 
 export interface LockedSystem {
   id: string;
@@ -29,7 +29,7 @@ export async function lockSystemByKey(
 }
 
 /**
- * Locks the system row so that concurrent panel messages and commands serialize.
+ * Serializes all writes to `systemId` by locking its row until the transaction ends.
  * On commit, `version` has increased and pending status polls wake.
  */
 export function lockSystem(

@@ -1,8 +1,8 @@
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
-import { buildActiveMembershipSql } from './access';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import { buildActiveMembershipSql } from '../accounts/access';
 
-export interface CameraCredentials {
+interface CameraCredentials {
   serial: string;
   secretHash: Buffer;
 }

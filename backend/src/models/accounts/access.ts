@@ -1,5 +1,5 @@
 import type { Language, Role } from '@vakta/core';
-import type { Queryable } from '../db/pool';
+import type { Queryable } from '../../db/pool';
 
 export interface Session {
   sessionId: string;

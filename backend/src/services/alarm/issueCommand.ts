@@ -9,10 +9,10 @@ import {
 } from '@vakta/core';
 import type { ServerContext } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/transaction';
-import { findCommandByKey, insertCommand } from '../../models/commands';
-import { lockUndeliveredCommands } from '../../models/panelLink/outbox';
-import { applyInput, requireLockedState } from '../alarm/applySystemChange';
+import { lockUndeliveredCommands } from '../../models/panels/outbox';
+import { findCommandByKey, insertCommand } from '../../models/systems/commands';
 import { createBindToken } from '../cameras/createBindToken';
+import { applyInput, requireLockedState } from './applySystemChange';
 
 interface CommandOptions extends Pick<IssuedCommand, 'request' | 'schedule'> {
   systemId: string;

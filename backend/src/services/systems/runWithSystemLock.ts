@@ -1,7 +1,7 @@
-import type { DatabaseContext } from '../context';
-import { runInTransaction, type Transaction } from '../db/transaction';
-import { lockSystem, type LockedSystem } from '../models/systemLock';
-import { createSystemNotFoundError } from './systems/getSystem';
+import type { DatabaseContext } from '../../context';
+import { runInTransaction, type Transaction } from '../../db/transaction';
+import { lockSystem, type LockedSystem } from '../../models/systems/systemLock';
+import { createSystemNotFoundError } from './getSystem';
 
 export interface SystemScope {
   transaction: Transaction;

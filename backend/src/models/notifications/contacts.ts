@@ -1,6 +1,6 @@
 import type { AlarmContact } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
 
 export function buildContactCountSql(systemIdSql: string): string {
   return `(SELECT count(*)::int FROM alarm_contacts WHERE system_id = ${systemIdSql})`;

@@ -1,7 +1,7 @@
 import type { Actor, Role } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
-import { buildActiveMembershipSql } from './access';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import { buildActiveMembershipSql } from '../accounts/access';
 
 export interface CameraBindGrant {
   systemId: string;

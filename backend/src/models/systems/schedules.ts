@@ -1,5 +1,5 @@
 import type { Schedule } from '@vakta/core';
-import type { Queryable } from '../db/pool';
+import type { Queryable } from '../../db/pool';
 
 export interface ScheduleRecord extends Omit<Schedule, 'isEnabled' | 'nextRunAt' | 'skippedRunAt'> {
   /** The next occurrence, skipped or not. Null while the schedule is disabled. */

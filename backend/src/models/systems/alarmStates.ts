@@ -5,10 +5,10 @@ import {
   type MachineState,
   type PanelSettings,
 } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import { buildIsoTimeSql } from '../isoTime';
 import { buildDevicesSql, toDevice, type DeviceRow } from './devices';
-import { buildIsoTimeSql } from './isoTime';
 import { lockSystemByKey, type LockedSystem, type SystemKeyColumn } from './systemLock';
 
 export interface AlarmStateRow

@@ -5,15 +5,15 @@ import {
   type IncidentSummary,
   type IncidentTrigger,
 } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
-import { buildActiveMembershipSql } from './access';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import { buildActiveMembershipSql } from '../accounts/access';
+import { buildIsoTimeSql } from '../isoTime';
+import { buildEnqueueJobsSql, type NewJob } from '../jobs';
+import { buildJsonArraySql } from '../jsonArray';
+import { buildAcknowledgementsSql } from './acknowledgements';
+import { buildDeliveriesSql } from './deliveries';
 import { INSERT_EVENTS_SQL, OPEN_ALARM_SQL, type NewEvent } from './events';
-import { buildIsoTimeSql } from './isoTime';
-import { buildEnqueueJobsSql, type NewJob } from './jobs';
-import { buildJsonArraySql } from './jsonArray';
-import { buildAcknowledgementsSql } from './notifications/acknowledgements';
-import { buildDeliveriesSql } from './notifications/deliveries';
 
 export interface IncidentRecord extends IncidentSummary {
   /** When everyone was last notified of a trigger. Repeats do not count. */

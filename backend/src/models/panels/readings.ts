@@ -4,7 +4,7 @@ import {
   type PanelStatusBody,
   type ReadingMetric,
 } from '@vakta/core';
-import type { Queryable } from '../db/pool';
+import type { Queryable } from '../../db/pool';
 
 export interface PanelReading {
   systemId: string;

@@ -1,9 +1,9 @@
 import { RECENT_EVENT_COUNT, type EventRecord, type EventType } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
-import { buildIsoTimeSql } from './isoTime';
-import { buildEnqueueJobsSql, type NewJob } from './jobs';
-import { buildJsonArraySql } from './jsonArray';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import { buildIsoTimeSql } from '../isoTime';
+import { buildEnqueueJobsSql, type NewJob } from '../jobs';
+import { buildJsonArraySql } from '../jsonArray';
 
 export type NewEvent = EventRecord & { memberUserId?: string | null };
 

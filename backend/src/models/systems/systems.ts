@@ -1,5 +1,5 @@
 import { DEFAULT_PANEL_SETTINGS, HOME_RADIUS_M, type System } from '@vakta/core';
-import type { Transaction } from '../db/transaction';
+import type { Transaction } from '../../db/transaction';
 
 const COLUMN_BY_FIELD = {
   ownerId: 'owner_id',

@@ -1,7 +1,7 @@
 import { listSettingChanges, VaktaError, type Device, type UpdateDeviceRequest } from '@vakta/core';
 import type { ServerContext } from '../../context';
-import type { Requester } from '../../models/access';
-import { findDevice, updateDeviceLabels } from '../../models/devices';
+import type { Requester } from '../../models/accounts/access';
+import { findDevice, updateDeviceLabels } from '../../models/systems/devices';
 import { recordEvents } from '../events/recordEvents';
 import { runAsMember } from '../members/runAsMember';
 

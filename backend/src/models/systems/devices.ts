@@ -7,11 +7,11 @@ import {
   type AlarmDevice,
   type Device,
 } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import type { Transaction } from '../db/transaction';
-import { buildIsoTimeSql } from './isoTime';
-import { buildJsonArraySql } from './jsonArray';
-import { buildZoneReportsSql } from './panelLink/heartbeats';
+import type { Queryable } from '../../db/pool';
+import type { Transaction } from '../../db/transaction';
+import { buildIsoTimeSql } from '../isoTime';
+import { buildJsonArraySql } from '../jsonArray';
+import { buildZoneReportsSql } from '../panels/heartbeats';
 
 /** A camera's `online` depends on the time, so `toDevice` derives it. */
 export type DeviceRow = Device;

@@ -11,8 +11,15 @@ import {
   type SystemStatus,
   type SystemSummary,
 } from '@vakta/core';
-import type { Queryable } from '../db/pool';
-import { buildActiveMembershipSql, type Requester } from './access';
+import type { Queryable } from '../../db/pool';
+import { buildActiveMembershipSql, type Requester } from '../accounts/access';
+import { buildIsoTimeSql } from '../isoTime';
+import { buildContactCountSql } from '../notifications/contacts';
+import { buildOpenAlarmCountSql, buildRecentEventsSql } from '../notifications/events';
+import {
+  buildActiveIncidentsSql,
+  buildUnacknowledgedIncidentsSql,
+} from '../notifications/incidents';
 import {
   DEVICES_COLUMN_SQL,
   READ_ONLY_STATE_COLUMNS_SQL,
@@ -20,10 +27,6 @@ import {
   toAlarmState,
   type AlarmStateRow,
 } from './alarmStates';
-import { buildContactCountSql } from './contacts';
-import { buildOpenAlarmCountSql, buildRecentEventsSql } from './events';
-import { buildActiveIncidentsSql, buildUnacknowledgedIncidentsSql } from './incidents';
-import { buildIsoTimeSql } from './isoTime';
 
 type DerivedField = keyof ReturnType<typeof getAlarmView>;
 
