@@ -8,7 +8,7 @@ export function hasActiveIntrusion(state: AlarmState): boolean {
   return state.incidents.some((incident) => incident.kind === 'intrusion');
 }
 
-/** True during an entry delay or an active intrusion incident. */
+/** Unlike `hasActiveIntrusion`, also true while `entryDelay` runs. */
 export function isIntrusionInProgress(state: AlarmState): boolean {
   return state.entryDelay !== null || hasActiveIntrusion(state);
 }

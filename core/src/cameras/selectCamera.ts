@@ -6,7 +6,7 @@ export function listCameras(devices: Device[]): Device[] {
 
 /**
  * Returns the camera `deviceId`, or the camera most likely to show the sensor `deviceId`:
- * one in the sensor's room if there is one, online ones first.
+ * a matching `room` ranks first, then `online`.
  */
 export function selectCamera(devices: Device[], deviceId?: string | null): Device | undefined {
   const device = devices.find(({ id }) => id === deviceId);

@@ -17,7 +17,7 @@ export interface IncidentTrigger {
 }
 
 export interface IncidentSummary {
-  /** The id of the `alarm` or `emergency` event that opened the incident. */
+  /** Equals the id of the incident's opening event. */
   id: string;
   systemId: string;
   kind: IncidentKind;

@@ -35,7 +35,7 @@ const scenarioSchema = object({
 
 type ScenarioOptions = Partial<InferType<typeof scenarioSchema>>;
 
-/** Creates a system with a panel, sensors, two alarm contacts and a signed-in member of each role. */
+/** Creates a system with a panel, sensors, two alarm contacts, and one session per role. */
 export async function createScenario(
   devContext: DevContext,
   input: ScenarioOptions = {},

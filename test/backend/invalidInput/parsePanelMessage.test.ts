@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { parsePanelMessage } from '../../../backend/src/panel/parsePanelMessage';
-import { catchError } from '../../support/alarmMachine';
+import { catchError } from '../../support/catchError';
 
 const SERIAL = 'VK-0123-4567-89AB-CDEF';
 const FRAME = { serial: SERIAL, ts: 0, type: 'event', body: { zone: 'd-3', code: 'intrusion' } };

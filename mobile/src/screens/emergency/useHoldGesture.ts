@@ -95,12 +95,12 @@ export function useHoldGesture(onComplete: () => void) {
         reduceMotion: ReduceMotion.Never,
       }),
     );
-    const countdownTimer = setInterval(() => {
+    const tickTimer = setInterval(() => {
       setRemainingSec((seconds) => Math.max(1, seconds - 1));
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
     }, 1000);
     return () => {
-      clearInterval(countdownTimer);
+      clearInterval(tickTimer);
       progress.set(0);
     };
   }, [phase, progress]);
