@@ -42,7 +42,7 @@ test('acceptance check 2: an open door gives the fault list, and Bypass arms aft
 
   await expect(page.getByTestId('arm-state')).toHaveText('Arming');
   await expect(page.getByRole('timer')).toBeVisible();
-  await saveScreenshot(page, 'exit-delay');
+  await inspectScreen(page, 'exit-delay');
   await server.advanceClock(60);
   await expect(page.getByTestId('arm-state')).toHaveText('Armed away');
   await expect(page.getByText('1 sensor bypassed')).toBeVisible();
@@ -60,7 +60,7 @@ test('acceptance check 3: an intrusion alarms after the entry delay, with push, 
   await scenario.triggerSensor('frontDoor');
   await expect(page.getByTestId('arm-state')).toHaveText('Front door opened');
   expect(scenario.getPushes('alarm', 'viewer')).toEqual([]);
-  await saveScreenshot(page, 'entry-delay');
+  await inspectScreen(page, 'entry-delay');
 
   await server.advanceClock(30);
   await expect(page.getByTestId('notification')).toContainText('Burglar alarm');
@@ -68,7 +68,7 @@ test('acceptance check 3: an intrusion alarms after the entry delay, with push, 
   await expectAlarmDeliveries(server, scenario);
   await expect(page.getByTestId('recent-events')).toContainText('Burglar alarm');
   await hideNotifications(page);
-  await saveScreenshot(page, 'dashboard-alarm');
+  await inspectScreen(page, 'dashboard-alarm');
 
   await page.getByRole('button', { name: 'Disarm', exact: true }).click();
   await expect(page.getByTestId('arm-state')).toHaveText('Disarmed');
@@ -120,7 +120,7 @@ test('acceptance check 7: after 90 s without a report the panel is offline and a
   }
   await expect(page.getByRole('button', { name: /^SOS/ })).toBeEnabled();
   await hideNotifications(page);
-  await saveScreenshot(page, 'dashboard-panel-offline');
+  await inspectScreen(page, 'dashboard-panel-offline');
 });
 
 test('acceptance check 8: a command without an ack times out after 15 s and changes nothing', async ({

@@ -1,5 +1,5 @@
 import { require as requireTypeScript } from 'tsx/cjs/api';
-import { expect, expectText, openTab, pressButton, saveScreenshot, test } from './support';
+import { expect, expectText, inspectScreen, openTab, pressButton, test } from './support';
 
 // Playwright's loader cannot import the app's modules, whose package is not of type module.
 const { en } = requireTypeScript('../../mobile/src/i18n/locales/en', import.meta.url);
@@ -62,7 +62,7 @@ test('acceptance check 11: selecting Swedish translates every screen and the pus
     const isEnglish = (text) =>
       !userTexts.includes(text) && ENGLISH_PATTERNS.some((pattern) => pattern.test(text));
     expect((await listPageTexts(page)).filter(isEnglish), screenshotName).toEqual([]);
-    await saveScreenshot(page, `swedish-${screenshotName}`);
+    await inspectScreen(page, `swedish-${screenshotName}`);
   }
 
   async function visitScreens(buttonTree) {

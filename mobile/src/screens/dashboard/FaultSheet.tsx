@@ -23,6 +23,7 @@ function FaultList({ faults }: { faults: ArmFault[] }) {
         return (
           <Row
             key={deviceId}
+            isWrapping
             leading={
               device && <DeviceIcon kind={device.kind} isOpen={reason === 'open'} tone="warning" />
             }

@@ -95,6 +95,6 @@ export const devices: Translation<typeof source> = {
     is24Hour: 'Löst sofort Alarm aus, auch wenn die Anlage unscharf ist.',
     supervised: 'Meldet, wenn das Gerät 30 Minuten lang nicht antwortet.',
     activeInHomeMode: 'Überwacht den Raum auch, wenn du zu Hause bist.',
-    followsEntryDelay: 'Lässt dich während der Eingangsverzögerung vorbeigehen.',
+    followsEntryDelay: 'Lässt dich vorbeigehen, solange der Countdown am Eingang läuft.',
   },
 };

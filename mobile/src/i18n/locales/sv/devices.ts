@@ -94,6 +94,6 @@ export const devices: Translation<typeof source> = {
     is24Hour: 'Utlöser larmet direkt, även när det är avlarmat.',
     supervised: 'Meddelar dig om enheten inte har svarat på 30 minuter.',
     activeInHomeMode: 'Bevakar rummet även när du är hemma.',
-    followsEntryDelay: 'Låter dig gå förbi under inpasseringstiden.',
+    followsEntryDelay: 'Låter dig gå förbi medan tiden för att larma av räknas ner.',
   },
 };
