@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 export * from './emergencyButton';
-export { test } from './fixtures';
+export { test, WEB_DIRECTORY } from './fixtures';
 export * from './formActions';
 export * from './notifications';
 export * from './pageActions';
