@@ -7,7 +7,7 @@ function convertText<Schema extends z.ZodType>(convert: (text: string) => unknow
   return z.preprocess((value) => (typeof value === 'string' ? convert(value) : value), schema);
 }
 
-export const booleanField = z.union(
+export const booleanSchema = z.union(
   [
     z.boolean(),
     z.literal([0, 1]).transform(Boolean),
@@ -16,13 +16,13 @@ export const booleanField = z.union(
   'must be true or false',
 );
 
-export function createNumberField(type: 'integer' | 'number', min: number, max: number) {
+export function createNumberSchema(type: 'integer' | 'number', min: number, max: number) {
   const error = `must be ${type === 'integer' ? 'an integer' : 'a number'} from ${min} to ${max}`;
   const schema = (type === 'integer' ? z.int(error) : z.number(error)).min(min).max(max).optional();
   return convertText((text) => parseNumberText(text, type === 'integer'), schema).optional();
 }
 
-export function createTextField(minLength: number, maxLength: number) {
+export function createTextSchema(minLength: number, maxLength: number) {
   return z
     .string(`must be text of ${minLength} to ${maxLength} characters`)
     .overwrite(normalizeText)
@@ -31,7 +31,7 @@ export function createTextField(minLength: number, maxLength: number) {
     .refine((text) => !CONTROL_CHARACTER_PATTERN.test(text), 'must contain no control characters');
 }
 
-export function createEnumField<const Values extends readonly string[]>(values: Values) {
+export function createEnumSchema<const Values extends readonly string[]>(values: Values) {
   return convertText(
     (text) => text.trim().toLowerCase(),
     z.enum(values, `must be one of ${values.join(', ')}`),

@@ -10,7 +10,12 @@ import {
   type PanelMessage,
 } from '@vakta/core';
 import { z } from 'zod';
-import { booleanField, createEnumField, createNumberField, createTextField } from './frameFields';
+import {
+  booleanSchema,
+  createEnumSchema,
+  createNumberSchema,
+  createTextSchema,
+} from './frameFields';
 
 const MAX_ID_LENGTH = 64;
 const MAX_REASON_LENGTH = 200;
@@ -18,20 +23,20 @@ const MAX_REASON_LENGTH = 200;
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.,Z+-]{0,20}$/i;
 const TIME_ERROR = 'must be an ISO 8601 time or Unix milliseconds';
 
-const nameField = createTextField(1, MAX_ID_LENGTH);
+const identifierSchema = createTextSchema(1, MAX_ID_LENGTH);
 
 const readingFields = {
-  battery: createNumberField('integer', 0, 100).nullable(),
-  signal: createNumberField('integer', 0, MAX_SIGNAL_LEVEL).nullable(),
-  tempC: createNumberField('number', -100, 200).nullable(),
+  battery: createNumberSchema('integer', 0, 100).nullable(),
+  signal: createNumberSchema('integer', 0, MAX_SIGNAL_LEVEL).nullable(),
+  tempC: createNumberSchema('number', -100, 200).nullable(),
 };
 
 const zoneReportSchema = z.object(
   {
-    zone: nameField,
-    open: booleanField.optional(),
+    zone: identifierSchema,
+    open: booleanSchema.optional(),
     ...readingFields,
-    lastSeenAgeSec: createNumberField('number', 0, Number.MAX_SAFE_INTEGER),
+    lastSeenAgeSec: createNumberSchema('number', 0, Number.MAX_SAFE_INTEGER),
   },
   'must be an object',
 );
@@ -47,7 +52,7 @@ function createFrameSchema<Type extends string, Body extends z.ZodRawShape>(
       .union(
         [
           z.number('must not be negative').min(0).max(Number.MAX_SAFE_INTEGER, 'is too large'),
-          createTextField(0, MAX_ID_LENGTH),
+          createTextSchema(0, MAX_ID_LENGTH),
         ],
         'must be a number or text',
       )
@@ -62,8 +67,8 @@ const frameSchema = z.discriminatedUnion(
   [
     createFrameSchema('status', {
       ...readingFields,
-      mains: booleanField.nullish(),
-      arm: createEnumField(ARM_MODES).optional(),
+      mains: booleanSchema.nullish(),
+      arm: createEnumSchema(ARM_MODES).optional(),
       // The length is checked first, which bounds the work and the error message.
       zones: z
         .array(z.unknown(), `must be an array of at most ${MAX_DEVICE_COUNT} items`)
@@ -72,15 +77,15 @@ const frameSchema = z.discriminatedUnion(
         .optional(),
     }),
     createFrameSchema('event', {
-      zone: nameField,
-      code: createEnumField(PANEL_EVENT_CODES),
-      kind: createEnumField(SENSOR_KINDS).optional(),
-      replayed: booleanField.optional(),
+      zone: identifierSchema,
+      code: createEnumSchema(PANEL_EVENT_CODES),
+      kind: createEnumSchema(SENSOR_KINDS).optional(),
+      replayed: booleanSchema.optional(),
     }),
     createFrameSchema('ack', {
-      commandId: nameField,
-      ok: booleanField,
-      reason: createTextField(0, MAX_REASON_LENGTH).optional(),
+      commandId: identifierSchema,
+      ok: booleanSchema,
+      reason: createTextSchema(0, MAX_REASON_LENGTH).optional(),
     }),
   ],
   {

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import type { ServerContext } from '@vakta/backend/context';
+import { hashPassword } from '@vakta/backend/services/accounts/passwords';
 import { generateSecret, hashSecret } from '@vakta/backend/services/secrets';
 import type { Language, Role } from '@vakta/core';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLogin } from '../../testLogins';
@@ -39,7 +39,7 @@ export async function createScenarioUser(
     email: login.email,
     is_email_verified: true,
     phone: login.phone,
-    password_hash: await (passwordHash ??= hash(TEST_PASSWORD)),
+    password_hash: await (passwordHash ??= hashPassword(TEST_PASSWORD)),
     language,
     created_at: createdAt,
   });
