@@ -1,8 +1,3 @@
-import { AppThemeProvider } from './AppThemeProvider';
-import { FONT_ASSETS } from './fontAssets';
-import { getMapColors } from './mapColors';
-import { LAYOUT, TONES, type ColorName, type Spacing, type Theme, type Tone } from './tokens';
-
 export { useTheme } from 'styled-components/native';
 export { AppThemeProvider } from './AppThemeProvider';
 export { FONT_ASSETS } from './fontAssets';
