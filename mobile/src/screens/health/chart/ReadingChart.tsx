@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale';
 import { area, curveLinear, curveStepAfter } from 'd3-shape';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { useFormatters } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { METRIC_DEFINITIONS } from '../metrics';
@@ -14,6 +14,7 @@ export const CHART_HEIGHT_DP = 190;
 export const THRESHOLD_STROKE = { strokeWidth: 1.5, strokeDasharray: [4, 3] };
 export const GAP_OPACITY = 0.3;
 const MIN_GAP_WIDTH_DP = 2;
+const DOT_RADIUS_DP = 4;
 const PLOT_TOP_DP = 10;
 const PLOT_BOTTOM_DP = CHART_HEIGHT_DP - 24;
 const TIME_LABEL_HALF_WIDTH_DP = 18;
@@ -43,13 +44,16 @@ export const ReadingChart = memo(function ReadingChart({
   const valueTicks = listValueTicks(history, metric);
   const getX = scaleLinear(
     [Date.parse(history.from), Date.parse(history.to)],
-    [plotLeft, width - 2],
+    [plotLeft, width - DOT_RADIUS_DP],
   );
   const getY = scaleLinear(
     [Math.min(...valueTicks), Math.max(...valueTicks)],
     [PLOT_BOTTOM_DP, PLOT_TOP_DP],
   );
   const segments = listSegments(history);
+  // The readings of a new panel make a line that is too short to see.
+  const firstPoint = segments[0]?.[0];
+  const isLineTooShort = !!firstPoint && getX(firstPoint.timeMs) > width - 2 * DOT_RADIUS_DP;
   const createAreaPath = (getOtherY: (point: ChartPoint) => number) => {
     const formatArea = area<ChartPoint>(
       (point) => getX(point.timeMs),
@@ -117,6 +121,14 @@ export const ReadingChart = memo(function ReadingChart({
             strokeWidth={1.8}
             strokeLinejoin="round"
           />
+          {isLineTooShort && (
+            <Circle
+              cx={getX(firstPoint.timeMs)}
+              cy={getY(firstPoint.min)}
+              r={DOT_RADIUS_DP}
+              fill={colors.primary}
+            />
+          )}
           {metric !== 'mains' && (
             <Line
               {...getRuleProps(METRIC_DEFINITIONS[metric].threshold)}
