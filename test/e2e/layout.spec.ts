@@ -47,6 +47,24 @@ test('a form with a dropdown keeps its focus and scroll position, and the dropdo
   await expect(firstField).toBeInViewport();
 
   await page.getByRole('button', { name: /: English$/ }).press('Enter');
-  await page.getByRole('radio', { name: 'Svenska' }).press('Enter');
+  await expect(page.getByRole('radio', { name: 'English' })).toBeFocused();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
   await expect(page.getByRole('button', { name: /: Svenska$/ })).toBeVisible();
+});
+
+test('a tapped alarm notification closes an open dropdown menu', async ({ server, openApp }) => {
+  const scenario = await createSimulatorScenario(server);
+  const page = await openApp({ scenario });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Panel settings/);
+  await pressButton(page, /: English$/);
+  const menuOption = page.getByRole('radio', { name: 'Svenska' });
+  await expect(menuOption).toBeVisible();
+
+  await scenario.triggerSensor('smokeDetector');
+  // A phone draws notifications above the menu; the fake draws them below it.
+  await page.getByTestId('notification').getByRole('button').first().dispatchEvent('click');
+  await expect(page.getByTestId('incident-screen')).toBeVisible();
+  await expect(menuOption).toHaveCount(0);
 });

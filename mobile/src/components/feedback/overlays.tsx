@@ -14,7 +14,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 interface OverlayHostProps {
   toast: ReactNode;
-  /** Closes every open `Overlay`. */
+  /** Closes every open `Overlay` and dropdown menu. */
   shouldClose: boolean;
 }
 
@@ -34,6 +34,15 @@ export function OverlayHost({ toast, shouldClose, children }: PropsWithChildren<
   );
 }
 
+/** Calls `onClose` when the `OverlayHost` has `shouldClose`. */
+export function useCloseRequest(onClose: () => void): void {
+  const { shouldClose } = use(OverlayContext);
+  const closeOverlay = useEffectEvent(onClose);
+  useEffect(() => {
+    if (shouldClose) closeOverlay();
+  }, [shouldClose]);
+}
+
 interface OverlayProps extends PropsWithChildren {
   label: string;
   onClose: () => void;
@@ -41,17 +50,14 @@ interface OverlayProps extends PropsWithChildren {
 
 /** A transparent native modal. iOS presents one at a time, so close one before opening another. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
-  const { toast, shouldClose, setOpenCount } = use(OverlayContext);
+  const { toast, setOpenCount } = use(OverlayContext);
   const [isAnimated, setIsAnimated] = useState(!useReducedMotion());
-  const closeOverlay = useEffectEvent(onClose);
+  useCloseRequest(onClose);
 
   useEffect(() => {
     setOpenCount((count) => count + 1);
     return () => setOpenCount((count) => count - 1);
   }, [setOpenCount]);
-  useEffect(() => {
-    if (shouldClose) closeOverlay();
-  }, [shouldClose]);
 
   return (
     <Modal

@@ -11,6 +11,7 @@ import { LAYOUT, useTheme } from '../../theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useCloseRequest } from '../feedback/overlays';
 import { Inline } from '../layout/Stack';
 import { FieldFrame, InputBox, type FieldFrameProps } from './FieldFrame';
 
@@ -78,6 +79,7 @@ export function Dropdown<Value extends string>({
 }: DropdownProps<Value>) {
   const { colors, radii } = useTheme();
   const dropdownRef = useRef<DropdownRef>(null);
+  useCloseRequest(() => dropdownRef.current?.blur());
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
     <FieldFrame {...frameProps}>
