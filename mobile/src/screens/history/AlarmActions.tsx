@@ -7,7 +7,7 @@ import { useConnection, usePermission, useSystemStatus, useToast } from '../../h
 import type { StatusSnapshot } from '../../store/slices/systemsSlice';
 
 /** Prefers the live status, because only the newest page of events is refetched. */
-function isAlarmAcknowledged(event: SystemEvent, status: StatusSnapshot): boolean {
+function isAlarmAcknowledged(event: SystemEvent, status: Omit<StatusSnapshot, 'version'>): boolean {
   const { activeIncidents, unacknowledgedIncidents, recentEvents } = status;
   const incident = [...activeIncidents, ...unacknowledgedIncidents].find(
     ({ id }) => id === event.id,
