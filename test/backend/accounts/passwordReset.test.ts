@@ -12,14 +12,13 @@ import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
 const NEW_PASSWORD = 'new password';
-const postAnonymously = (path, body) => server.createClient().post(path, body);
 
 /** Requests a code and returns a function that confirms the reset with it. */
 async function requestReset(email) {
-  await postAnonymously('/auth/password-reset/request', { email });
+  await server.createClient().post('/auth/password-reset/request', { email });
   const code = getLatestCode(server, email);
   return (panelSerial = undefined) =>
-    postAnonymously('/auth/password-reset/confirm', {
+    server.createClient().post('/auth/password-reset/confirm', {
       email,
       code,
       password: NEW_PASSWORD,
@@ -31,23 +30,25 @@ test('a reset ends all sessions, replaces the password and lifts the sign-in lim
   const { members, clients } = await server.createScenario();
   const { email, password } = members.owner;
   await runConcurrently(11, () =>
-    postAnonymously('/auth/sign-in', { email, password: 'incorrect' }),
+    server.createClient().post('/auth/sign-in', { email, password: 'incorrect' }),
   );
   const confirmReset = await requestReset(email);
   const { body } = await confirmReset();
 
   expect((await clients.owner.get('/status')).status).toBe(401);
   expect((await server.createClient(body.token).get('/systems')).body.items).toHaveLength(1);
-  expect((await postAnonymously('/auth/sign-in', { email, password })).status).toBe(401);
-  expect((await postAnonymously('/auth/sign-in', { email, password: NEW_PASSWORD })).status).toBe(
-    200,
-  );
+  expect((await server.createClient().post('/auth/sign-in', { email, password })).status).toBe(401);
+  expect(
+    (await server.createClient().post('/auth/sign-in', { email, password: NEW_PASSWORD })).status,
+  ).toBe(200);
   expect(await confirmReset()).toMatchObject(createErrorMatcher(400, 'invalid_code'));
 });
 
 test('an unknown address gets 202 and no message', async () => {
   const email = 'unknown@example.com';
-  expect((await postAnonymously('/auth/password-reset/request', { email })).status).toBe(202);
+  expect((await server.createClient().post('/auth/password-reset/request', { email })).status).toBe(
+    202,
+  );
   expect(server.getMessages(email)).toEqual([]);
 });
 

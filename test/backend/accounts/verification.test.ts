@@ -11,7 +11,6 @@ import { blockGateway } from '../../support/scenarios/incidentScenario';
 import { setUpTestServer } from '../../support/setUpTestServer';
 
 const server = setUpTestServer();
-const postAnonymously = (path, body) => server.createClient().post(path, body);
 
 test('changes name and language directly, but addresses only through verification', async () => {
   const { client, email } = await signUpUser(server);
@@ -42,7 +41,7 @@ test('accepts a verification code for no other account or purpose', async () => 
   const body = { phone, code: getLatestCode(server, phone), name: 'Sara' };
   const expected = createErrorMatcher(400, 'invalid_code');
   expect(await second.client.post('/me/verifications/confirm', body)).toMatchObject(expected);
-  expect(await postAnonymously('/auth/sms/verify', body)).toMatchObject(expected);
+  expect(await server.createClient().post('/auth/sms/verify', body)).toMatchObject(expected);
 });
 
 test('refuses an address that another account has verified', async () => {
@@ -55,7 +54,9 @@ test('refuses an address that another account has verified', async () => {
     createErrorMatcher(409, 'phone_taken'),
   );
   expect(
-    await postAnonymously('/auth/sign-up', { name: 'Eve', email, password: 'long enough' }),
+    await server
+      .createClient()
+      .post('/auth/sign-up', { name: 'Eve', email, password: 'long enough' }),
   ).toMatchObject(createErrorMatcher(409, 'email_taken'));
 });
 
@@ -70,21 +71,21 @@ test('an account that only typed an address neither blocks its holder nor is loc
   expect((await verifyAddress(server, holder.client, { email })).status).toBe(200);
 
   const getSignedInId = async (password) =>
-    (await postAnonymously('/auth/sign-in', { email, password })).body.user.id;
+    (await server.createClient().post('/auth/sign-in', { email, password })).body.user.id;
   expect(await getSignedInId('holder password')).toBe(holder.userId);
   expect(await getSignedInId(unverified.password)).toBe(unverified.user.id);
 
-  await postAnonymously('/auth/password-reset/request', { email });
+  await server.createClient().post('/auth/password-reset/request', { email });
   const reset = { email, code: getLatestCode(server, email), password: 'new password' };
-  expect((await postAnonymously('/auth/password-reset/confirm', reset)).body.user.id).toBe(
-    holder.userId,
-  );
+  expect(
+    (await server.createClient().post('/auth/password-reset/confirm', reset)).body.user.id,
+  ).toBe(holder.userId);
 });
 
 test('an SMS account that adds an email address and a password can sign in with them', async () => {
   const phone = generatePhone();
-  await postAnonymously('/auth/sms/request', { phone });
-  const { body } = await postAnonymously('/auth/sms/verify', {
+  await server.createClient().post('/auth/sms/request', { phone });
+  const { body } = await server.createClient().post('/auth/sms/verify', {
     phone,
     code: getLatestCode(server, phone),
     name: 'Sara',
@@ -92,9 +93,11 @@ test('an SMS account that adds an email address and a password can sign in with 
   const client = server.createClient(body.token);
   const credentials = { email: 'sara@example.com', password: 'first password' };
   await verifyAddress(server, client, { email: credentials.email });
-  expect((await postAnonymously('/auth/sign-in', credentials)).status).toBe(401);
+  expect((await server.createClient().post('/auth/sign-in', credentials)).status).toBe(401);
   expect((await client.put('/me/password', credentials)).body.hasPassword).toBe(true);
-  expect((await postAnonymously('/auth/sign-in', credentials)).body.user.id).toBe(body.user.id);
+  expect((await server.createClient().post('/auth/sign-in', credentials)).body.user.id).toBe(
+    body.user.id,
+  );
 });
 
 test('tells a verified address that it was replaced, and an unverified or unchanged one nothing', async () => {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { toastShown } from '@vakta/mobile/src/store/slices/toastSlice';
+import { toastShown } from '../../../mobile/src/store/slices/toastSlice';
 import { renderApp, server } from '../support';
 import { COMMAND_ROUTE } from '../support/routes';
 import { completeHold } from './holdGesture';
