@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { VaktaError } from '@vakta/core';
 import { activePlayers } from 'expo-video';
 import { advanceTime, pressButton, renderApp, server, waitUntilSettled } from '../support';
 
@@ -9,13 +10,15 @@ const getPlayer = () => [...activePlayers][0];
 const emitPlayerEvent = (name, event = {}) => act(() => getPlayer().emit(name, event));
 const startPlayback = () => emitPlayerEvent('statusChange', { status: 'readyToPlay' });
 
-async function openCamera({ lifetimeSec = 600 } = {}) {
+async function openCamera({
+  lifetimeSec = 600,
+  scenario = server.createScenario({ hasCamera: true }),
+} = {}) {
   let urlCount = 0;
   server.addRoute(STREAM_ROUTE, () => ({
     url: `stream-${++urlCount}`,
     expiresAt: new Date(Date.now() + lifetimeSec * 1000),
   }));
-  const scenario = server.createScenario({ hasCamera: true });
   const app = await renderApp({ scenario, role: 'viewer', route: 'Camera' });
   await startPlayback();
   return app;
@@ -78,4 +81,19 @@ test('does not show the camera as online while the backend is unreachable', asyn
   await advanceTime(10);
   expect(screen.queryByText('Online')).toBeNull();
   expect(screen.getByText('Status unknown')).toBeOnTheScreen();
+});
+
+test('shows Offline before the next poll when the stream request reports camera_offline', async () => {
+  const scenario = server.createScenario({ hasCamera: true });
+  let system;
+  scenario.updateSystem((storedSystem) => (system = storedSystem));
+  await openCamera({ scenario });
+  // Availability is derived from time, so it changes without a new version.
+  system.state.devices.find(({ kind }) => kind === 'camera').online = false;
+  server.addRoute(STREAM_ROUTE, () => {
+    throw new VaktaError('camera_offline', 'camera is offline');
+  });
+  await pressButton('Reconnect');
+  expect(screen.queryByText('Online')).toBeNull();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Device } from '@vakta/core';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetCameraStreamQuery } from '../../../api/camerasApi';
 import { Button, ButtonRow } from '../../../components';
 import {
+  useAppDispatch,
   useAppSelector,
   useFormatters,
   useRetryTimer,
@@ -12,6 +13,7 @@ import {
   useToast,
 } from '../../../hooks';
 import { selectIsInForeground } from '../../../store/slices/connectionSlice';
+import { fetchSystemStatus } from '../../../store/systemThunks';
 import { VideoFrame } from '../VideoFrame';
 import { StreamPlayer } from './StreamPlayer';
 import { VideoNotice } from './VideoNotice';
@@ -21,6 +23,7 @@ const URL_RENEWAL_MARGIN_MS = 60_000;
 /** Streams `camera` while its screen is visible. `children` go between the video and its controls. */
 export function LiveView({ camera, children }: PropsWithChildren<{ camera: Device }>) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { formatError } = useFormatters();
   const { showError } = useToast();
   const isInForeground = useAppSelector(selectIsInForeground);
@@ -38,6 +41,12 @@ export function LiveView({ camera, children }: PropsWithChildren<{ camera: Devic
   );
   const isExpiring = !!stream && Date.parse(stream.expiresAt) - nowMs < URL_RENEWAL_MARGIN_MS;
   useRetryTimer(isVisible && (isExpiring || !!error), refetch);
+
+  // A camera goes offline without a new version, so the pending poll does not report it at once.
+  const isStatusOutdated = camera.online && error?.code === 'camera_offline';
+  useEffect(() => {
+    if (isStatusOutdated) void dispatch(fetchSystemStatus(camera.systemId));
+  }, [dispatch, isStatusOutdated, camera.systemId]);
 
   function renderVideo() {
     if (!camera.online) return <VideoNotice message={t('errors.camera_offline')} />;
