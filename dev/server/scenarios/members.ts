@@ -7,6 +7,8 @@ import { TEST_LOGINS, TEST_PASSWORD, type TestLogin } from '../../testLogins';
 import { insertRow } from './insertRow';
 
 let passwordHash: Promise<string> | undefined;
+// Sequential, because random numbers collide on the unique index within a few thousand users.
+let nextSubscriberNumber = randomInt(2_000_000, 9_000_000);
 
 export interface ScenarioUser extends TestLogin {
   userId: string;
@@ -16,7 +18,7 @@ export interface ScenarioUser extends TestLogin {
 
 /** A valid Swedish mobile number. The fake gateways never dial it. */
 export function generatePhone(): string {
-  return `+4670${randomInt(1_000_000, 10_000_000)}`;
+  return `+4670${nextSubscriberNumber++}`;
 }
 
 export function generateLogin(role: Role): TestLogin {
