@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { isTransientError, toApiError } from '../api/apiError';
+import { selectStatus } from '../store/slices/systemsSlice';
+import { useAppSelector } from './useAppStore';
 import { useRetryTimer } from './useRetryTimer';
 import { useSystemStatus } from './useSystemStatus';
 
@@ -17,7 +19,8 @@ interface Query {
  * RTK Query ignores a refetch during a request, so that one waits for the response.
  */
 export function useLiveRefetch({ isUninitialized, isFetching, error, refetch }: Query): void {
-  const { version } = useSystemStatus();
+  const systemId = useSystemStatus().system.id;
+  const version = useAppSelector((state) => selectStatus(state, systemId)?.version);
   const canRefetch = useIsFocused() && !isUninitialized && !isFetching;
   const requestedVersion = useRef(version);
   useRetryTimer(canRefetch && !!error && isTransientError(toApiError(error)), refetch);

@@ -4,11 +4,14 @@ import { selectPollState } from '../store/slices/connectionSlice';
 import type { StatusSnapshot } from '../store/slices/systemsSlice';
 import { useAppSelector } from './useAppStore';
 
+/** Omits `version`, which also changes with each delivery and pending command. */
+type StatusContent = Omit<StatusSnapshot, 'version'>;
+
 /** Navigation provides it to every screen whose route has a `systemId`. */
-export const SystemStatusContext = createContext<StatusSnapshot | null>(null);
+export const SystemStatusContext = createContext<StatusContent | null>(null);
 
 /** The status of the screen's system. Each part keeps its identity until its content changes. */
-export function useSystemStatus(): StatusSnapshot {
+export function useSystemStatus(): StatusContent {
   const status = use(SystemStatusContext);
   if (!status) throw new Error('useSystemStatus requires a route with the parameter systemId');
   return status;

@@ -12,15 +12,18 @@ const JUST_NOW_THRESHOLD_MS = 45_000;
 /** Locale-aware formatting. `timeZone` is the site's, and `nowMs` is server time. */
 export function createFormatters(language: Language, t: TFunction) {
   const locale = MOMENT_LOCALES[language];
+  const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
+  const numberFormats: Record<number, Intl.NumberFormat> = {};
   const toLocalizedTime = (time: Instant, timeZone: string) =>
     toSiteTime(time, timeZone).locale(locale);
 
   function formatNumber(value: number, fractionDigitCount = 0): string {
-    // `|| 0` replaces the -0 of a small negative value.
-    return (Number(value.toFixed(fractionDigitCount)) || 0).toLocaleString(language, {
+    const numberFormat = (numberFormats[fractionDigitCount] ??= new Intl.NumberFormat(language, {
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
-    });
+    }));
+    // `|| 0` replaces the -0 of a small negative value.
+    return numberFormat.format(Number(value.toFixed(fractionDigitCount)) || 0);
   }
 
   /** The number of calendar days from `time` to `nowMs` at the site. */
@@ -40,8 +43,7 @@ export function createFormatters(language: Language, t: TFunction) {
     formatNumber,
     formatDateTime,
     formatTime: formatSiteTime,
-    formatPercent: (percent: number) =>
-      (percent / 100).toLocaleString(language, { style: 'percent' }),
+    formatPercent: (percent: number) => percentFormat.format(percent / 100),
     formatTemperature: (temperatureC: number) => `${formatNumber(temperatureC, 1)}\u00a0°C`,
     formatDate: (time: Instant, timeZone: string) => toLocalizedTime(time, timeZone).format('ll'),
     formatWeekday: (isoWeekday: number, pattern: 'ddd' | 'dddd' = 'ddd') =>

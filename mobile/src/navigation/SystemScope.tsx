@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Screen, ScreenBannerContext } from '../components';
 import {
   SystemStatusContext,
@@ -12,8 +13,16 @@ import {
 import { ActiveIncidentBanners } from '../screens/incident/ActiveIncidentBanners';
 import { ConnectionBanner } from '../screens/shared/ConnectionBanner';
 import { FirstLoadState } from '../screens/shared/FirstLoadState';
+import type { RootState } from '../store/rootReducer';
 import { selectStatus, systemRemoved } from '../store/slices/systemsSlice';
 import { getRouteSystemId } from './getRouteSystemId';
+
+function selectStatusContent(state: RootState, systemId: string) {
+  const status = selectStatus(state, systemId);
+  if (!status) return null;
+  const { version, ...content } = status;
+  return content;
+}
 
 function SystemBanners() {
   const { system } = useSystemStatus();
@@ -58,7 +67,7 @@ function useExitOnRemoval(systemId: string): void {
 export function SystemScope({ systemId, children }: PropsWithChildren<{ systemId: string }>) {
   const { polling } = useRuntime();
   const navigation = useNavigation();
-  const status = useAppSelector((state) => selectStatus(state, systemId));
+  const status = useAppSelector((state) => selectStatusContent(state, systemId), shallowEqual);
   useEffect(() => polling.subscribeToStatus(systemId), [polling, systemId]);
   useExitOnRemoval(systemId);
 

@@ -25,3 +25,19 @@ test.each(['Devices', 'History'])(
     expect(renderList).toHaveBeenCalled();
   },
 );
+
+test('does not render the Devices list again for a status that differs only in version', async () => {
+  const scenario = server.createScenario();
+  const { runtime } = await renderApp({ scenario, route: 'Devices' });
+  await advanceTime(1);
+  const getVersion = () =>
+    runtime.store.getState().systems.statuses[scenario.systemId].status.version;
+  const version = getVersion();
+  const renderList = jest.spyOn(SectionList.prototype, 'render');
+
+  scenario.updateSystem(() => {});
+  await waitUntilSettled();
+
+  expect(getVersion()).toBeGreaterThan(version);
+  expect(renderList).not.toHaveBeenCalled();
+});
