@@ -4,12 +4,11 @@ import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { collectDefaultMetrics, type Registry } from 'prom-client';
 import type { ServerDependencies } from './context';
+import { createApiServer } from './createApiServer';
 import { createServer } from './createServer';
 import { runMigrations } from './db/migrations';
 import type { Environment } from './environment';
 
-// Exceeds the proxy's idle timeout, so that the proxy never reuses a closing connection.
-const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 // Every panel reconnects at once after a restart.
 const LISTEN_BACKLOG = 4096;
 const IDLE_SWEEP_INTERVAL_MS = 100;
@@ -44,7 +43,7 @@ export async function startBackend(environment: Environment, dependencies: Serve
   await runMigrations(environment.DATABASE_URL, logger);
 
   const server = createServer(dependencies);
-  const apiServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, server.app);
+  const apiServer = createApiServer(server.app);
   const metricsServer = createMetricsServer(server.context.metrics.registry);
   await server.start(apiServer);
   const [port, metricsPort] = await Promise.all([

@@ -30,12 +30,17 @@ const catalog = createInstance();
 void catalog.init({
   resources: { en: { translation: en }, sv: { translation: sv }, de: { translation: de } },
   lng: 'en',
-  fallbackLng: 'en',
   initAsync: false,
   // Every output is plain text.
   interpolation: { escapeValue: false },
 });
 
 export function getTranslator(language: Language): Translator {
-  return catalog.getFixedT(language) as unknown as Translator;
+  // The catalog has no plurals, nesting or missing keys, whose handling is most of the cost of `t`.
+  return (key, ...[values]) => {
+    const template = catalog.getResource(language, 'translation', key) as string;
+    return values
+      ? catalog.services.interpolator.interpolate(template, values, language, {})
+      : template;
+  };
 }

@@ -86,7 +86,7 @@ async function deliverPush(context: ServerContext, job: ClaimedJob<PushJob>, sig
 
 export const alarmPushHandler = defineJobHandler({
   type: PUSH_JOB_BY_CHANNEL.alarm,
-  concurrency: 256,
+  concurrency: 1024,
   runJob: deliverPush,
 });
 

@@ -27,6 +27,7 @@ import {
   toAlarmState,
   type AlarmStateRow,
 } from './alarmStates';
+import { toDevice, type DeviceRow } from './devices';
 
 type DerivedField = keyof ReturnType<typeof getAlarmView>;
 
@@ -95,6 +96,7 @@ export async function listSystemSummaries(
 
 type StatusRow = SystemRow &
   Pick<SystemStatus, 'version' | 'activeIncidents' | 'unacknowledgedIncidents' | 'contactCount'> & {
+    devices: DeviceRow[];
     recentEvents: EventRecord[];
   };
 
@@ -126,7 +128,7 @@ export async function findSystemStatus(
     role,
     membershipId,
     system: toSystem(row, state, role, now),
-    devices: state.devices.map((device) => ({ ...device, systemId })),
+    devices: row.devices.map((device) => toDevice(device, now)),
     activeIncidents: row.activeIncidents,
     unacknowledgedIncidents: row.unacknowledgedIncidents,
     recentEvents: row.recentEvents.map((event) =>

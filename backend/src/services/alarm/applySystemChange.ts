@@ -37,13 +37,18 @@ export async function applyInput(
   const now = new Date(clock.now());
   const { state, effects } = transitionAlarmState(previousState, input, now.getTime(), randomUUID);
 
-  async function applyEffects(): Promise<void> {
-    for (const effect of effects) await applyEffect(transaction, system, state, effect, now);
+  const storeEffect = (effect: AlarmEffect) => applyEffect(transaction, system, state, effect, now);
+  // No other effect depends on a device update, so those share the state's round trip.
+  const isDeviceUpdate = ({ type }: AlarmEffect) => type === 'update_device';
+
+  async function storeOrderedEffects(): Promise<void> {
+    for (const effect of effects) if (!isDeviceUpdate(effect)) await storeEffect(effect);
   }
 
   await Promise.all([
     state !== previousState && updateAlarmState(transaction, system.id, state),
-    applyEffects(),
+    ...effects.filter(isDeviceUpdate).map(storeEffect),
+    storeOrderedEffects(),
   ]);
   return { system, state, effects, now };
 }
