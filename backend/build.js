@@ -11,6 +11,7 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
+  sourcesContent: false,
   // Workspaces export TypeScript source, so they are bundled with their own dependencies.
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@vakta/')),
 });

@@ -3,8 +3,7 @@ import { BACKGROUND_PRIORITY, type PanelContext } from './panelContext';
 
 /** Holds the state of a panel's system between changes, so that a heartbeat needs no query. */
 export class SnapshotCache {
-  /** As JSON, a snapshot takes half the memory of its objects. */
-  private snapshotJson: string | undefined;
+  private snapshot: SystemSnapshot | null | undefined;
   private invalidationCount = 0;
   private subscribedSystemId: string | undefined;
   private unsubscribe: (() => void) | undefined;
@@ -17,7 +16,7 @@ export class SnapshotCache {
 
   /** Resolves with null for an unclaimed panel. */
   async getSnapshot(): Promise<SystemSnapshot | null> {
-    if (this.snapshotJson) return JSON.parse(this.snapshotJson) as SystemSnapshot | null;
+    if (this.snapshot !== undefined) return this.snapshot;
     return this.context.backgroundQueue.add(() => this.loadSnapshot(), {
       priority: BACKGROUND_PRIORITY.status,
     });
@@ -29,12 +28,12 @@ export class SnapshotCache {
     const snapshot = await findSystemSnapshot(pool, this.serial, new Date(clock.now()));
     this.subscribeToSystem(snapshot?.systemId);
     // A change that was announced during the query may be missing from its result.
-    if (invalidationCount === this.invalidationCount) this.snapshotJson = JSON.stringify(snapshot);
+    if (invalidationCount === this.invalidationCount) this.snapshot = snapshot;
     return snapshot;
   }
 
   invalidateSnapshot(): void {
-    this.snapshotJson = undefined;
+    this.snapshot = undefined;
     this.invalidationCount += 1;
   }
 
