@@ -42,6 +42,7 @@ export default defineConfig(
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },

@@ -15,8 +15,9 @@ const settingErrors: string[] = [];
 
 function readSetting(name: string, pattern: RegExp, requirement: string, defaultValue = '') {
   const value = process.env[name]?.trim() || defaultValue;
-  if (!pattern.test(value))
+  if (!pattern.test(value)) {
     settingErrors.push(`${name} must be ${requirement}; received "${value}"`);
+  }
   return value;
 }
 

@@ -72,8 +72,9 @@ export function createFakeLocationService({
     getAccess: () => restoration.then(() => phone.access),
     async requestPermission(permission) {
       await restoration;
-      if (phone.access.canAskAgain && phone.access.permission !== 'always')
+      if (phone.access.canAskAgain && phone.access.permission !== 'always') {
         await updatePhone({}, { permission });
+      }
       return phone.access;
     },
     async getCurrentPosition() {

@@ -46,10 +46,11 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
   const { rowCount } = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [
     databaseName,
   ]);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runMaintenanceQuery(
       `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
+  }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -29,8 +29,9 @@ export function createFakeGateways(clock: Clock) {
   function sendPushMessage({ id, token, title, body, data, channel }: PushMessage): PushResult {
     const behavior = getBehavior('push', token);
     if (behavior === 'invalid_token') return { id, outcome: 'invalid_token' };
-    if (behavior === 'fail')
+    if (behavior === 'fail') {
       return { id, outcome: 'failed', reason: 'scripted push gateway failure' };
+    }
     recordMessage({
       id,
       channel: 'push',

@@ -37,8 +37,9 @@ const server = await startDevServer({
   pageHandler: await createConsoleRouter(appUrl),
 }).catch((error: NodeJS.ErrnoException) => {
   if (error instanceof DatabaseConnectionError) exitWithMessage(error.message);
-  if (error.code === 'EADDRINUSE')
+  if (error.code === 'EADDRINUSE') {
     exitWithMessage(`Port ${port} is in use. Set PORT to a free one.`);
+  }
   throw error;
 });
 await seedDatabase(server);
@@ -53,10 +54,11 @@ function stopProcesses(exitCode: number): void {
 }
 process.on('SIGINT', () => stopProcesses(0)).on('SIGTERM', () => stopProcesses(0));
 bundler?.on('exit', (exitCode) => {
-  if (exitCode)
+  if (exitCode) {
     console.error(
       `The app bundler exited with code ${exitCode}. If port ${appPort} is in use, set APP_PORT to a free one.`,
     );
+  }
   stopProcesses(exitCode ?? 0);
 });
 

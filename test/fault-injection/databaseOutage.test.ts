@@ -25,8 +25,9 @@ test.concurrent(
   async ({ deployment, site }) => {
     const { simulator, devices } = site;
     deployment.databaseProxy.blockConnections();
-    for (const mode of ['home', 'disarmed', 'away'])
+    for (const mode of ['home', 'disarmed', 'away']) {
       simulator.pressRemote(devices.remote.zone, mode);
+    }
     site.triggerSensor('smokeDetector');
     await runOutage(deployment, site);
 
@@ -48,8 +49,9 @@ test.concurrent(
   async ({ deployment, site }) => {
     const { simulator, devices } = site;
     deployment.databaseProxy.blockConnections();
-    for (const mode of ['home', 'disarmed', 'away'])
+    for (const mode of ['home', 'disarmed', 'away']) {
       simulator.pressRemote(devices.remote.zone, mode);
+    }
     site.triggerSensor('livingRoomMotion');
     await simulator.disconnect();
     simulator.connect();

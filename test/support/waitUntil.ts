@@ -11,8 +11,9 @@ export async function waitUntil<Value>(
   for (;;) {
     const value = await getValue();
     if (value) return value;
-    if (Date.now() > deadlineMs)
+    if (Date.now() > deadlineMs) {
       throw new Error(`condition not met within timeoutMs ${timeoutMs}: ${String(getValue)}`);
+    }
     await sleep(POLL_INTERVAL_MS);
   }
 }

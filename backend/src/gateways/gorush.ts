@@ -111,8 +111,9 @@ export function createGorushGateway(options: GorushOptions): PushGateway {
       await Promise.all(
         batches.map(async (batch) => {
           try {
-            for (const log of await sendBatch(batch, signal))
+            for (const log of await sendBatch(batch, signal)) {
               reasonById.set(log.notif_id, log.error);
+            }
           } catch (error) {
             errors.push(error);
             for (const { id } of batch) reasonById.set(id, (error as Error).message);

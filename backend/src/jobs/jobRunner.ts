@@ -69,11 +69,12 @@ export function createJobRunner(context: ServerContext, handlers: JobHandler[]) 
     if (isClaimRequested) return;
     const nextRunTime = await findNextRunTime(pool, [...slotCountByType.keys()], now);
     cancelDueTimer?.();
-    if (nextRunTime)
+    if (nextRunTime) {
       cancelDueTimer = clock.setTimer(
         requestClaim,
         Math.min(nextRunTime.getTime() - clock.now(), MAX_TIMER_DELAY_MS),
       );
+    }
   }
 
   async function runClaimLoop(): Promise<void> {

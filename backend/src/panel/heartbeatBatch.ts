@@ -36,8 +36,9 @@ export function createHeartbeatBatch(database: Queryable, taskGroup: TaskGroup) 
     while (
       runningBatchCount < MAX_RUNNING_BATCH_COUNT &&
       heartbeatBySerial.size >= (runningBatchCount === 0 ? 1 : MAX_BATCH_SIZE)
-    )
+    ) {
       taskGroup.trackTask(storeBatch());
+    }
   }
 
   function addHeartbeat(heartbeat: Heartbeat): void {

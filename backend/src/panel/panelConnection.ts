@@ -117,8 +117,9 @@ export class PanelConnection {
       // The panel repeats this event too. Applied ahead of the disarm, it would be a false alarm.
       if (body.code === 'intrusion' || body.code === 'tamper') return;
       // The repeated disarm would resolve this alarm, so the repeats get time to commit first.
-      if (body.code === 'alarm' && !this.deferredCodes.has('alarm'))
+      if (body.code === 'alarm' && !this.deferredCodes.has('alarm')) {
         await sleep(BUFFERED_EVENT_GRACE_MS);
+      }
     }
     const { isStaleConnection } = await this.commitMessage(message, receivedAt);
     if (isStaleConnection) (this.deferredCodes ??= new Set()).add(body.code);
@@ -134,13 +135,14 @@ export class PanelConnection {
   }
 
   private refuseMessage(error: unknown, id: PanelMessage['id']): void {
-    if (error instanceof VaktaError)
+    if (error instanceof VaktaError) {
       return this.sender.sendMessage({
         type: 'error',
         code: error.code,
         message: error.message,
         id,
       });
+    }
     this.context.logger.error({ err: error }, 'panel message failed');
     // A shutdown ended the retries. The panel must keep the event for its next connection.
     if (isTransientDatabaseError(error)) return;

@@ -96,8 +96,9 @@ export function createPanelEndpoint(serverContext: ServerContext) {
     const credentials = parseBasicAuth(request);
     const serial = credentials && normalizeSerial(credentials.name);
     if (!serial) return refuseUpgrade(socket, 401);
-    if (pendingHandshakeCount >= MAX_PENDING_HANDSHAKE_COUNT || !canAcceptPanel(socket, serial))
+    if (pendingHandshakeCount >= MAX_PENDING_HANDSHAKE_COUNT || !canAcceptPanel(socket, serial)) {
       return refuseUpgrade(socket, 503);
+    }
     pendingHandshakeCount += 1;
     try {
       const panel = await handshakeBatch.startEpoch(serial, credentials.pass);

@@ -150,7 +150,7 @@ export function createFakePushService({ channel, storage, apiUrl, fetch }: FakeS
       const lastIndex = items.findIndex(({ id }) => id === state.lastMessageId);
       for (const { id, text, data, pushChannel = 'alarm' } of items.slice(lastIndex + 1)) {
         const [title = '', ...bodyLines] = text.split('\n');
-        if (data)
+        if (data) {
           await showNotification({
             id,
             title,
@@ -158,6 +158,7 @@ export function createFakePushService({ channel, storage, apiUrl, fetch }: FakeS
             channel: pushChannel,
             data,
           });
+        }
         await updateState(() => ({ lastMessageId: id }));
       }
     },

@@ -36,8 +36,9 @@ export function createSimulatorRouter({ simulators, context, waitUntilIdle }: De
     router.post(`/simulators/:serial/${name}`, async (request, response) => {
       const serial = String(request.params.serial);
       const simulator = simulators.get(normalizeSerial(serial) ?? serial);
-      if (!(simulator instanceof PanelSimulator))
+      if (!(simulator instanceof PanelSimulator)) {
         throw new VaktaError('not_found', `no simulator runs as serial ${serial}`);
+      }
       await runAction(simulator, parseInput(schema, request.body));
       await waitUntilIdle();
       response.json(simulator.getState());

@@ -2,8 +2,9 @@ import type { CommandRequest, PanelCommand } from '@vakta/core';
 import type { PanelRules } from './panelRules';
 
 function toRequest({ action, payload }: PanelCommand): CommandRequest {
-  if (action === 'bypass')
+  if (action === 'bypass') {
     return { action, payload: { mode: payload.mode, deviceIds: payload.zones } };
+  }
   if (action === 'device_remove') return { action, payload: { deviceId: payload.zone } };
   if (action === 'parameter_save' && payload.zone !== undefined) {
     return { action, payload: { deviceId: payload.zone, params: payload.params } };

@@ -57,8 +57,9 @@ export function createPanelConnection(
     const newSocket = new WebSocket(`${url}/panel/v1`, { auth: `${serial}:${secret}` });
     socket = newSocket;
     newSocket.on('message', (data: Buffer) => {
-      if (socket === newSocket)
+      if (socket === newSocket) {
         handleFrame(newSocket, JSON.parse(data.toString()) as BackendMessage);
+      }
     });
     newSocket.on('pong', (data) => newSocket.emit(`pong:${data.toString()}`));
     // `close` follows every error.

@@ -111,8 +111,9 @@ export class PanelSimulator implements Simulator {
 
   pressRemote(zone: string, mode: ArmMode): void {
     const { kind } = this.getSensor(zone);
-    if (kind !== 'remote')
+    if (kind !== 'remote') {
       throw new VaktaError('conflict', `zone ${zone} has kind ${kind}, not remote`);
+    }
     const isDisarm = mode === 'disarmed';
     this.rules.executeRequest(
       isDisarm ? { action: 'disarm', payload: {} } : { action: 'arm', payload: { mode } },

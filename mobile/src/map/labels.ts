@@ -48,8 +48,9 @@ export function createRoadLabels(roads: ScreenFeature[], { width, height }: View
     for (const part of parts) {
       part.forEach(([endX, endY], index) => {
         const [startX, startY] = part[index - 1] ?? [endX, endY];
-        if (Math.hypot(endX - startX, endY - startY) <= textWidthDp * MIN_SEGMENT_TO_TEXT_RATIO)
+        if (Math.hypot(endX - startX, endY - startY) <= textWidthDp * MIN_SEGMENT_TO_TEXT_RATIO) {
           return;
+        }
         const angleDeg = (Math.atan((endY - startY) / (endX - startX)) * 180) / Math.PI;
         const label: MapLabel = {
           kind: 'road',
@@ -60,8 +61,9 @@ export function createRoadLabels(roads: ScreenFeature[], { width, height }: View
         };
         const previous = labelByName.get(text);
         const isClearOfPin = getOffsetDp(label) > textWidthDp / 2 + LABEL_PADDING_DP;
-        if (isClearOfPin && (!previous || getOffsetDp(label) < getOffsetDp(previous)))
+        if (isClearOfPin && (!previous || getOffsetDp(label) < getOffsetDp(previous))) {
           labelByName.set(text, label);
+        }
       });
     }
   }

@@ -69,9 +69,9 @@ export function usePendingTarget(navigation: Navigation, isEnabled: boolean): bo
         // After a 401, the target waits for the next sign-in.
         if (signal.aborted || result?.error?.code === 'invalid_session') return;
         const devices = selectStatus(store.getState(), systemId)?.devices ?? [];
-        if (result?.error?.code === 'not_found')
+        if (result?.error?.code === 'not_found') {
           store.dispatch(toastShown({ error: result.error }));
-        else openSystem(navigation, systemId, findDetailRoute(target, devices));
+        } else openSystem(navigation, systemId, findDetailRoute(target, devices));
       }
       store.dispatch(pendingTargetConsumed());
     }

@@ -68,8 +68,9 @@ test('allows 10 failed password attempts, also concurrently, until the window en
 
 test('does not count successful sign-ins against the limit', async () => {
   const { email, password } = await signUpUser(server);
-  for (let index = 0; index < 11; index += 1)
+  for (let index = 0; index < 11; index += 1) {
     expect((await signIn(email, password)).status).toBe(200);
+  }
 });
 
 test('sign-out ends only that session, and signing out others keeps only that session', async () => {

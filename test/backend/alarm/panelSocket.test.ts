@@ -10,8 +10,13 @@ const server = setUpTestServer();
 
 test('refuses a wrong secret and an unknown or malformed serial with 401', async () => {
   const { panel, rawPanel } = await createRawPanelScenario(server);
-  for (const credentials of [{ secret: 'wrong' }, { serial: generateSerial() }, { serial: 'none' }])
+  for (const credentials of [
+    { secret: 'wrong' },
+    { serial: generateSerial() },
+    { serial: 'none' },
+  ]) {
     await expect(connectRawPanel(server, { ...panel, ...credentials })).rejects.toThrow('401');
+  }
   await rawPanel.sendEvent({ zone: 'd-3', code: 'restore' }, { id: 1 });
   expect(rawPanel.getFrames('event_ack')).toEqual([{ type: 'event_ack', id: 1 }]);
 });

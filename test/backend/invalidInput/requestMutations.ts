@@ -98,8 +98,9 @@ export function listFixedRequestMutations({ params, query, headers, body }) {
 /** Returns the options of `http.request`, and the body's text. A `mutation` without `part` is the body's. */
 export function serializeRequest(validRequest, mutation = undefined) {
   const request = structuredClone(validRequest);
-  if (mutation?.part)
+  if (mutation?.part) {
     request[mutation.part] = { ...request[mutation.part], [mutation.name]: mutation.value };
+  }
   const { method, path, params, query, token, headers, body } = request;
   const text = mutation?.type
     ? applyJsonMutation(body ?? {}, mutation)

@@ -96,8 +96,9 @@ test.each(cases)(
         }
         expect(status).toBeOneOf([400, 401, 403, 404, 409, 413, HEADERS_TOO_LARGE]);
         expect(writtenTables).toEqual([]);
-        if (status !== HEADERS_TOO_LARGE)
+        if (status !== HEADERS_TOO_LARGE) {
           expect(HTTP_STATUS_BY_CODE[JSON.parse(text).error.code]).toBe(status);
+        }
       }),
       { seed, examples, numRuns: 2 * examples.length + 5, endOnFailure: true },
     );

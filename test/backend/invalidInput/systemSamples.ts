@@ -34,8 +34,9 @@ function defineIncidentSample(body = undefined) {
 }
 
 async function deleteSchedules({ clients: { owner } }) {
-  for (const { id } of (await owner.get('/schedules')).body.items)
+  for (const { id } of (await owner.get('/schedules')).body.items) {
     await owner.delete(`/schedules/${id}`);
+  }
 }
 
 function defineScheduleSample(getBody = (_schedule) => undefined) {

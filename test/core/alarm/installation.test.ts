@@ -106,8 +106,9 @@ describe('the sensor test', () => {
     ['arming', (machine) => machine.sendEvent('remote', 'arm_home')],
   ])('ends on %s and logs the sensors that did not respond', (_title, endTest) => {
     const machine = createTestingMachine();
-    for (const zone of ['door', 'door', 'patio', 'motion', 'hall'])
+    for (const zone of ['door', 'door', 'patio', 'motion', 'hall']) {
       machine.sendEvent(zone, 'intrusion');
+    }
     endTest(machine);
     expect(machine.state.sensorTest).toBeNull();
     expect(machine.getEvents('sensor_test_finished')).toMatchObject([

@@ -21,8 +21,9 @@ describe('duplicate events', () => {
 
   it('accepts a reused id and ts with another zone or code', () => {
     const machine = createAlarmMachine();
-    for (const code of ['smoke', 'water'])
+    for (const code of ['smoke', 'water']) {
       machine.sendMessage('event', { zone: code, code }, { id: 1, ts: 0 });
+    }
     expect(machine.getIncidentKinds()).toEqual(['smoke', 'water']);
   });
 });
@@ -75,8 +76,9 @@ describe('zone states in a status', () => {
     const machine = createAlarmMachine({ armMode: 'away' });
     machine.sendEvent('window', 'intrusion');
     machine.endIncident('intrusion');
-    for (const lastSeenAgeSec of [1800, 0])
+    for (const lastSeenAgeSec of [1800, 0]) {
       machine.sendStatus({ zones: [{ zone: 'window', open: true, lastSeenAgeSec }] });
+    }
     expect(machine.getView().armState).toBe('away');
   });
 });

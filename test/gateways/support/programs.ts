@@ -41,8 +41,9 @@ export function setUpPrograms() {
     };
     const appendOutput = (text) => (program.output += text);
     child.on('error', appendOutput);
-    for (const stream of [child.stdout, child.stderr])
+    for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', appendOutput);
+    }
     programs.push(program);
     return program;
   }

@@ -101,8 +101,9 @@ describe('a notification that arrives in the foreground', () => {
   const remoteMessage = { data: { channelId: 'alarm' }, notification: null };
 
   function emitNotification(trigger) {
-    for (const [listener] of Notifications.addNotificationReceivedListener.mock.calls)
+    for (const [listener] of Notifications.addNotificationReceivedListener.mock.calls) {
       listener({ request: { identifier: 'tag', content, trigger } });
+    }
   }
 
   test('is presented on its channel if it is an FCM data message', () => {
@@ -139,8 +140,9 @@ test('reports the launch tap, clears it, and ignores a tap without a system', ()
 
   const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
   const faultData = { type: 'fault', systemId: 'system' };
-  for (const data of [undefined, { type: 'alarm' }, faultData])
+  for (const data of [undefined, { type: 'alarm' }, faultData]) {
     emitResponse({ notification: createNotification(data) });
+  }
   expect(listener.mock.calls).toEqual([[ALARM_DATA], [faultData]]);
 });
 

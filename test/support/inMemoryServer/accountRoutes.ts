@@ -57,8 +57,9 @@ export function createAccountRoutes(store) {
       const panel = store.panels.find(({ serial }) => serial === panelSerial);
       if (!panel) throw new VaktaError('panel_not_found', 'panelSerial matches no panel');
       if (panel.system) throw new VaktaError('panel_claimed', 'the panel belongs to a system');
-      if (!isOnline(panel.lastSeen, Date.now()))
+      if (!isOnline(panel.lastSeen, Date.now())) {
         throw new VaktaError('panel_offline', 'the panel is offline');
+      }
 
       const system = store.addSystem(
         panel,

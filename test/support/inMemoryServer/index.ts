@@ -81,8 +81,9 @@ export function createInMemoryServer() {
   const store = createStore();
   const router = createRouter();
   const routes = { ...createAccountRoutes(store), ...createAlarmRoutes(store) };
-  for (const [route, handleRequest] of Object.entries(routes))
+  for (const [route, handleRequest] of Object.entries(routes)) {
     router.addRoute(route, handleRequest);
+  }
 
   return {
     ...router,

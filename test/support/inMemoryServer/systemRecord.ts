@@ -88,15 +88,17 @@ const EFFECT_HANDLERS = {
   },
   join_incident(system, { incident: { id, trigger, shouldNotify, sender } }) {
     const incident = findById(system.incidents, id);
-    if (sender || incident.triggers.every(({ zone }) => zone !== trigger.zone))
+    if (sender || incident.triggers.every(({ zone }) => zone !== trigger.zone)) {
       incident.triggers.push(trigger);
+    }
     if (shouldNotify) incident.isAcknowledged = false;
-    if (sender)
+    if (sender) {
       recordEvent(system, {
         code: 'emergency_repeated',
         params: { incidentId: id },
         actor: sender,
       });
+    }
   },
   resolve_incident(system, { incident: { id, actor } }) {
     const { kind } = Object.assign(findById(system.incidents, id), {

@@ -70,8 +70,9 @@ export function blockGateway(server, channel, isBlocked = (_message) => true) {
   const spy = vi
     .spyOn(gateway, METHOD_BY_CHANNEL[channel])
     .mockImplementation(async (message, signal) => {
-      if (isBlocked(message))
+      if (isBlocked(message)) {
         await new Promise((resume) => calls.push({ message, signal, resume }));
+      }
       signal.throwIfAborted();
       return sendMessage(message, signal);
     });

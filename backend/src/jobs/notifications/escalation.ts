@@ -9,8 +9,9 @@ export const escalationHandler = defineJobHandler({
   concurrency: 4,
   async runJob(context, job) {
     await changeIncident(context, job.payload, async (scope) => {
-      if (await deleteClaimedJob(scope.transaction, job))
+      if (await deleteClaimedJob(scope.transaction, job)) {
         await escalateIncident(scope, job.payload.purpose);
+      }
     });
   },
 });

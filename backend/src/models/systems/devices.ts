@@ -71,8 +71,9 @@ export async function insertDevice(
      WHERE (SELECT count(*) FROM devices WHERE system_id = $2) < ${MAX_DEVICE_COUNT}`,
     [id, systemId, kind, zone, name, room, open, DEFAULT_DEVICE_PARAMS[kind], now],
   );
-  if (rowCount === 0)
+  if (rowCount === 0) {
     throw new VaktaError('device_limit_reached', `system already has ${MAX_DEVICE_COUNT} devices`);
+  }
   return id;
 }
 

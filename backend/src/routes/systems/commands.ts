@@ -46,8 +46,9 @@ export const createCommandRouter: RouterFactory = (context) => {
       const { systemId } = await requirePermission(context, request, 'view');
       const commandId = getIdParameter(request, 'commandId');
       const command = await findCommand(context.pool, systemId, commandId);
-      if (!command)
+      if (!command) {
         throw new VaktaError('not_found', 'commandId matches no command of this system');
+      }
       response.json(command);
     });
 };

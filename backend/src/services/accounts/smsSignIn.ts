@@ -32,12 +32,14 @@ export function signInWithCode(
     const account = candidate && (await lockAccount(transaction, candidate.id));
     if (account?.phone === phone) return startSession(transaction, clock, account.id);
 
-    if (!name)
+    if (!name) {
       throw new VaktaError('name_required', 'name is required because phone has no account');
+    }
     const createdAt = new Date(clock.now());
     const newAccount = await insertAccount(transaction, { name, phone, language, createdAt });
-    if (!newAccount)
+    if (!newAccount) {
       throw new VaktaError('conflict', 'phone was verified concurrently; retry the request');
+    }
     return startSession(transaction, clock, newAccount.id);
   });
 }

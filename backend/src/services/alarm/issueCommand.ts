@@ -23,11 +23,12 @@ interface CommandOptions extends Pick<IssuedCommand, 'request' | 'schedule'> {
 
 function assertSameRequest({ action, payload }: Command, request: CommandRequest): void {
   // The stored payload has passed through JSON, which drops undefined fields.
-  if (!isDeepStrictEqual({ action, payload }, JSON.parse(JSON.stringify(request))))
+  if (!isDeepStrictEqual({ action, payload }, JSON.parse(JSON.stringify(request)))) {
     throw new VaktaError(
       'idempotency_key_reused',
       `Idempotency-Key belongs to a different request, with action ${action}`,
     );
+  }
 }
 
 /** Admits and stores a command. A refusal throws before any write. */

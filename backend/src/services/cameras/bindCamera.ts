@@ -66,8 +66,9 @@ export function bindCamera(
     const events: EventDraft[] = [
       { ...content, code: 'device_added', device: { id: deviceId, name: grant.name } },
     ];
-    if (replacedDevice)
+    if (replacedDevice) {
       events.unshift({ ...content, code: 'device_removed', device: replacedDevice });
+    }
     await recordEvents(transaction, systemId, events, now);
     return { deviceId, secret, publishUrl: `${config.media.publishUrl}/${deviceId}` };
   });

@@ -36,10 +36,11 @@ export async function cancelObsoleteCalls({
   incident,
   now,
 }: IncidentScope): Promise<void> {
-  if (incident.resolvedAt)
+  if (incident.resolvedAt) {
     await cancelQueuedCalls(transaction, incident.id, ['alarm', 'repeat'], now);
-  else if (incident.isAcknowledged)
+  } else if (incident.isAcknowledged) {
     await cancelQueuedCalls(transaction, incident.id, ['repeat'], now);
+  }
 }
 
 /** Queues the job of the first of `deliveries`, which continues with the rest when it ends. */

@@ -41,8 +41,9 @@ export async function queueFollowUps(scope: IncidentScope, recipientIds?: string
   ];
 
   const userIds = listRecipientIds(alerts.filter(({ channel }) => channel === 'push'));
-  if (userIds.length > 0)
+  if (userIds.length > 0) {
     await enqueueJobs(transaction, [createResolvedPushJob(incident, userIds, now)]);
+  }
 
   const steps = listRecipientIds(alerts).flatMap((id) =>
     planContactFollowUp(deliveries.filter(({ recipientId }) => recipientId === id)),

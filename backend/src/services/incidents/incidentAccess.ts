@@ -20,8 +20,9 @@ export interface IncidentScope {
 }
 
 export function requireIncident<Result>(result: Result | null): Result {
-  if (result === null)
+  if (result === null) {
     throw new VaktaError('not_found', 'eventId matches no incident of this system');
+  }
   return result;
 }
 

@@ -20,8 +20,9 @@ async function getInvitation(
 ) {
   const invitations = await listInvitations(transaction, userId, now);
   const invitation = invitations.find(({ id }) => id === invitationId);
-  if (!invitation)
+  if (!invitation) {
     throw new VaktaError('not_found', 'invitationId matches no invitation to this user');
+  }
   const duplicates = invitations.filter(
     ({ id, systemId }) => id !== invitationId && systemId === invitation.systemId,
   );

@@ -27,8 +27,9 @@ function assertCanInvite(
   const isDuplicate = memberships.some(({ status, inviteTarget, userId }) =>
     status === 'invited' ? inviteTarget === address : userId === invitee?.id,
   );
-  if (isDuplicate)
+  if (isDuplicate) {
     throw new VaktaError('already_member', 'inviteTarget is already a member or invited');
+  }
   if (memberships.length >= MAX_MEMBER_COUNT) {
     throw new VaktaError(
       'member_limit_reached',
@@ -51,8 +52,9 @@ async function notifyInvitee(
   const channel = isEmailAddress(address) ? 'email' : 'sms';
   const message: Message = { channel, recipient: address, language, invitationId, ...content };
   await queueMessages(transaction, [message], now);
-  if (invitee)
+  if (invitee) {
     await queueInvitationPush(transaction, invitation, { userId: invitee.id, inviterName }, now);
+  }
 }
 
 export async function inviteMember(

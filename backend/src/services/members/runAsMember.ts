@@ -23,8 +23,9 @@ export type MemberScope = ActorScope & SystemScope;
 
 export function getMembership(memberships: Membership[], membershipId: string): Membership {
   const membership = memberships.find(({ id }) => id === membershipId);
-  if (!membership)
+  if (!membership) {
     throw new VaktaError('not_found', 'membershipId matches no member of this system');
+  }
   return membership;
 }
 

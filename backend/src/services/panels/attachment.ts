@@ -34,8 +34,9 @@ export async function attachPanel(
   const now = new Date(context.clock.now());
   if (!panel) throw new VaktaError('panel_not_found', 'panelSerial matches no provisioned panel');
   if (panel.systemId) throw new VaktaError('panel_claimed', 'panelSerial belongs to a system');
-  if (!isOnline(panel.lastSeen, now.getTime()))
+  if (!isOnline(panel.lastSeen, now.getTime())) {
     throw new VaktaError('panel_offline', `panel sent no status within ${OFFLINE_TIMEOUT_SEC} s`);
+  }
 
   if (system.panelSerial) await detachPanel(context, transaction, systemId);
   await updateSystem(transaction, systemId, { panelSerial: serial });

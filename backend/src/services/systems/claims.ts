@@ -74,8 +74,9 @@ export function releasePanel(context: DatabaseContext, serial: string) {
     const claim = await findPanelClaim(transaction, serial);
     if (!claim) throw new VaktaError('panel_not_found', `serial ${serial} matches no panel`);
     const system = claim.systemId ? await lockSystem(transaction, claim.systemId) : null;
-    if (system?.panelSerial !== serial)
+    if (system?.panelSerial !== serial) {
       throw new VaktaError('conflict', `panel ${serial} is not claimed`);
+    }
     await recordEvents(
       transaction,
       system.id,

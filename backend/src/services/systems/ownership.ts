@@ -19,10 +19,12 @@ export function transferOwnership(
   return runAsMember(context, requester, 'transferOwnership', async (scope, memberships) => {
     const { transaction, actor, now } = scope;
     const recipient = getMembership(memberships, membershipId);
-    if (recipient.role === 'owner')
+    if (recipient.role === 'owner') {
       throw new VaktaError('conflict', 'membershipId is already the owner');
-    if (!recipient.userId)
+    }
+    if (!recipient.userId) {
       throw new VaktaError('member_not_active', 'membershipId is a pending invitation');
+    }
 
     const newOwner = { ...recipient, role: 'owner' as const, expiresAt: null };
     const previousOwner = getMembership(memberships, requester.membershipId);

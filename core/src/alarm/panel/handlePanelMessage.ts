@@ -54,8 +54,9 @@ function handlePaired(transition: Transition, body: PanelEventBody): void {
   const command = getPendingCommands(transition.state).find(
     ({ request }) => request.action === 'sensor_learn',
   );
-  if (command && !transition.state.learnMode)
+  if (command && !transition.state.learnMode) {
     handleAck(transition, { commandId: command.commandId, ok: true });
+  }
   pairSensor(transition, body);
 }
 

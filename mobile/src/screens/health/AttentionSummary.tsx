@@ -48,11 +48,11 @@ export function AttentionSummary() {
       subtitle: joinDetails(sourceName, hasValue && formatValue(reading.metric, reading.value)),
       onPress() {
         setIsListVisible(false);
-        if (device)
+        if (device) {
           navigation.navigate('DeviceDetail', { systemId: system.id, deviceId: device.id });
-        else if (reading)
+        } else if (reading) {
           navigation.navigate('HealthDetail', { systemId: system.id, metric: reading.metric });
-        else navigation.navigate('System', { systemId: system.id, screen: 'History' });
+        } else navigation.navigate('System', { systemId: system.id, screen: 'History' });
       },
     };
   });

@@ -23,10 +23,12 @@ export function ReadingGlyph({ reading, isLastKnown, size = 20 }: ReadingGlyphPr
   const { metric, value } = reading;
   const colorName = getGlyphColor(reading, isLastKnown);
   const color = useTheme().colors[colorName];
-  if (metric === 'battery')
+  if (metric === 'battery') {
     return <BatteryGlyph percent={value} height={size * 0.7} color={colorName} />;
-  if (metric === 'signal')
+  }
+  if (metric === 'signal') {
     return <SignalGlyph level={value} height={size * 0.7} color={colorName} />;
+  }
   return (
     <Svg
       width={size}

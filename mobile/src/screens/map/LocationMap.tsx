@@ -19,10 +19,11 @@ export function LocationMap({ viewKey, ...viewProps }: LocationMapProps) {
   const [pack, setPack] = useState<MapPack | 'loading' | 'failed'>('loading');
   const shouldLoad = width > 0 && pack === 'loading';
   useEffect(() => {
-    if (shouldLoad)
+    if (shouldLoad) {
       readAsset(mapPackAsset)
         .then(openMapPack)
         .then(setPack, () => setPack('failed'));
+    }
   }, [shouldLoad, readAsset]);
 
   return (

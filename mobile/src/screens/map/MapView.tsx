@@ -58,13 +58,14 @@ export function MapView({
   const [fittedRadiusM, setFittedRadiusM] = useState(radiusM);
   if (radiusM !== fittedRadiusM) {
     setFittedRadiusM(radiusM);
-    if (center)
+    if (center) {
       setZoom(
         Math.min(
           getFittingZoom(CIRCLE_RADIUS_DP.max),
           Math.max(getFittingZoom(CIRCLE_RADIUS_DP.min), zoom),
         ),
       );
+    }
   }
 
   const camera = useMemo(() => createCamera({ lat, lng }, zoom), [lat, lng, zoom]);

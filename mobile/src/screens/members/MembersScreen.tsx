@@ -10,12 +10,13 @@ import { useMembers } from './useMembers';
 export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
   const { t } = useTranslation();
   const { members, fallback } = useMembers();
-  if (!members)
+  if (!members) {
     return (
       <Screen title={t('members.title')} onBack={navigation.goBack}>
         {fallback}
       </Screen>
     );
+  }
 
   const isListFull = members.length >= MAX_MEMBER_COUNT;
   return (

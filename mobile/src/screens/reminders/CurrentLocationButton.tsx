@@ -16,8 +16,9 @@ export function CurrentLocationButton({ onLocate }: { onLocate: (position: Coord
   async function locatePhone(shouldPrompt: boolean): Promise<typeof step> {
     if (shouldPrompt) await location.requestPermission('foreground');
     const access = await dispatch(refreshPhoneAccess());
-    if (!hasLocationPermission(access))
+    if (!hasLocationPermission(access)) {
       return access.canAskAgain && !shouldPrompt ? 'explaining' : 'blocked';
+    }
     // An approximate position can be kilometres from the home.
     if (!access.isPrecise || !access.areServicesEnabled) return 'blocked';
     onLocate(await location.getCurrentPosition());

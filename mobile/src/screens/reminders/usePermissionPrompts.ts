@@ -8,8 +8,9 @@ type PermissionPrompt = 'foreground' | 'always' | 'notifications';
 
 /** The first missing permission for which the operating system still shows a prompt. */
 export function findNextPrompt(access: PhoneAccess): PermissionPrompt | null {
-  if (access.permission !== 'always' && access.canAskAgain)
+  if (access.permission !== 'always' && access.canAskAgain) {
     return hasLocationPermission(access) ? 'always' : 'foreground';
+  }
   return access.notificationPermission === 'undetermined' ? 'notifications' : null;
 }
 

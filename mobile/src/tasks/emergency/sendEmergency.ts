@@ -40,8 +40,9 @@ export async function sendEmergency(
     onRetry();
     do {
       await waitForTimeout(RETRY_INTERVAL_MS, signal);
-      if (signal.aborted || Date.now() - attemptedAtMs > MAX_RETRY_GAP_MS)
+      if (signal.aborted || Date.now() - attemptedAtMs > MAX_RETRY_GAP_MS) {
         return { status: 'stopped' };
+      }
     } while (!selectIsInForeground(getState()));
   }
 }

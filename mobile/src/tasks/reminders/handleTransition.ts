@@ -28,8 +28,9 @@ function getServerTimeMs(state: RootState): number {
 function isReminderDue(state: RootState, systemId: string, report: GeofenceReport): boolean {
   const { reminders } = state;
   const reminder = reminders.bySystemId[systemId]?.[RULE_BY_STATE[report.state].direction];
-  if (!reminder?.isEnabled || reminders.regions[report.regionId]?.state !== report.state)
+  if (!reminder?.isEnabled || reminders.regions[report.regionId]?.state !== report.state) {
     return false;
+  }
   // The absolute value keeps a clock that was set back from suppressing reminders.
   return (
     Math.abs(getServerTimeMs(state) - (reminder.presentedAtMs ?? 0)) >= MIN_REMINDER_INTERVAL_MS

@@ -37,10 +37,12 @@ export const DeviceRow = memo(function DeviceRow({
     t(`names.deviceKinds.${kind}`),
     ...details.map(({ label }) => label),
   ]);
-  if (battery !== null)
+  if (battery !== null) {
     spokenLabels.add(t('devices.batteryLevel', { percent: formatPercent(battery) }));
-  if (signal !== null)
+  }
+  if (signal !== null) {
     spokenLabels.add(t('devices.signalLevel', { level: signal, max: MAX_SIGNAL_LEVEL }));
+  }
 
   const row = (
     <Row
