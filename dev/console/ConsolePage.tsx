@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { AppMessage } from '../appMessages';
 import type { SimulatedSite } from '../controlApi';
+import { AppFrame } from './AppFrame';
 import { CameraControls } from './CameraControls';
 import { ClockControls } from './ClockControls';
 import { postControlRequest, useControlList } from './controlClient';
@@ -34,9 +35,7 @@ export function ConsolePage({ appUrl }: { appUrl: string | null }) {
 
   return (
     <>
-      {appUrl && (
-        <iframe ref={appFrame} src={appUrl} title="Vakta app" allow="autoplay; fullscreen" />
-      )}
+      {appUrl && <AppFrame ref={appFrame} appUrl={appUrl} />}
       <main>
         <header className="row">
           <h1>Vakta console</h1>

@@ -52,6 +52,16 @@ body {
   padding: 16px;
 }
 iframe {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  border: 0;
+}
+.app-frame {
+  position: relative;
+  display: grid;
+  place-items: center;
+  overflow: hidden;
   box-sizing: content-box;
   width: 390px;
   height: min(844px, 100vh - 48px);
@@ -60,7 +70,7 @@ iframe {
   background: var(--surface);
 }
 @media (min-width: 1360px) {
-  iframe {
+  .app-frame {
     position: sticky;
     top: 16px;
   }

@@ -67,3 +67,17 @@ test('the console tour: opening the armed front door gives the countdown, alarm,
   await expect(armState).toHaveText('Disarmed');
   await expect(page.getByText('Siren off')).toBeVisible();
 });
+
+test('shows the app when its bundler starts listening after the console has loaded', async ({
+  openApp,
+}) => {
+  const page = await openApp({ width: 1500, height: 900 });
+  await page.route('**/index.html', (route) => route.abort('connectionrefused'));
+  await page.reload();
+  await page.waitForEvent('requestfailed', (request) => request.url().endsWith('/index.html'));
+  await expect(page.getByText('Bundling the app')).toBeVisible();
+
+  await page.unroute('**/index.html');
+  await expect(page.frameLocator('iframe').getByText('Welcome to Vakta')).toBeVisible();
+  await expect(page.getByText('Bundling the app')).toBeHidden();
+});
