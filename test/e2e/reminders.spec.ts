@@ -120,3 +120,20 @@ test('a pinch zooms the map and leaves the home location unchanged', async ({
   await expect(page.getByText(/each square is 500\sm/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
 });
+
+test('the controls below the map keep their position when the map loads', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ scenario: await server.createScenario() });
+  let packRoute;
+  await page.route('**/map-pack*', (route) => void (packRoute = route));
+  await openReminders(page);
+  await expect.poll(() => packRoute !== undefined).toBe(true);
+  const leaveSwitch = page.getByRole('switch', { name: 'When I leave' });
+  const { y: expectedY } = await leaveSwitch.boundingBox();
+
+  await packRoute.continue();
+  await expect(page.getByText(/from Stockholm/)).toBeVisible();
+  expect((await leaveSwitch.boundingBox()).y).toBe(expectedY);
+});

@@ -8,6 +8,15 @@ import { findNearestTown } from '../../map/nearestTown';
 import { isStreetMapMissing } from '../../map/scene';
 import { useDistanceFormatter } from './useDistanceFormatter';
 
+const VERTICAL_PADDING_DP = 8;
+const LINE_HEIGHT_DP = 16;
+/** Two lines of description and one of attribution. */
+const RESERVED_LINE_COUNT = 3;
+
+export function getCaptionHeightDp(fontScale: number): number {
+  return 2 * VERTICAL_PADDING_DP + RESERVED_LINE_COUNT * LINE_HEIGHT_DP * fontScale;
+}
+
 /** Says where the pin is and whether streets are missing, and credits the map's data. */
 export const MapCaption = memo(function MapCaption({
   pack,
@@ -20,7 +29,7 @@ export const MapCaption = memo(function MapCaption({
   // Town positions are accurate to about 100 m.
   const townDistanceM = Number((Math.ceil((town?.distanceM ?? 0) / 100) * 100).toPrecision(2));
   return (
-    <Stack gap={0} style={{ paddingHorizontal: 16, paddingVertical: 8 }}>
+    <Stack gap={0} style={{ paddingHorizontal: 16, paddingVertical: VERTICAL_PADDING_DP }}>
       <Text variant="caption" color="text">
         {clsx(
           !hasPosition && t('reminders.map.noPosition'),
